@@ -1,0 +1,5 @@
+export const serverUrlIsEditable: boolean = false;
+
+export function defaultServerUrl(): string {
+  return window.location.origin;
+}

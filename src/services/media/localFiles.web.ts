@@ -1,0 +1,13 @@
+// On the web a local file is a blob behind a blob: address, which lasts until the page is closed.
+
+export async function readBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+export async function fileSize(uri: string): Promise<number | undefined> {
+  return (await readBlob(uri)).size;
+}
+
+export async function discardFile(uri: string): Promise<void> {
+  URL.revokeObjectURL(uri);
+}

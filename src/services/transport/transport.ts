@@ -1,0 +1,85 @@
+import {
+  createDownloadResumable,
+  createUploadTask,
+  FileSystemSessionType,
+  FileSystemUploadType,
+  readAsStringAsync,
+  type FileSystemUploadOptions,
+} from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
+
+import type { MediaFolder } from '../../types/mediaFolder';
+import type { DownloadExchange, HttpReply, Transport, UploadExchange } from '../../types/transport';
+import { fileSize } from '../media/localFiles';
+import { requireWholeDownload, uriToUpload } from './fileChecks';
+import { replyOf, sendJson } from './httpExchange';
+import { writeMultipartFile } from './multipartFile';
+import { sweepScratchFiles, withScratchFile } from './scratchFiles';
+
+// In its background session iOS waits for a network instead of failing, which would hold up the whole outbox.
+const sessionType = FileSystemSessionType.FOREGROUND;
+
+export function createTransport(folder: MediaFolder): Transport {
+  void sweepScratchFiles();
+  return {
+    send: sendJson,
+    upload: async (exchange) => upload(exchange, await uriToUpload(folder, exchange.fileName)),
+    download: (exchange) => withScratchFile((scratchUri) => download(exchange, scratchUri, folder)),
+  };
+}
+
+function upload(exchange: UploadExchange, fileUri: string): Promise<HttpReply> {
+  const { headers, fields: parameters, mimeType } = exchange;
+  if (Platform.OS === 'android') {
+    const uploadType = FileSystemUploadType.MULTIPART;
+    return postFile(exchange, fileUri, { uploadType, headers, fieldName: 'file', parameters, mimeType });
+  }
+  // iOS would build a multipart body in memory. It streams only a plain file.
+  return withScratchFile(async (bodyUri) => {
+    const contentType = await writeMultipartFile(exchange, fileUri, bodyUri);
+    const uploadType = FileSystemUploadType.BINARY_CONTENT;
+    return postFile(exchange, bodyUri, { uploadType, headers: { ...headers, 'content-type': contentType } });
+  });
+}
+
+async function postFile(
+  { url, signal, onProgress }: UploadExchange,
+  fileUri: string,
+  options: FileSystemUploadOptions,
+): Promise<HttpReply> {
+  const task = createUploadTask(url, fileUri, { ...options, httpMethod: 'POST', sessionType }, (progress) =>
+    onProgress(progress.totalBytesSent / progress.totalBytesExpectedToSend),
+  );
+  const result = await untilAborted(signal, task, () => task.uploadAsync());
+  return replyOf(result, result.body);
+}
+
+async function download(
+  { url, headers, signal, onProgress, fileName, sizeBytes }: DownloadExchange,
+  scratchUri: string,
+  folder: MediaFolder,
+): Promise<HttpReply> {
+  const task = createDownloadResumable(url, scratchUri, { headers, sessionType }, () => onProgress(1));
+  const result = await untilAborted(signal, task, () => task.downloadAsync());
+  if (result.status !== 200) return replyOf(result, await readAsStringAsync(scratchUri));
+  requireWholeDownload(await fileSize(scratchUri), sizeBytes);
+  await folder.adopt(scratchUri, fileName);
+  return replyOf(result, '');
+}
+
+/** Settles on abort whatever the native task does: a cancelled one resolves with nothing, or never. */
+async function untilAborted<Result>(
+  signal: AbortSignal,
+  task: { cancelAsync(): Promise<void> },
+  start: () => Promise<Result | null | undefined>,
+): Promise<Result> {
+  const aborted = new Promise<undefined>((resolve) => signal.addEventListener('abort', () => resolve(undefined)));
+  try {
+    const result = signal.aborted ? undefined : await Promise.race([start(), aborted]);
+    if (!result) throw new Error('The transfer was stopped');
+    return result;
+  } finally {
+    // Does nothing to a task that has ended, except drop its progress listener.
+    await task.cancelAsync();
+  }
+}
