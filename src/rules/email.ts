@@ -46,7 +46,7 @@ export function splitRecipients(text: string): { addresses: string[]; rejected: 
     .replace(/[^,;\s]+@[^,;\s]+/g, (word) => (word.includes('<') ? word : `${word},`))
     .replace(NAMED_ADDRESS, ',$1,')
     .split(/[,;\s]+/)
-    .map((word) => tidyName(word).replace(/^mailto:|\.$/gi, ''))
+    .map((word) => tidyName(word).replace(/^mailto:|^['"]|['".]$/gi, ''))
     .filter(Boolean);
   const isAddress = (word: string): boolean => addressSchema.safeParse(word).success;
   return {

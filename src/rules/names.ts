@@ -10,15 +10,20 @@ export function tidyName(name: string): string {
 
 /** Equal for two spellings of one site or mineral, whatever their case, spacing or Unicode form. */
 export function nameKey(name: string): string {
-  // Lower, upper, lower again folds ß, ẞ and SS together.
-  return tidyName(name.normalize('NFKC')).toLowerCase().toUpperCase().toLowerCase().normalize('NFC');
+  // Lower, upper, lower again folds ß, ẞ and SS together. iOS curls apostrophes as they are typed; Android does not.
+  return tidyName(name.normalize('NFKC').replace(/[‘’]/g, "'"))
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .normalize('NFC');
 }
 
 /** Looser than `nameKey`: accents are dropped too, so "jose" finds "José". */
 export function searchKey(text: string): string {
   return nameKey(text)
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]|[\u064b-\u065f]|['’]/g, '')
+    .replace(/[\u0300-\u036f]|[\u064b-\u065f]|'/g, '')
+    .replace(/ς/g, 'σ')
     .replace(/[øłđıɛɔæœ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
