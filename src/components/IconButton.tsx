@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { CONSTANT_INKS, RADIUS, themed } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import type { Ink } from './Text';
+
+type Props = {
+  icon: IconName;
+  /** What a screen reader says. */
+  label: string;
+  onPress: () => void;
+  ink?: Ink;
+  /** `band` is for the dark header. */
+  variant?: 'plain' | 'filled' | 'band';
+  disabled?: boolean;
+};
+
+export function IconButton({ icon, label, onPress, ink, variant = 'plain', disabled }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable aria-label={label} disabled={disabled} onPress={() => onPress()} style={[styles.button, styles[variant]]}>
+      <Icon name={icon} size={22} ink={ink} color={variant === 'band' ? CONSTANT_INKS.bandText : undefined} />
+    </Tappable>
+  );
+}
+
+const useStyles = themed(({ field }) => ({
+  button: { alignItems: 'center', borderRadius: RADIUS.field, justifyContent: 'center' },
+  plain: {},
+  filled: { backgroundColor: field },
+  band: { backgroundColor: CONSTANT_INKS.bandControl },
+}));

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { themed } from '../theme';
+import { PAGE_CONTENT } from './column';
+import { Footer } from './Footer';
+import { FormScroll } from './FormScroll';
+import { HeaderBand, type HeaderBandProps } from './HeaderBand';
+
+export type PageProps = HeaderBandProps & {
+  children: ReactNode;
+  /** Stays in place under the header. */
+  pinned?: ReactNode;
+  /** The main actions; they stay above the keyboard. */
+  footer?: ReactNode;
+  /** The children scroll by themselves: a list, with `PAGE_CONTENT` as its content container's style. */
+  list?: boolean;
+  aboveTabs?: boolean;
+  scrollRef?: Ref<ScrollView | null>;
+};
+
+export function Page({ children, pinned, footer, list, aboveTabs, scrollRef, ...header }: PageProps): ReactElement {
+  const styles = useStyles();
+  const { left, right } = useSafeAreaInsets();
+  return (
+    // Padding on Android too: an edge-to-edge window does not shrink for the keyboard.
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
+      <HeaderBand {...header} />
+      {pinned}
+      <View style={styles.body}>
+        {list ? (
+          children
+        ) : (
+          <FormScroll ref={scrollRef} contentContainerStyle={PAGE_CONTENT}>
+            {children}
+          </FormScroll>
+        )}
+      </View>
+      <Footer aboveTabs={aboveTabs}>{footer}</Footer>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themed(({ page }) => ({
+  page: { backgroundColor: page, flex: 1 },
+  body: { flex: 1 },
+}));

@@ -1,0 +1,21 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParams = { Logs: undefined; Roster: undefined; Schedule: undefined; More: undefined };
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  LogEditor: { logId: string; section?: 'details' | 'crew' | 'minerals' | 'issues' };
+  EmployeePicker: { logId: string };
+  Outbox: undefined;
+  Plans: undefined;
+  Settings: undefined;
+  SignIn: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // Types `useNavigation()` everywhere.
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}
