@@ -1,0 +1,27 @@
+import { SHIFT_NAMES } from '../vocabulary';
+import { DRAFT_MARK, type ReportSource } from './source';
+
+export const REPORT_FORMATS = {
+  pdf: { extension: 'pdf', mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
+  spreadsheet: {
+    extension: 'xlsx',
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    uti: 'org.openxmlformats.spreadsheetml.sheet',
+  },
+} as const;
+
+export type ReportFormat = keyof typeof REPORT_FORMATS;
+
+// File systems allow a name 255 bytes, and a letter takes up to four.
+const SITE_LETTERS = 50;
+
+/** "North-Decline_2027-01-05_Night": only the site's letters and digits are kept, in whatever script. */
+export function reportName({ log, isDraft }: ReportSource): string {
+  const words = log.site.normalize('NFC').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? ['Daily', 'log'];
+  const site = [...words.join('-')].slice(0, SITE_LETTERS).join('');
+  return [site, log.date, SHIFT_NAMES[log.shift], ...(isDraft ? [DRAFT_MARK] : [])].join('_');
+}
+
+export function reportFileName(source: ReportSource, format: ReportFormat): string {
+  return `${reportName(source)}.${REPORT_FORMATS[format].extension}`;
+}
