@@ -1,0 +1,28 @@
+import { sql } from 'kysely';
+
+import { OperatorError } from '../errors';
+import { accountsLogsMedia } from './migrations/001-accounts-logs-media';
+import type { Database } from './tables';
+
+/** In order of their numbers, each a list of statements that both databases accept. Only ever add to the end. */
+const MIGRATIONS: string[][] = [accountsLogsMedia];
+
+/** Applies what is missing, all or nothing. `lock` keeps out other servers that start at the same moment. */
+export async function migrate(db: Database, lock?: string): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
+    if (lock) await sql.raw(lock).execute(transaction);
+    await sql`create table if not exists migrations (number integer primary key)`.execute(transaction);
+    const rows = await transaction.selectFrom('migrations').select('number').execute();
+    const applied = Math.max(0, ...rows.map((row) => row.number));
+    if (applied > MIGRATIONS.length) {
+      throw new OperatorError('This database was written by a newer version of the server. Upgrade the server.');
+    }
+    for (const [index, statements] of [...MIGRATIONS.entries()].slice(applied)) {
+      for (const statement of statements) await sql.raw(statement).execute(transaction);
+      await transaction
+        .insertInto('migrations')
+        .values({ number: index + 1 })
+        .execute();
+    }
+  });
+}

@@ -1,0 +1,53 @@
+import type { Kysely } from 'kysely';
+
+// Times are milliseconds since 1970. Users' text is only ever stored inside JSON or as a digest,
+// since PostgreSQL refuses NUL and both databases mangle a lone surrogate.
+
+export type AccountRow = { id: string; email: string; password_hash: string; profile: string };
+
+/** A log's newest state. A deleted log keeps its row, with no slot, so that no delayed write revives it. */
+export type LogRow = {
+  account_id: string;
+  id: string;
+  revision: number;
+  /** A digest of site, date and shift. */
+  slot: string | null;
+  change_number: number;
+};
+
+export type MediaRow = {
+  account_id: string;
+  attachment_id: string;
+  /** The log that it was uploaded for, which may never be written. */
+  log_id: string;
+  remote_key: string;
+  file_name: string;
+  mime_type: string;
+  size_bytes: number;
+  /** Until when it is kept even if no log names it. */
+  keep_until: number;
+};
+
+export type Tables = {
+  migrations: { number: number };
+  accounts: AccountRow;
+  sessions: { token_hash: string; account_id: string; expires_at: number };
+  rate_limits: { key: string; used: number; resets_at: number };
+  /** Every change to an account's logs. The random mark tells two histories apart after a restore from backup. */
+  changes: { account_id: string; number: number; mark: string };
+  logs: LogRow;
+  revisions: {
+    account_id: string;
+    log_id: string;
+    revision: number;
+    size_bytes: number;
+    received_at: number;
+    content: string;
+  };
+  media: MediaRow;
+  /** The attachments that any kept revision of a log names. */
+  media_uses: { account_id: string; attachment_id: string; log_id: string };
+};
+
+/** The database, or a transaction on it. */
+export type Database = Kysely<Tables>;

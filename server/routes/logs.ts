@@ -1,0 +1,43 @@
+import type { FastifyInstance } from 'fastify';
+import * as z from 'zod';
+
+import { idSchema } from '../../src/rules/fields';
+import { isTooLarge, LOG_TOO_LARGE_MESSAGE, logSchema } from '../../src/rules/log';
+import { writeTermsSchema, type DeleteReply } from '../../src/rules/wire';
+import type { ServerContext } from '../context';
+import { Refusal } from '../errors';
+import { compressReplies } from '../http/compression';
+import { parseInput } from '../http/parseInput';
+import { changesSince } from '../services/changeFeed';
+import { deleteLog } from '../services/deleteLog';
+import { readLog } from '../services/storedLogs';
+import { writeLog } from '../services/writeLog';
+
+const addressSchema = z.object({ id: idSchema });
+const feedQuerySchema = z.object({ cursor: z.string().catch('') });
+
+export async function logRoutes(app: FastifyInstance, context: ServerContext): Promise<void> {
+  await compressReplies(app);
+
+  app.get('/logs', async ({ accountId, query }) =>
+    changesSince(context.db, accountId, parseInput(feedQuerySchema, query).cursor),
+  );
+
+  app.get('/logs/:id', async ({ accountId, params }) =>
+    readLog(context.db, accountId, parseInput(addressSchema, params).id),
+  );
+
+  app.put('/logs/:id', async ({ accountId, params, query, body }) => {
+    if (body && isTooLarge(body)) throw new Refusal('too_large', LOG_TOO_LARGE_MESSAGE);
+    const { id } = parseInput(addressSchema, params);
+    const log = parseInput(logSchema, body);
+    if (log.id !== id) throw new Refusal('invalid', 'id: Not the same as the id in the address');
+    return writeLog(context, accountId, log, parseInput(writeTermsSchema, query));
+  });
+
+  app.delete('/logs/:id', async ({ accountId, params }): Promise<DeleteReply> => {
+    const { id } = parseInput(addressSchema, params);
+    await deleteLog(context, accountId, id);
+    return { id, deleted: true };
+  });
+}

@@ -1,0 +1,52 @@
+import type { ServerContext } from '../context';
+import { withAccountLock } from '../db/accountLock';
+import type { Database } from '../db/tables';
+import { isInUse } from './media';
+import { removeMediaFiles, type StoredFile } from './mediaFiles';
+import { recordChange } from './storedLogs';
+
+/** The tables whose rows go with their log. */
+const PARTS_OF_A_LOG = ['revisions', 'media_uses'] as const;
+
+/** Gives the files that no other log needs. */
+async function eraseLog(db: Database, accountId: string, logId: string): Promise<StoredFile[]> {
+  const stored = await db
+    .selectFrom('logs')
+    .select(['revision', 'slot'])
+    .where('account_id', '=', accountId)
+    .where('id', '=', logId)
+    .executeTakeFirst();
+  if (stored?.slot !== null) {
+    await recordChange(db, { account_id: accountId, id: logId, revision: stored?.revision ?? 0, slot: null });
+  }
+
+  // Media that it names but that was uploaded for another log becomes its own, to be judged with the rest.
+  const named = db
+    .selectFrom('media_uses')
+    .select('attachment_id')
+    .where('account_id', '=', accountId)
+    .where('log_id', '=', logId);
+  await db
+    .updateTable('media')
+    .set({ log_id: logId })
+    .where('account_id', '=', accountId)
+    .where('attachment_id', 'in', named)
+    .execute();
+
+  for (const table of PARTS_OF_A_LOG) {
+    await db.deleteFrom(table).where('account_id', '=', accountId).where('log_id', '=', logId).execute();
+  }
+  return db
+    .deleteFrom('media')
+    .where('account_id', '=', accountId)
+    .where('log_id', '=', logId)
+    .where((media) => media.not(isInUse(media)))
+    .returningAll()
+    .execute();
+}
+
+/** Leaves a tombstone even for an id never seen, since its write may still be on the way. */
+export async function deleteLog({ db, settings }: ServerContext, accountId: string, logId: string): Promise<void> {
+  const files = await withAccountLock(db, accountId, (transaction) => eraseLog(transaction, accountId, logId));
+  await removeMediaFiles(settings.dataDir, files);
+}

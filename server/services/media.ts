@@ -1,0 +1,108 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+
+import type { Attachment } from '../../src/rules/log';
+import { mediaExtension } from '../../src/rules/mediaTypes';
+import type { UploadReply } from '../../src/rules/wire';
+import { plural } from '../../src/utils/plural';
+import type { ServerContext } from '../context';
+import { withAccountLock } from '../db/accountLock';
+import type { Database, MediaRow, Tables } from '../db/tables';
+import { Refusal } from '../errors';
+import { isWhole, removeMediaFiles, writeMediaFile, type StoredFile } from './mediaFiles';
+import { digestOf } from './secrets';
+
+/** How long an upload waits for a log to name it. After that the phone is asked for it again. */
+export const UNCLAIMED_MEDIA_MS = 30 * millisecondsInDay;
+
+export type Upload = { attachmentId: string; logId: string; mimeType: string; bytes: AsyncIterable<Buffer> };
+
+export function remoteKeyOf(accountId: string, attachmentId: string): string {
+  return digestOf(`${accountId} ${attachmentId}`);
+}
+
+/** A condition on `media`: some kept revision of a log names it. */
+export function isInUse({ exists, selectFrom }: ExpressionBuilder<Tables, 'media'>): Expression<SqlBool> {
+  return exists(
+    selectFrom('media_uses')
+      .select('media_uses.log_id')
+      .whereRef('media_uses.account_id', '=', 'media.account_id')
+      .whereRef('media_uses.attachment_id', '=', 'media.attachment_id'),
+  );
+}
+
+export function findMedia(db: Database, accountId: string, remoteKey: string): Promise<MediaRow | undefined> {
+  return db
+    .selectFrom('media')
+    .selectAll()
+    .where('account_id', '=', accountId)
+    .where('remote_key', '=', remoteKey)
+    .executeTakeFirst();
+}
+
+/** Records the new file, or keeps the one already held, and gives whichever is left over. */
+async function recordUpload(context: ServerContext, file: StoredFile, upload: Upload): Promise<StoredFile[]> {
+  const { db, settings, now } = context;
+  const remoteKey = remoteKeyOf(file.account_id, upload.attachmentId);
+  const held = await db
+    .selectFrom('media')
+    .selectAll()
+    .select((media) => media.and([isInUse(media)]).as('in_use'))
+    .where('remote_key', '=', remoteKey)
+    .executeTakeFirst();
+  const isRepeat = held?.size_bytes === file.size_bytes;
+  if (held?.in_use && !isRepeat) {
+    throw new Refusal('invalid', 'attachmentId: A submitted log already has a different file under this id');
+  }
+
+  const keepsHeld = isRepeat && isWhole(settings.dataDir, held);
+  const claim = { log_id: upload.logId, keep_until: now() + UNCLAIMED_MEDIA_MS };
+  const mimeType = mediaExtension(upload.mimeType) ? upload.mimeType : 'application/octet-stream';
+  const fresh = { ...file, ...claim, mime_type: mimeType };
+  await db
+    .insertInto('media')
+    .values({ ...fresh, attachment_id: upload.attachmentId, remote_key: remoteKey })
+    .onConflict((conflict) => conflict.columns(['account_id', 'attachment_id']).doUpdateSet(keepsHeld ? claim : fresh))
+    .execute();
+  if (keepsHeld) return [file];
+  return held ? [held] : [];
+}
+
+export async function receiveMedia(context: ServerContext, accountId: string, upload: Upload): Promise<UploadReply> {
+  const { dataDir } = context.settings;
+  const file = await writeMediaFile(dataDir, accountId, upload.bytes);
+  const leftOver = await withAccountLock(context.db, accountId, (db) =>
+    recordUpload({ ...context, db }, file, upload),
+  ).catch(async (error: unknown) => {
+    // After any other failure the commit may yet have gone through, so the file is left for the sweep to judge.
+    if (error instanceof Refusal) await removeMediaFiles(dataDir, [file]);
+    throw error;
+  });
+  await removeMediaFiles(dataDir, leftOver);
+  const { attachmentId } = upload;
+  return { remoteKey: remoteKeyOf(accountId, attachmentId), attachmentId, sizeBytes: file.size_bytes };
+}
+
+/** The stored media of those attachments that are not omitted; `media_missing` unless each is whole on disk. */
+export async function requireMedia(
+  { db, settings }: ServerContext,
+  accountId: string,
+  attachments: Attachment[],
+): Promise<MediaRow[]> {
+  const sizes = new Map(attachments.filter(({ omitted }) => !omitted).map(({ id, sizeBytes }) => [id, sizeBytes]));
+  if (sizes.size === 0) return [];
+  const rows = await db
+    .selectFrom('media')
+    .selectAll()
+    .where('account_id', '=', accountId)
+    .where('attachment_id', 'in', [...sizes.keys()])
+    .execute();
+  for (const row of rows) {
+    if (row.size_bytes === sizes.get(row.attachment_id) && isWhole(settings.dataDir, row)) {
+      sizes.delete(row.attachment_id);
+    }
+  }
+  if (sizes.size === 0) return rows;
+  const message = `${plural(sizes.size, 'attachment has', 'attachments have')} not reached the server.`;
+  throw new Refusal('media_missing', message, { attachmentIds: [...sizes.keys()] });
+}

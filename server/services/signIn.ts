@@ -1,0 +1,48 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { SignInReply } from '../../src/rules/wire';
+import type { ServerContext } from '../context';
+import { withAccountLock } from '../db/accountLock';
+import { Refusal } from '../errors';
+import { findAccount, tidyEmail } from './accounts';
+import { passwordMatches } from './passwords';
+import { resetAllowance, spendAllowance, type RateLimit } from './rateLimit';
+import { openSession } from './sessions';
+import { userOf } from './users';
+
+export const SIGN_IN_LIMIT: RateLimit = {
+  name: 'sign-in',
+  most: 10,
+  windowMs: 15 * millisecondsInMinute,
+  message: 'Too many wrong passwords.',
+};
+
+const wrongSignIn = (): Refusal => new Refusal('unauthorized', 'The email or password is wrong.');
+
+async function attempt(context: ServerContext, email: string, password: string): Promise<SignInReply> {
+  await spendAllowance(context, SIGN_IN_LIMIT, email);
+  const account = await findAccount(context, email);
+  if (!(await passwordMatches(password, account?.password_hash)) || !account) throw wrongSignIn();
+
+  return withAccountLock(context.db, account.id, async (db) => {
+    const locked = { ...context, db };
+    // The password may have been reset while it was being checked.
+    if ((await findAccount(locked, email))?.password_hash !== account.password_hash) throw wrongSignIn();
+    await resetAllowance(locked, SIGN_IN_LIMIT, email);
+    return { token: await openSession(locked, account.id), user: userOf(account) };
+  });
+}
+
+const latestAttempts = new Map<string, Promise<SignInReply>>();
+
+/** Each attempt counts as wrong until it proves right, so one email's take turns: many right ones are no lock-out. */
+export async function signIn(context: ServerContext, typedEmail: string, password: string): Promise<SignInReply> {
+  const email = tidyEmail(typedEmail);
+  const mine = Promise.allSettled([latestAttempts.get(email)]).then(() => attempt(context, email, password));
+  latestAttempts.set(email, mine);
+  try {
+    return await mine;
+  } finally {
+    if (latestAttempts.get(email) === mine) latestAttempts.delete(email);
+  }
+}

@@ -1,0 +1,32 @@
+import type { User, UserChanges } from '../../src/rules/user';
+import { withAccountLock } from '../db/accountLock';
+import type { AccountRow, Database } from '../db/tables';
+
+const DEFAULTS: Required<UserChanges> = {
+  companyName: '',
+  defaultRecipients: [],
+  defaultUnit: 't',
+  adsRemoved: false,
+  subscription: 'none',
+  subscriptionExpiresAt: null,
+};
+
+export function userOf({ id, email, profile }: AccountRow): User {
+  return { id, email, ...DEFAULTS, ...(JSON.parse(profile) as UserChanges) };
+}
+
+export async function readUser(db: Database, accountId: string): Promise<User> {
+  return userOf(await db.selectFrom('accounts').selectAll().where('id', '=', accountId).executeTakeFirstOrThrow());
+}
+
+export function changeUser(db: Database, accountId: string, changes: UserChanges): Promise<User> {
+  return withAccountLock(db, accountId, async (transaction) => {
+    const { id, email, ...profile } = { ...(await readUser(transaction, accountId)), ...changes };
+    await transaction
+      .updateTable('accounts')
+      .set({ profile: JSON.stringify(profile) })
+      .where('id', '=', id)
+      .execute();
+    return { id, email, ...profile };
+  });
+}

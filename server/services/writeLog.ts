@@ -1,0 +1,103 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { attachmentsOf, type DailyLog } from '../../src/rules/log';
+import { shiftKey } from '../../src/rules/names';
+import type { WriteReply, WriteTerms } from '../../src/rules/wire';
+import type { ServerContext } from '../context';
+import { withAccountLock } from '../db/accountLock';
+import type { Database, LogRow } from '../db/tables';
+import { Refusal } from '../errors';
+import { requireMedia } from './media';
+import { digestOf } from './secrets';
+import { deletedRefusal, readLog, recordChange } from './storedLogs';
+
+type Write = { accountId: string; log: DailyLog; content: string; slot: string; terms: WriteTerms };
+
+/** When this very revision was received, if it was. */
+async function earlierReceipt(db: Database, { accountId, log, content }: Write): Promise<number | undefined> {
+  const earlier = await db
+    .selectFrom('revisions')
+    .select(['content', 'received_at'])
+    .where('account_id', '=', accountId)
+    .where('log_id', '=', log.id)
+    .where('revision', '=', log.revision)
+    .executeTakeFirst();
+  const isSame = earlier && isDeepStrictEqual(JSON.parse(earlier.content), JSON.parse(content));
+  return isSame ? earlier.received_at : undefined;
+}
+
+/** Refuses to write over what the phone has not seen. Gives the first receipt's time if the write is a repeat. */
+async function checkRevision(db: Database, write: Write, stored: LogRow): Promise<number | undefined> {
+  const { accountId, log, terms } = write;
+  const isNewer = log.revision > stored.revision;
+  if (stored.slot === null) {
+    if (terms.restore && terms.base === stored.revision && isNewer) return undefined;
+    throw deletedRefusal(stored.revision);
+  }
+  if (isNewer && stored.revision <= (terms.base ?? Infinity)) return undefined;
+
+  const receivedAt = await earlierReceipt(db, write);
+  if (receivedAt !== undefined) return receivedAt;
+  const current = await readLog(db, accountId, log.id);
+  throw new Refusal('revision_conflict', 'This log was also changed on another phone.', { current });
+}
+
+/** Takes site, date and shift from another log if the user chose that. Its revisions and media are kept. */
+async function takeSlot(db: Database, { accountId, terms }: Write, holder: LogRow): Promise<void> {
+  if (terms.replaces !== holder.id || terms.replacesRevision !== holder.revision) {
+    const current = await readLog(db, accountId, holder.id);
+    throw new Refusal('duplicate_log', 'Another log was already filed for this site, date and shift.', { current });
+  }
+  await recordChange(db, { ...holder, slot: null });
+}
+
+/** Gives the time of receipt. */
+async function applyWrite(context: ServerContext, write: Write): Promise<number> {
+  const { db } = context;
+  const { accountId, log, content, slot } = write;
+  const ofAccount = db.selectFrom('logs').selectAll().where('account_id', '=', accountId);
+  const rows = await ofAccount
+    .where('id', '=', log.id)
+    .unionAll(ofAccount.where('slot', '=', slot))
+    .execute();
+
+  const stored = rows.find((row) => row.id === log.id);
+  const firstReceivedAt = stored && (await checkRevision(db, write, stored));
+  if (firstReceivedAt !== undefined) return firstReceivedAt;
+  const holder = rows.find((row) => row.id !== log.id);
+  if (holder) await takeSlot(db, write, holder);
+  const media = await requireMedia(context, accountId, attachmentsOf(log));
+
+  const receivedAt = context.now();
+  const owner = { account_id: accountId, log_id: log.id };
+  await recordChange(db, { account_id: accountId, id: log.id, revision: log.revision, slot });
+  await db
+    .insertInto('revisions')
+    .values({
+      ...owner,
+      revision: log.revision,
+      size_bytes: Buffer.byteLength(content),
+      received_at: receivedAt,
+      content,
+    })
+    .execute();
+  if (media.length > 0) {
+    await db
+      .insertInto('media_uses')
+      .values(media.map(({ attachment_id }) => ({ ...owner, attachment_id })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  return receivedAt;
+}
+
+export async function writeLog(
+  context: ServerContext,
+  accountId: string,
+  log: DailyLog,
+  terms: WriteTerms,
+): Promise<WriteReply> {
+  const write = { accountId, log, terms, content: JSON.stringify(log), slot: digestOf(shiftKey(log)) };
+  const receivedAt = await withAccountLock(context.db, accountId, (db) => applyWrite({ ...context, db }, write));
+  return { id: log.id, revision: log.revision, receivedAt: new Date(receivedAt).toISOString() };
+}
