@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+
+import { afterEach, expect, test, vi } from 'vitest';
+
+import { daysOfWeek, mondayOf, readPlannedShift, weekLookup } from '../../src/rules/schedule';
+
+const [ana, ben] = [randomUUID(), randomUUID()];
+const week = daysOfWeek('2027-01-04');
+const worked = (employeeId, start, end, breakMinutes = 0) => ({ employeeId, start, end, breakMinutes });
+
+afterEach(() => vi.unstubAllEnvs());
+
+test.each([
+  ['2027-01-04', '2027-01-04'],
+  ['2027-01-10', '2027-01-04'],
+  ['2027-01-01', '2026-12-28'],
+])('%s is in the week of Monday %s', (day, monday) => {
+  expect(mondayOf(day)).toBe(monday);
+});
+
+test.each(['America/Los_Angeles', 'Pacific/Tongatapu', 'Europe/London'])(
+  'K10: a week in which clocks change has its seven days in %s',
+  (zone) => {
+    vi.stubEnv('TZ', zone);
+    expect(daysOfWeek(mondayOf('2027-03-14'))).toEqual(
+      ['08', '09', '10', '11', '12', '13', '14'].map((day) => `2027-03-${day}`),
+    );
+    expect(daysOfWeek(mondayOf('2027-10-31')).at(-1)).toBe('2027-10-31');
+  },
+);
+
+test('a night shift counts wholly on the day it started, planned with its break and worked without', () => {
+  const weekOf = weekLookup(
+    week,
+    [{ employeeId: ana, date: '2027-01-10', start: '22:00', end: '06:30' }],
+    [
+      { date: '2027-01-10', crew: [worked(ana, '22:00', '06:30', 30)] },
+      { date: '2027-01-03', crew: [worked(ana, '22:00', '06:30', 30)] },
+    ],
+  );
+  expect(weekOf(ana).days.map((day) => day.actualHours)).toEqual([0, 0, 0, 0, 0, 0, 8]);
+  expect(weekOf(ana)).toMatchObject({ plannedHours: 8.5, actualHours: 8 });
+});
+
+test('split shifts and second sites add up, each person apart', () => {
+  const weekOf = weekLookup(
+    week,
+    [],
+    [
+      {
+        date: '2027-01-05',
+        crew: [worked(ana, '06:00', '08:07'), worked(ana, '10:00', '12:07'), worked(ben, '06:00', '07:00')],
+      },
+      { date: '2027-01-05', crew: [worked(ana, '14:00', '15:15')] },
+    ],
+  );
+  expect([ana, ben, randomUUID()].map((id) => weekOf(id).actualHours)).toEqual([5.25, 1, 0]);
+});
+
+const typed = (start, end, site = '') => readPlannedShift({ employeeId: ana, date: '2027-01-05', start, end, site });
+
+test('a shift is read as people type it', () => {
+  expect(typed('10pm', '630', '  North   Pit ').entry).toMatchObject({
+    start: '22:00',
+    end: '06:30',
+    site: 'North Pit',
+  });
+  expect(typed('6', '14', ' ').entry.site).toBeUndefined();
+});
+
+test.each([
+  ['', '14', '', 'start'],
+  ['6', '25:00', '', 'end'],
+  ['6', '0600', '', 'hours'],
+  ['6', '23', '', 'hours'],
+  ['6', '14', 'x'.repeat(81), 'site'],
+])('%j to %j is refused, naming the field', (start, end, site, field) => {
+  const { entry, errors } = typed(start, end, site);
+  expect(entry).toBeUndefined();
+  expect(Object.keys(errors).filter((key) => errors[key])).toEqual([field]);
+});
