@@ -1,0 +1,57 @@
+import type { EmailOptions } from '../rules/email';
+import type { StoredLog } from '../rules/log';
+import type { LogForm } from '../rules/logForm';
+import type { Shift } from '../rules/vocabulary';
+import type { WriteTerms } from '../rules/wire';
+
+/** Why an item stopped until the user decides something. */
+export type Failure =
+  | { cause: 'refused'; message: string }
+  | { cause: 'file'; message: string; attachmentId: string }
+  | { cause: 'revision_conflict' | 'duplicate_log'; message: string; current: StoredLog }
+  | { cause: 'deleted'; message: string; revision: number };
+
+/** Why the last try did not get through. Every one of these is tried again without end. */
+export const DELAYS = ['no_answer', 'foreign_answer', 'server_error', 'rate_limited', 'storage'] as const;
+export type Delay = (typeof DELAYS)[number];
+
+/** Names the log on screen, also once it has been deleted. */
+export type LogLabel = { site: string; date: string; shift: Shift };
+
+export type ItemProgress = {
+  attempts: number;
+  /** Tries in a row that went wrong in a way that may be this item's own fault. */
+  setbacks: number;
+  delay?: Delay;
+  nextAttemptAt?: string;
+  failure?: Failure;
+  /** The final request has left at least once, so the server may hold it. */
+  dispatched?: boolean;
+  /** Attachments that the user chose to send without. */
+  omitted?: string[];
+  terms?: WriteTerms;
+};
+
+type ItemBase = ItemProgress & {
+  id: string;
+  /** Position in the queue: a counter, so that no clock change can reorder items. */
+  order: number;
+  logId: string;
+  label: LogLabel;
+  createdAt: string;
+};
+
+/** Points at the working copy that it froze; `month` is the month in which it counts. */
+export type SubmitItem = ItemBase & { kind: 'submit'; copyId: string; month: string };
+
+/** Carries the log as it stood (`draft`), or has the server send its own copy once that reaches `revision`. */
+export type EmailItem = ItemBase & { kind: 'email'; options: EmailOptions; revision: number; draft?: LogForm };
+
+export type DeleteItem = ItemBase & { kind: 'delete' };
+
+export type OutboxItem = SubmitItem | EmailItem | DeleteItem;
+
+/** A conflict is settled only by the user's choice; no later revision may replace it. */
+export function isConflict(failure: Failure): boolean {
+  return failure.cause !== 'refused' && failure.cause !== 'file';
+}

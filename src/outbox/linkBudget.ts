@@ -1,0 +1,37 @@
+import type { Clock } from '../types/clock';
+
+/** Phones open only four or five connections to one host. */
+const MOST_AT_ONCE = 4;
+/** A dropped link should cost no more than this much sending. */
+const RISKED_MS = 5_000;
+const MOST_BYTES = 8 * 2 ** 20;
+
+/**
+ * Decides how many uploads may share the link. Side by side hides a satellite's round trips; on a weak link it only
+ * means that several files are cut off at once, so there the budget stays below one photo.
+ */
+export class LinkBudget {
+  private bytes = 0;
+  private carriedBytes = 0;
+
+  constructor(private readonly clock: Clock) {}
+
+  allows(sizesInBytes: readonly number[]): boolean {
+    return sizesInBytes.length <= MOST_AT_ONCE && sizesInBytes.reduce((sum, size) => sum + size, 0) <= this.bytes;
+  }
+
+  /** Call as an upload starts, and the result once it has succeeded. */
+  measure(sizeBytes: number): () => void {
+    const startedAt = this.clock.elapsed();
+    const carriedBefore = this.carriedBytes;
+    return () => {
+      this.carriedBytes += sizeBytes;
+      const bytesPerMs = (this.carriedBytes - carriedBefore) / Math.max(1, this.clock.elapsed() - startedAt);
+      this.bytes = Math.min(bytesPerMs * RISKED_MS, MOST_BYTES);
+    };
+  }
+
+  forget(): void {
+    this.bytes = 0;
+  }
+}

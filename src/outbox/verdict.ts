@@ -1,0 +1,58 @@
+import type { Delay, Failure, OutboxItem } from './items';
+import { SendError } from './sendError';
+import { SETBACKS_TO_STEP_ASIDE } from './sendingOrder';
+import { isLarge, UploadError } from './uploader';
+
+/** What becomes of an item after a try that did not deliver it. */
+export type Verdict =
+  | { outcome: 'pause' }
+  | { outcome: 'fail'; failure: Failure }
+  | { outcome: 'wait'; delay: Delay; setbacks: number; retryAfterMs?: number };
+
+export function steppedAside(item: OutboxItem): number {
+  return Math.max(item.setbacks + 1, SETBACKS_TO_STEP_ASIDE);
+}
+
+export function underlying(error: unknown): unknown {
+  return error instanceof UploadError ? error.cause : error;
+}
+
+function fileFailure({ file }: UploadError, reason: string): Verdict {
+  const message = `${file.name} ${reason}`;
+  return { outcome: 'fail', failure: { cause: 'file', attachmentId: file.attachment.id, message } };
+}
+
+function refusalOf(item: OutboxItem, { message, details }: SendError): Failure {
+  if (item.kind === 'submit' && details) {
+    const { code, current, revision = 0 } = details;
+    if (code === 'deleted') return { cause: code, message, revision };
+    if (current && (code === 'revision_conflict' || code === 'duplicate_log')) return { cause: code, message, current };
+  }
+  return { cause: 'refused', message };
+}
+
+function setbacksAfter(item: OutboxItem, error: SendError, upload?: UploadError): number {
+  // Mail being down or rationed is no reason to keep other logs from the server.
+  if (item.kind === 'email' && !upload && error.details) return steppedAside(item);
+  if (error.kind === 'server_error') return item.setbacks + 1;
+  // One window spent on a video is evidence enough; a photo may just have met the end of one.
+  if (error.kind === 'no_answer' && upload?.partWay)
+    return isLarge(upload.file) ? steppedAside(item) : item.setbacks + 1;
+  return item.setbacks >= SETBACKS_TO_STEP_ASIDE ? item.setbacks : 0;
+}
+
+export function judge(item: OutboxItem, thrown: unknown): Verdict {
+  const upload = thrown instanceof UploadError ? thrown : undefined;
+  const error = underlying(thrown);
+
+  if (upload && error === undefined) return fileFailure(upload, 'is no longer on this phone.');
+  if (!(error instanceof SendError)) return { outcome: 'wait', delay: 'storage', setbacks: steppedAside(item) };
+  if (error.kind === 'unauthorized') return { outcome: 'pause' };
+  if (error.kind === 'refused') {
+    return upload
+      ? fileFailure(upload, `was refused: ${error.message}`)
+      : { outcome: 'fail', failure: refusalOf(item, error) };
+  }
+  const setbacks = setbacksAfter(item, error, upload);
+  return { outcome: 'wait', delay: error.kind, setbacks, retryAfterMs: error.retryAfterMs };
+}

@@ -1,0 +1,70 @@
+import { OutboxRunner } from '../../outbox/runner';
+import type { StoredAttachment } from '../../rules/log';
+import { mediaFileName } from '../../rules/mediaTypes';
+import type { User } from '../../rules/user';
+import type { KeyValue } from '../../types/keyValue';
+import type { MediaFolder } from '../../types/mediaFolder';
+import type { Transport } from '../../types/transport';
+import { ServerApi } from '../api/serverApi';
+import { openAccountStore, type AccountStore } from '../store/accountStore';
+import type { StoreEnvironment } from '../store/storeContext';
+import { refreshing } from './refresh';
+
+/** All that comes from the phone itself, or from whatever stands in for one. */
+export type Device = Omit<StoreEnvironment, 'media'> & {
+  storage: KeyValue;
+  openMediaFolder(ownerId: string): MediaFolder;
+  createTransport(folder: MediaFolder): Transport;
+};
+
+export type Credentials = { user: User; serverUrl: string; token?: string };
+
+/** One signed-in account: its store, its connection to the server, and the runner between them. */
+export type Account = AccountStore & {
+  api: ServerApi;
+  runner: OutboxRunner;
+  /** An address for showing or playing the file, which is downloaded first if only the server has it. */
+  fetchMedia(attachment: StoredAttachment, onProgress?: (share: number) => void): Promise<string>;
+  renewToken(token: string): Promise<void>;
+  /** Stops all sending and autosaving. Save first. */
+  close(): Promise<void>;
+};
+
+/** The runner starts at its first `wake` or `setConnected`. */
+export async function openAccount(device: Device, credentials: Credentials): Promise<Account> {
+  const { storage, clock, warn } = device;
+  const { user, serverUrl } = credentials;
+  let { token } = credentials;
+
+  const media = device.openMediaFolder(user.id);
+  const store = await openAccountStore(storage, user, { ...device, media });
+  const api = new ServerApi({ transport: device.createTransport(media), clock, serverUrl, token: () => token });
+  const refresh = refreshing(api, store);
+  const runner = new OutboxRunner({ clock, api, storage: store.ledger, refresh, needsSignIn: !token, warn });
+  const stopWatchingProfile = store.profile.state.subscribe(({ unsent }, before) => {
+    if (unsent !== before.unsent && Object.keys(unsent).length > 0) void runner.wake();
+  });
+
+  return {
+    ...store,
+    api,
+    runner,
+    async fetchMedia(attachment, onProgress) {
+      const remoteKey = store.files.remoteKeyOf(attachment);
+      if (remoteKey && !(await store.ledger.hasFile(attachment)))
+        await api.download(attachment, remoteKey, { onProgress });
+      const uri = await media.uriOf(mediaFileName(attachment));
+      if (!uri) throw new Error('This file is no longer on the phone, and never reached the server.');
+      return uri;
+    },
+    renewToken(fresh) {
+      token = fresh;
+      return runner.signedInAgain();
+    },
+    async close() {
+      stopWatchingProfile();
+      await runner.stop();
+      store.desk.stopAutosaving();
+    },
+  };
+}

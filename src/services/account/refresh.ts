@@ -1,0 +1,27 @@
+import type { RefreshStep } from '../../outbox/ports';
+import type { ServerApi } from '../api/serverApi';
+import type { AccountStore } from '../store/accountStore';
+
+/** Brings the user record and the logs up to date, one request or two at a time so that a Submit can cut in. */
+export function refreshing(api: ServerApi, { profile, serverChanges }: AccountStore): RefreshStep {
+  let midway = false;
+
+  return async (options) => {
+    const { unsent } = profile.state.getState();
+    if (Object.keys(unsent).length > 0) await profile.accept(await api.changeUser(unsent, options), unsent);
+    else if (!midway) await profile.accept(await api.user(options), unsent);
+
+    const behindId = serverChanges.nextToCatchUp();
+    if (behindId) {
+      const log = await api.log(behindId, options);
+      const logs = typeof log === 'string' ? [] : [log];
+      await serverChanges.apply({ logs, deleted: log === 'deleted' ? [behindId] : [], caughtUp: [behindId] });
+      midway = true;
+    } else {
+      const page = await api.changesSince(serverChanges.cursor(), options);
+      await serverChanges.apply(page);
+      midway = page.more;
+    }
+    return midway;
+  };
+}

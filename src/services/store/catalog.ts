@@ -1,0 +1,76 @@
+import { createStore } from 'zustand/vanilla';
+
+import { shiftKey } from '../../rules/names';
+import type { LogStatus, Shift } from '../../rules/vocabulary';
+import type { LogOutline } from './formats';
+import type { LogShelves } from './logShelves';
+import { outlineOf } from './outline';
+
+/** `lastError` is set while any revision of the log stands refused. */
+export type LogSummary = LogOutline & { status: LogStatus; lastError?: string };
+
+const SHIFT_RANKS: Record<Shift, number> = { day: 0, other: 1, night: 2 };
+
+function descending(a: string, b: string): number {
+  return a === b ? 0 : a < b ? 1 : -1;
+}
+
+function newestFirst(a: LogSummary, b: LogSummary): number {
+  return (
+    descending(a.date, b.date) || SHIFT_RANKS[b.shift] - SHIFT_RANKS[a.shift] || descending(a.updatedAt, b.updatedAt)
+  );
+}
+
+/** The list of logs with their status. It is never stored: it follows from the shelves. */
+export class Catalog {
+  /** Newest first. */
+  readonly state = createStore<readonly LogSummary[]>(() => []);
+  private readonly byId = new Map<string, LogSummary>();
+
+  constructor(private readonly shelves: LogShelves) {
+    this.refresh([...shelves.copies.logIds(), ...[...shelves.filed.outlines()].map((outline) => outline.id)]);
+  }
+
+  summary(logId: string): LogSummary | undefined {
+    return this.byId.get(logId);
+  }
+
+  /** Another log of the same site, date and shift. */
+  duplicateOf(logId: string, log: { site: string; date: string; shift: Shift }): LogSummary | undefined {
+    if (log.site.trim() === '') return undefined;
+    const key = shiftKey(log);
+    return this.state
+      .getState()
+      .find((other) => other.date === log.date && other.id !== logId && shiftKey(other) === key);
+  }
+
+  refresh(logIds: readonly string[]): void {
+    let changed = false;
+    for (const logId of logIds) {
+      const before = this.byId.get(logId);
+      const summary = this.summarise(logId);
+      if (before ? JSON.stringify(before) === JSON.stringify(summary) : !summary) continue;
+      if (summary) this.byId.set(logId, summary);
+      else this.byId.delete(logId);
+      changed = true;
+    }
+    if (changed) this.state.setState([...this.byId.values()].sort(newestFirst), true);
+  }
+
+  private summarise(id: string): LogSummary | undefined {
+    const { copies, queue, filed } = this.shelves;
+    if (queue.isDeleting(id)) return undefined;
+
+    const copy = copies.latest(id);
+    if (!copy) {
+      const outline = filed.outline(id);
+      return outline && { ...outline, status: 'submitted' };
+    }
+
+    const submit = queue.submitOf(copy);
+    const lastError = queue.submitsOf(id).find((item) => item.failure)?.failure?.message;
+    const revision = Math.max(copy.revision, (submit?.terms?.base ?? filed.revision(id)) + 1);
+    const status = !submit ? 'draft' : lastError === undefined ? 'queued' : 'failed';
+    return { ...outlineOf(copy.form, { id, revision, updatedAt: copy.updatedAt }), status, lastError };
+  }
+}
