@@ -1,4 +1,4 @@
-import { deleteAsync, getInfoAsync } from 'expo-file-system/legacy';
+import { deleteAsync, getFreeDiskStorageAsync, getInfoAsync } from 'expo-file-system/legacy';
 
 /** Undefined when there is no such file. */
 export async function fileSize(uri: string): Promise<number | undefined> {
@@ -8,4 +8,9 @@ export async function fileSize(uri: string): Promise<number | undefined> {
 
 export function discardFile(uri: string): Promise<void> {
   return deleteAsync(uri, { idempotent: true });
+}
+
+/** Undefined when the system will not say. */
+export function freeBytes(): Promise<number | undefined> {
+  return getFreeDiskStorageAsync().catch(() => undefined);
 }

@@ -11,3 +11,8 @@ export async function fileSize(uri: string): Promise<number | undefined> {
 export async function discardFile(uri: string): Promise<void> {
   URL.revokeObjectURL(uri);
 }
+
+export async function freeBytes(): Promise<number | undefined> {
+  const { quota, usage = 0 } = await navigator.storage.estimate();
+  return quota === undefined ? undefined : quota - usage;
+}

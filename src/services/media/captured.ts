@@ -1,0 +1,21 @@
+import type { MediaKind } from '../../rules/vocabulary';
+
+/** A file fresh from the camera, the library or the microphone, still where the system left it. */
+export type Captured = { uri: string; kind: MediaKind; mimeType: string; durationSec?: number };
+
+export type PickSource = 'camera' | 'library' | 'video';
+
+export type Sensor = 'camera' | 'microphone';
+
+export type OpenMicrophone = {
+  /** `live` turns false when the system takes the microphone away. */
+  read(): Promise<{ live: boolean; seconds: number }>;
+  /** Finishes the file. Undefined when no sound had come yet. */
+  close(): Promise<Pick<Captured, 'uri' | 'mimeType'> | undefined>;
+};
+
+export class AccessDenied extends Error {
+  constructor(readonly sensor: Sensor) {
+    super(`Access to the ${sensor} is turned off`);
+  }
+}

@@ -1,0 +1,37 @@
+import { Audio } from 'expo-av';
+
+import type { OpenMicrophone } from './captured';
+import { discardFile } from './localFiles';
+
+// AAC in .m4a plays on every phone and office computer. Ten minutes of speech at this rate are under 4 MB.
+const SPEECH = { extension: '.m4a', sampleRate: 44_100, numberOfChannels: 1, bitRate: 48_000 };
+
+const OPTIONS: Audio.RecordingOptions = {
+  android: { ...SPEECH, outputFormat: Audio.AndroidOutputFormat.MPEG_4, audioEncoder: Audio.AndroidAudioEncoder.AAC },
+  ios: { ...SPEECH, outputFormat: Audio.IOSOutputFormat.MPEG4AAC, audioQuality: Audio.IOSAudioQuality.MEDIUM },
+  web: {},
+};
+
+export async function openMicrophone(): Promise<OpenMicrophone> {
+  await Audio.setAudioModeAsync({ allowsRecordingIOS: true, playsInSilentModeIOS: true });
+  const { recording } = await Audio.Recording.createAsync(OPTIONS);
+  const uri = recording.getURI()!;
+
+  return {
+    async read() {
+      const { isRecording, durationMillis } = await recording.getStatusAsync();
+      return { live: isRecording, seconds: durationMillis / 1000 };
+    },
+    async close() {
+      try {
+        await recording.stopAndUnloadAsync();
+        return { uri, mimeType: 'audio/mp4' };
+      } catch (error) {
+        // Android's answer to a stop that comes before any sound.
+        if ((error as { code?: string }).code !== 'E_AUDIO_NODATA') throw error;
+        await discardFile(uri);
+        return undefined;
+      }
+    },
+  };
+}

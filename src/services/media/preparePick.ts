@@ -1,0 +1,34 @@
+import { LIMITS } from '../../rules/limits';
+import { mediaExtension } from '../../rules/mediaTypes';
+import type { Captured } from './captured';
+import { discardFile } from './localFiles';
+import { reducePhoto } from './reducePhoto';
+
+// A camera that stops itself at the cap runs a little over it.
+const OVERRUN_SECONDS = 2;
+
+/** Makes what the picker gave fit to attach, or discards it and says why it is not. */
+export async function preparePick(picked: Captured): Promise<Captured> {
+  if (picked.kind === 'photo') {
+    try {
+      return { uri: await reducePhoto(picked.uri), kind: 'photo', mimeType: 'image/jpeg' };
+    } catch (cause) {
+      throw new Error('That file could not be read as a photo. Take it again, or choose another.', { cause });
+    } finally {
+      await discardFile(picked.uri);
+    }
+  }
+  const problem = videoProblem(picked);
+  if (!problem) return picked;
+  await discardFile(picked.uri);
+  throw new Error(problem);
+}
+
+function videoProblem({ mimeType, durationSec = 0 }: Captured): string | undefined {
+  if (!mimeType.startsWith('video/') || !mediaExtension(mimeType))
+    return 'A video must be an MP4, MOV, WebM or 3GP file.';
+  // Some Android cameras ignore the cap that they are given.
+  if (durationSec > LIMITS.videoSeconds + OVERRUN_SECONDS)
+    return 'A video can be at most 2 minutes. Record a shorter one.';
+  return undefined;
+}

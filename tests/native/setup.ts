@@ -1,0 +1,42 @@
+import { afterAll, beforeEach, jest } from '@jest/globals';
+
+import { killApp, phone, resetPhone, scrapPhone } from './fakes/phone';
+import { FakeXMLHttpRequest } from './fakes/xmlHttpRequest';
+
+jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('./fakes/asyncStorage'));
+jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', () =>
+  jest.requireActual('./fakes/netInfo'),
+);
+jest.mock('expo-av', () => jest.requireActual('./fakes/av'));
+jest.mock('expo-background-task', () => jest.requireActual('./fakes/backgroundTask'));
+jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-file-system', () => jest.requireActual('./fakes/fileSystem'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./fakes/legacyFileSystem'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./fakes/imageManipulator'));
+jest.mock('expo-image-picker', () => jest.requireActual('./fakes/imagePicker'));
+jest.mock('expo-keep-awake', () => jest.requireActual('./fakes/keepAwake'));
+jest.mock('expo-secure-store', () => jest.requireActual('./fakes/secureStore'));
+jest.mock('expo-task-manager', () => jest.requireActual('./fakes/backgroundTask'));
+jest.mock('react-native/Libraries/AppState/AppState', () => jest.requireActual('./fakes/appState'));
+
+globalThis.XMLHttpRequest = FakeXMLHttpRequest;
+globalThis.fetch = async (url) => {
+  phone.strayRequests.push(String(url));
+  throw new TypeError('Network request failed');
+};
+
+// A killed app's timers die with it.
+for (const name of ['setTimeout', 'setInterval']) {
+  const start = globalThis[name];
+  globalThis[name] = Object.assign((...parameters) => {
+    const timer = start(...parameters);
+    phone.timers.add(timer);
+    return timer;
+  }, start);
+}
+
+beforeEach(resetPhone);
+afterAll(() => {
+  killApp();
+  scrapPhone();
+});
