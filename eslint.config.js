@@ -47,7 +47,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['App.tsx', 'index.ts', '{src,server,sim}/**/*.{ts,tsx}'],
+    files: ['App.tsx', 'index.ts', '{src,server}/**/*.{ts,tsx}'],
     languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',

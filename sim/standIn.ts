@@ -1,0 +1,158 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { emailRequestSchema, type EmailRequest } from '../src/rules/email';
+import { attachmentsOf, logSchema, type Attachment, type DailyLog, type StoredLog } from '../src/rules/log';
+import { shiftKey } from '../src/rules/names';
+import { userChangesSchema, type User } from '../src/rules/user';
+import { ERROR_STATUSES, writeTermsSchema, type ErrorCode, type ErrorDetails } from '../src/rules/wire';
+import { jsonReply, type Backend, type ServerReply, type ServerRequest } from './backend';
+
+export const STAND_IN_ACCOUNT = { email: 'supervisor@mine.example', password: 'stand-in password' };
+const TOKEN = 'stand-in-token';
+
+type History = {
+  revisions: { log: DailyLog; receivedAt: string }[];
+  revision: number;
+  deleted: boolean;
+  change: number;
+};
+
+export function errorReply(code: ErrorCode, more: Partial<ErrorDetails> = {}, headers = {}): ServerReply {
+  return jsonReply(ERROR_STATUSES[code], { error: { code, message: `The server said: ${code}.`, ...more } }, headers);
+}
+
+/** A test stand-in for the server: one fixed user, everything in memory. The contract tests hold it to the real one. */
+export class StandIn {
+  /** Set this to refuse, fail or answer 401 on demand. */
+  answerWith: (request: ServerRequest) => ErrorCode | undefined = () => undefined;
+  readonly emails = new Map<string, EmailRequest>();
+  readonly media = new Map<string, { logId: string; bytes: Buffer }>();
+  readonly histories = new Map<string, History>();
+  user: User = {
+    id: '00000000-0000-4000-8000-000000000001',
+    email: STAND_IN_ACCOUNT.email,
+    companyName: '',
+    defaultRecipients: [],
+    defaultUnit: 't',
+    adsRemoved: false,
+    subscription: 'none',
+    subscriptionExpiresAt: null,
+  };
+  private changes = 0;
+
+  readonly backend: Backend = async (request) => {
+    const demanded = this.answerWith(request);
+    return demanded ? errorReply(demanded) : this.route(request);
+  };
+
+  private route({ method, path, headers, body, upload }: ServerRequest): ServerReply {
+    const { pathname, searchParams } = new URL(path, 'http://stand-in');
+    const [, resource, id = ''] = pathname.split('/');
+    const json: unknown = body && JSON.parse(body);
+
+    if (pathname === '/health') return jsonReply(200, { ok: true });
+    if (pathname === '/auth/login') {
+      const known = isDeepStrictEqual(json, STAND_IN_ACCOUNT);
+      return known ? jsonReply(200, { token: TOKEN, user: this.user }) : errorReply('unauthorized');
+    }
+    if (headers.authorization !== `Bearer ${TOKEN}`) return errorReply('unauthorized');
+    if (pathname === '/auth/logout') return jsonReply(200, { ok: true });
+    if (resource === 'me') return jsonReply(200, Object.assign(this.user, userChangesSchema.parse(json ?? {})));
+    if (resource === 'email') return this.email(json);
+    if (resource === 'media') return upload ? this.upload(upload) : this.download(id);
+    if (method === 'PUT') return this.write(json, Object.fromEntries(searchParams));
+    if (method === 'DELETE') return this.remove(id);
+    return id ? this.read(id) : this.changesSince(Number(searchParams.get('cursor')));
+  }
+
+  private current(id: string): StoredLog | undefined {
+    const history = this.histories.get(id);
+    const log = history?.deleted ? undefined : history?.revisions.at(-1)?.log;
+    const withKey = (file: Attachment): Attachment =>
+      file.omitted ? file : Object.assign({ remoteKey: file.id }, file);
+    return (
+      log && { ...log, issues: log.issues.map((issue) => ({ ...issue, attachments: issue.attachments.map(withKey) })) }
+    );
+  }
+
+  private read(id: string): ServerReply {
+    const { deleted, revision } = this.histories.get(id) ?? {};
+    const log = this.current(id);
+    return log ? jsonReply(200, log) : errorReply(deleted ? 'deleted' : 'not_found', { revision });
+  }
+
+  private changesSince(cursor: number): ServerReply {
+    const changed = [...this.histories].filter(([, { change }]) => change > cursor).map(([id]) => id);
+    const logs = changed.flatMap((id) => this.current(id) ?? []);
+    const deleted = changed.filter((id) => !this.current(id));
+    return jsonReply(200, { logs, deleted, cursor: String(this.changes), more: false });
+  }
+
+  private upload({ fields, bytes, cutAt }: NonNullable<ServerRequest['upload']>): ServerReply {
+    const { attachmentId = '', logId = '' } = fields;
+    if (cutAt !== undefined) return errorReply('unavailable');
+    this.media.set(attachmentId, { logId, bytes });
+    return jsonReply(200, { remoteKey: attachmentId, attachmentId, sizeBytes: bytes.length });
+  }
+
+  private download(remoteKey: string): ServerReply {
+    const bytes = this.media.get(remoteKey)?.bytes;
+    return bytes ? { status: 200, headers: {}, bytes } : errorReply('not_found');
+  }
+
+  private missingMedia(log: Pick<DailyLog, 'issues'>): ServerReply | undefined {
+    const missing = attachmentsOf(log).filter((file) => !file.omitted && !this.media.has(file.id));
+    return missing.length > 0 ? errorReply('media_missing', { attachmentIds: missing.map(({ id }) => id) }) : undefined;
+  }
+
+  private write(json: unknown, query: object): ServerReply {
+    const log = logSchema.safeParse(json).data;
+    if (!log) return errorReply('invalid');
+    const { base, restore, replaces, replacesRevision } = writeTermsSchema.parse(query);
+    const { id, revision } = log;
+    const history = this.histories.get(id) ?? { revisions: [], revision: 0, deleted: false, change: 0 };
+
+    const isNext = revision > history.revision && history.revision <= (base ?? Infinity);
+    if (history.deleted && !(restore && isNext && base === history.revision)) return this.read(id);
+    const earlier = history.revisions.find((entry) => isDeepStrictEqual(entry.log, log));
+    if (earlier) return jsonReply(200, { id, revision, receivedAt: earlier.receivedAt });
+    if (!isNext) return errorReply('revision_conflict', { current: this.current(id) });
+
+    const others = [...this.histories.keys()].flatMap((other) => (other === id ? [] : (this.current(other) ?? [])));
+    const holder = others.find((other) => shiftKey(other) === shiftKey(log));
+    if (holder && (holder.id !== replaces || holder.revision !== replacesRevision)) {
+      return errorReply('duplicate_log', { current: holder });
+    }
+    const refusal = this.missingMedia(log);
+    if (refusal) return refusal;
+
+    if (holder) this.markDeleted(holder.id);
+    const receivedAt = new Date().toISOString();
+    const revisions = [...history.revisions, { log, receivedAt }];
+    this.histories.set(id, { revisions, revision, deleted: false, change: ++this.changes });
+    return jsonReply(200, { id, revision, receivedAt });
+  }
+
+  private markDeleted(id: string): void {
+    const revision = this.histories.get(id)?.revision ?? 0;
+    this.histories.set(id, { revisions: [], revision, deleted: true, change: ++this.changes });
+  }
+
+  private remove(id: string): ServerReply {
+    this.markDeleted(id);
+    for (const [key, { logId }] of this.media) if (logId === id) this.media.delete(key);
+    return jsonReply(200, { id, deleted: true });
+  }
+
+  private email(json: unknown): ServerReply {
+    const request = emailRequestSchema.safeParse(json).data;
+    if (!request) return errorReply('invalid');
+    if (!this.emails.has(request.id)) {
+      const log = request.draft ?? this.current(request.logId);
+      const refusal = log ? this.missingMedia(log) : this.read(request.logId);
+      if (refusal) return refusal;
+      this.emails.set(request.id, request);
+    }
+    return jsonReply(200, { id: request.id, delivery: 'folder', rejected: [] });
+  }
+}
