@@ -5,7 +5,11 @@ export async function readBlob(uri: string): Promise<Blob> {
 }
 
 export async function fileSize(uri: string): Promise<number | undefined> {
-  return (await readBlob(uri)).size;
+  // A revoked address fails like a network error.
+  return readBlob(uri).then(
+    (blob) => blob.size,
+    () => undefined,
+  );
 }
 
 export async function discardFile(uri: string): Promise<void> {

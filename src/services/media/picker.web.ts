@@ -24,7 +24,7 @@ function chooseFile(source: PickSource): Promise<File | undefined> {
     input.onchange = input.oncancel = () => resolve(input.files?.[0]);
     // A long wait at the permission prompt uses up the tap, and the browser would ignore this click.
     if (navigator.userActivation.isActive) input.click();
-    else reject(new Error('Access is allowed now. Tap the button once more.'));
+    else reject(new Error('The browser needs one more tap. Try that button again.'));
   }).finally(() => input.remove());
 }
 

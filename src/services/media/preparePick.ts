@@ -1,7 +1,7 @@
 import { LIMITS } from '../../rules/limits';
 import { mediaExtension } from '../../rules/mediaTypes';
 import type { Captured } from './captured';
-import { discardFile } from './localFiles';
+import { discardFile, fileSize } from './localFiles';
 import { reducePhoto } from './reducePhoto';
 
 // A camera that stops itself at the cap runs a little over it.
@@ -18,17 +18,19 @@ export async function preparePick(picked: Captured): Promise<Captured> {
       await discardFile(picked.uri);
     }
   }
-  const problem = videoProblem(picked);
+  const problem = await videoProblem(picked);
   if (!problem) return picked;
   await discardFile(picked.uri);
   throw new Error(problem);
 }
 
-function videoProblem({ mimeType, durationSec = 0 }: Captured): string | undefined {
+async function videoProblem({ uri, mimeType, durationSec = 0 }: Captured): Promise<string | undefined> {
   if (!mimeType.startsWith('video/') || !mediaExtension(mimeType))
     return 'A video must be an MP4, MOV, WebM or 3GP file.';
   // Some Android cameras ignore the cap that they are given.
   if (durationSec > LIMITS.videoSeconds + OVERRUN_SECONDS)
     return 'A video can be at most 2 minutes. Record a shorter one.';
+  if (((await fileSize(uri)) ?? 0) > LIMITS.fileBytes)
+    return 'An attachment can be at most 200 MB. Record a shorter video.';
   return undefined;
 }

@@ -6,7 +6,7 @@ import { storedLogSchema } from '../../rules/log';
 import type { LogForm } from '../../rules/logForm';
 import { employeeSchema, plannedShiftSchema } from '../../rules/roster';
 import { userChangesSchema, userSchema } from '../../rules/user';
-import { ISSUE_TYPES, MEDIA_KINDS, SEVERITIES, SHIFTS, UNITS } from '../../rules/vocabulary';
+import { ISSUE_TYPES, SEVERITIES, SHIFTS, UNITS } from '../../rules/vocabulary';
 import { emailReplySchema, writeTermsSchema } from '../../rules/wire';
 
 // The shape of every stored record. A change here that old records would not pass needs a new format and a migration.
@@ -136,9 +136,7 @@ export const preferencesRecord = z.object({
   recentRecipients: z.array(text),
   emailOnSubmit: z.boolean(),
   /** Where the picture belongs, should the system end the app while the camera is open. */
-  pendingCapture: z
-    .object({ logId: text, issueId: text, kind: z.enum(MEDIA_KINDS).optional(), newIssue: z.boolean().optional() })
-    .optional(),
+  pendingCapture: z.object({ logId: text, issueId: text, newIssue: z.boolean().optional() }).optional(),
 });
 
 export const sessionRecord = z.object({

@@ -23,7 +23,7 @@ export function exchange<Body>(
     transformResponse: [],
     validateStatus: null,
     onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
-    onDownloadProgress: () => onProgress(1),
+    onDownloadProgress: ({ progress }) => onProgress(request.responseType === 'blob' ? (progress ?? 0) : 1),
   });
 }
 

@@ -59,7 +59,9 @@ async function download(
   scratchUri: string,
   folder: MediaFolder,
 ): Promise<HttpReply> {
-  const task = createDownloadResumable(url, scratchUri, { headers, sessionType }, () => onProgress(1));
+  const task = createDownloadResumable(url, scratchUri, { headers, sessionType }, (progress) =>
+    onProgress(progress.totalBytesWritten / sizeBytes),
+  );
   const result = await untilAborted(signal, task, () => task.downloadAsync());
   if (result.status !== 200) return replyOf(result, await readAsStringAsync(scratchUri));
   requireWholeDownload(await fileSize(scratchUri), sizeBytes);

@@ -1,0 +1,6 @@
+import type { IssueRow } from './logForm';
+
+export function blankIssue(id: string, now: number): IssueRow {
+  const createdAt = new Date(now).toISOString();
+  return { id, title: '', type: 'other', severity: 'med', description: '', createdAt, attachments: [] };
+}
