@@ -5,9 +5,11 @@ import { openContext, type ServerContext } from './context';
 import { requireSignIn } from './http/authentication';
 import { answerBrokenRequest, noSuchAddress, sendError } from './http/errorReplies';
 import { acceptJson } from './http/jsonBody';
-import type { Mailer } from './mail/mailer';
+import { openMailer, type Mailer } from './mail/mailer';
 import { authRoutes } from './routes/auth';
+import { emailRoutes } from './routes/email';
 import { healthRoutes } from './routes/health';
+import { linkRoutes } from './routes/links';
 import { logRoutes } from './routes/logs';
 import { meRoutes } from './routes/me';
 import { mediaRoutes } from './routes/media';
@@ -59,8 +61,8 @@ export async function createApp(settings: Settings, overrides: AppOverrides = {}
   // Gives replies `sendFile`.
   app.register(files, { serve: false });
 
-  const open: Routes[] = [healthRoutes, authRoutes, webRoutes];
-  const signedIn: Routes[] = [meRoutes, mediaRoutes, logRoutes];
+  const open: Routes[] = [healthRoutes, authRoutes, linkRoutes, webRoutes];
+  const signedIn: Routes[] = [meRoutes, mediaRoutes, logRoutes, emailRoutes(overrides.mailer ?? openMailer(settings))];
   for (const routes of [...open, ...signedIn]) {
     app.register(async (scope) => {
       if (signedIn.includes(routes)) requireSignIn(scope, context);

@@ -2,10 +2,11 @@ import { sql } from 'kysely';
 
 import { OperatorError } from '../errors';
 import { accountsLogsMedia } from './migrations/001-accounts-logs-media';
+import { emailsLinks } from './migrations/002-emails-links';
 import type { Database } from './tables';
 
 /** In order of their numbers, each a list of statements that both databases accept. Only ever add to the end. */
-const MIGRATIONS: string[][] = [accountsLogsMedia];
+const MIGRATIONS: string[][] = [accountsLogsMedia, emailsLinks];
 
 /** Applies what is missing, all or nothing. `lock` keeps out other servers that start at the same moment. */
 export async function migrate(db: Database, lock?: string): Promise<void> {

@@ -47,6 +47,9 @@ export type Tables = {
   media: MediaRow;
   /** The attachments that any kept revision of a log names. */
   media_uses: { account_id: string; attachment_id: string; log_id: string };
+  /** `claim` names the try that is sending it. `progress` is JSON, set once anyone has the message. */
+  emails: { account_id: string; id: string; claim: string | null; claimed_at: number; progress: string | null };
+  links: { token_hash: string; account_id: string; log_id: string; attachment_id: string; expires_at: number };
 };
 
 /** The database, or a transaction on it. */

@@ -10,7 +10,7 @@ import { bodyOf, type MediaLinks } from './body';
 import type { OutgoingMail } from './mailer';
 
 export type MailContents = Pick<OutgoingMail, 'subject' | 'text' | 'html' | 'attachments'>;
-type Materials = { links: MediaLinks; loadPhoto: PhotoLoader; date: Date };
+type Makings = { links: MediaLinks; loadPhoto: PhotoLoader; date: Date };
 
 // With base64's third and its line ends on top, this stays under 15 MB.
 const MOST_BYTES = 10_500_000;
@@ -21,7 +21,7 @@ const PHOTO_ROOM = 10_000_000;
 export async function contentsOf(
   source: ReportSource,
   { subject, attachFiles }: EmailOptions,
-  { links, loadPhoto, date }: Materials,
+  { links, loadPhoto, date }: Makings,
 ): Promise<MailContents> {
   const report = reportOf(source);
   const body = bodyOf(report, links);

@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 export type Family = 'text' | 'chinese' | 'emoji';
 export type Weight = 'normal' | 'bold';
@@ -11,7 +12,7 @@ let opened: Fonts | undefined;
 /** Parsed once and shared by all documents: parsing costs more than the rest of a small report. */
 export function reportFonts(): Fonts {
   if (opened) return opened;
-  const open = (path: string): Font => openSync(path) as Font;
+  const open = (path: string): Font => create(readFileSync(path)) as Font;
   const chinese = open(join(dirname(require.resolve('@embedpdf/fonts-sc')), '../fonts/NotoSansHans-Regular.otf'));
   const emoji = open(require.resolve('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf'));
   opened = {

@@ -14,6 +14,7 @@ const PHOTO_GAP = 11;
 const PHOTO_BOX: [number, number] = [(PAGE_WIDTH - PHOTO_GAP) / 2, 210];
 // Text up to about a third of a page moves to the next page whole, with its heading.
 const LINES_KEPT_TOGETHER = 18;
+const ROWS_KEPT_TOGETHER = 10;
 
 const RULED: CustomTableLayout = {
   vLineWidth: () => 0,
@@ -39,6 +40,7 @@ function tableOf(heading: string, { columns, rows, totals }: ReportTable): Conte
   const names = columns.map(({ name }) => name);
   return {
     layout: RULED,
+    unbreakable: rows.length + totals.length <= ROWS_KEPT_TOGETHER,
     table: {
       widths,
       headerRows: 2,

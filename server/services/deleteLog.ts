@@ -6,7 +6,7 @@ import { removeMediaFiles, type StoredFile } from './mediaFiles';
 import { recordChange } from './storedLogs';
 
 /** The tables whose rows go with their log. */
-const PARTS_OF_A_LOG = ['revisions', 'media_uses'] as const;
+const PARTS_OF_A_LOG = ['revisions', 'media_uses', 'links'] as const;
 
 /** Gives the files that no other log needs. */
 async function eraseLog(db: Database, accountId: string, logId: string): Promise<StoredFile[]> {

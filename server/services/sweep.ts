@@ -46,5 +46,6 @@ export async function sweep(context: ServerContext): Promise<void> {
     await removeStrayFiles(context, id);
   }
   await db.deleteFrom('sessions').where('expires_at', '<', now()).execute();
+  await db.deleteFrom('links').where('expires_at', '<', now()).execute();
   await db.deleteFrom('rate_limits').where('resets_at', '<', now()).execute();
 }

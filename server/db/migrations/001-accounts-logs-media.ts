@@ -1,4 +1,4 @@
-const OWNER = 'account_id text not null references accounts (id) on delete cascade';
+export const OWNER = 'account_id text not null references accounts (id) on delete cascade';
 
 export const accountsLogsMedia: string[] = [
   `create table accounts (
