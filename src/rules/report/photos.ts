@@ -16,7 +16,7 @@ function edgeFor(count: number): number {
 }
 
 /** Every issue's first photo before any issue's second, so that none goes unillustrated for another's sake. */
-function photosByTurn({ issues }: Report): Evidence[] {
+export function photosByTurn({ issues }: Report): Evidence[] {
   return issues
     .flatMap((issue) => issue.evidence.filter((file) => file.kind === 'photo').map((photo, turn) => ({ photo, turn })))
     .sort((a, b) => a.turn - b.turn)

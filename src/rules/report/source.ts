@@ -1,9 +1,9 @@
 import type { DraftLog } from '../log';
+import type { LogStatus } from '../vocabulary';
 
 /** What every report is made from, on the phone and on the server. */
 export type ReportSource = {
   log: DraftLog;
-  /** Neither submitted nor queued. */
   isDraft: boolean;
   companyName: string;
   /** The supervisor's email address. */
@@ -11,3 +11,8 @@ export type ReportSource = {
 };
 
 export const DRAFT_MARK = 'DRAFT';
+
+/** Whether a log of that status is reported as a draft. A Failed one is, since the server never took it. */
+export function countsAsDraft(status: LogStatus): boolean {
+  return status !== 'queued' && status !== 'submitted';
+}

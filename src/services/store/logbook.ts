@@ -7,6 +7,7 @@ import { formOf, type LogForm } from '../../rules/logForm';
 import { mediaFileName, mediaType } from '../../rules/mediaTypes';
 import { maySubmit } from '../../rules/quota';
 import { checked } from '../../rules/checked';
+import { countsAsDraft } from '../../rules/report/source';
 import type { LogSummary } from './catalog';
 import type { LogParts } from './logParts';
 import type { Profile } from './profile';
@@ -169,7 +170,7 @@ export class Logbook {
       if (!form) throw new Error(GONE);
 
       const { status = 'draft', revision = 1 } = catalog.summary(logId) ?? {};
-      const draft = status === 'queued' || status === 'submitted' ? undefined : form;
+      const draft = countsAsDraft(status) ? form : undefined;
       const copy = copies.latest(logId);
       if (draft) checked(draftLogSchema, draftOf(draft, { id: logId, revision }));
       if (draft && copy && !queue.submitOf(copy)) await copies.save(Object.assign(copy, { emailed: true }));

@@ -1,0 +1,70 @@
+import { useEffect, useState } from 'react';
+
+import { draftOf } from '../rules/formReview';
+import { attachmentsOf } from '../rules/log';
+import type { LogForm } from '../rules/logForm';
+import { mediaFileName } from '../rules/mediaTypes';
+import type { ReportFormat } from '../rules/report/fileName';
+import { countsAsDraft } from '../rules/report/source';
+import { systemClock } from '../services/clock';
+import { exportReport, type ExportResult, type Locate } from '../services/export/exportReport';
+import { messageOf } from '../utils/messageOf';
+import { useAccount, type Account } from './account';
+
+export { SHARE_LABEL } from '../services/export/outlets';
+
+const DOWNLOAD_WAIT_MS = 15_000;
+
+/** Photos that only the server has are fetched, but a poor link holds the export up only so long. */
+function photoFinder(account: Account, form: LogForm): Locate {
+  // Only the form knows a file's key on the server.
+  const stored = new Map(attachmentsOf(form).map((file) => [file.id, file]));
+  const deadline = systemClock.elapsed() + DOWNLOAD_WAIT_MS;
+  return async (photo) => {
+    const local = await account.media.uriOf(mediaFileName(photo));
+    const waitMs = deadline - systemClock.elapsed();
+    if (local || waitMs <= 0) return local;
+    return new Promise((resolve, reject) => {
+      const stopWaiting = systemClock.after(waitMs, () => resolve(undefined));
+      account
+        .fetchMedia(stored.get(photo.id) ?? photo)
+        .then(resolve, reject)
+        .finally(stopWaiting);
+    });
+  };
+}
+
+export async function exportLog(account: Account, logId: string, format: ReportFormat): Promise<ExportResult> {
+  const form = await account.logs.read(logId);
+  if (!form) throw new Error('This log is no longer on the phone.');
+  const { status = 'draft', revision = 1 } = account.catalog.summary(logId) ?? {};
+  const { companyName, email } = account.profile.state.getState().user;
+  const log = draftOf(form, { id: logId, revision });
+  return exportReport(
+    { log, isDraft: countsAsDraft(status), companyName, filedBy: email },
+    format,
+    photoFinder(account, form),
+  );
+}
+
+type Outcome = Partial<ExportResult> & { error?: string };
+
+/** Makes the file when mounted and when the format changes. Until then there is neither `file` nor `error`. */
+export function useExport(logId: string, format: ReportFormat): Outcome & { retry(): void } {
+  const account = useAccount();
+  const [outcome, setOutcome] = useState<Outcome>({});
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    let isWanted = true;
+    void exportLog(account, logId, format)
+      .catch((error: unknown) => ({ error: messageOf(error) }))
+      .then((result) => isWanted && setOutcome(result));
+    return () => {
+      isWanted = false;
+      setOutcome({});
+    };
+  }, [account, logId, format, attempt]);
+
+  return { ...outcome, retry: () => setAttempt(attempt + 1) };
+}
