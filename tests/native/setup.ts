@@ -3,6 +3,7 @@ import { afterAll, beforeEach, jest } from '@jest/globals';
 import { killApp, phone, resetPhone, scrapPhone } from './fakes/phone';
 import { FakeXMLHttpRequest } from './fakes/xmlHttpRequest';
 
+jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
 jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('./fakes/asyncStorage'));
 jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', () =>
   jest.requireActual('./fakes/netInfo'),
@@ -15,6 +16,8 @@ jest.mock('expo-file-system/legacy', () => jest.requireActual('./fakes/legacyFil
 jest.mock('expo-image-manipulator', () => jest.requireActual('./fakes/imageManipulator'));
 jest.mock('expo-image-picker', () => jest.requireActual('./fakes/imagePicker'));
 jest.mock('expo-keep-awake', () => jest.requireActual('./fakes/keepAwake'));
+jest.mock('expo-print', () => jest.requireActual('./fakes/print'));
+jest.mock('expo-sharing', () => jest.requireActual('./fakes/sharing'));
 jest.mock('expo-secure-store', () => jest.requireActual('./fakes/secureStore'));
 jest.mock('expo-task-manager', () => jest.requireActual('./fakes/backgroundTask'));
 jest.mock('react-native/Libraries/AppState/AppState', () => jest.requireActual('./fakes/appState'));

@@ -1,0 +1,152 @@
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+
+import { appModule, attachmentsIn, beginLog, serveThisFile } from './app';
+import { cacheUri, documentsUri, filesUnder } from './fakes/disk';
+import { photoAsset, videoAsset } from './fakes/imagePicker';
+import { isIos, phone, setAppState } from './fakes/phone';
+
+const server = serveThisFile();
+const PATIENCE = { timeout: 30_000 };
+let account, target, library, screen;
+
+const see = (text) => screen.findByText(text, {}, PATIENCE);
+const eventually = (check) => library.waitFor(check, PATIENCE);
+const attached = () => attachmentsIn(account, target.logId);
+
+async function tap(name) {
+  const button = await screen.findByRole('button', { name, disabled: false }, PATIENCE);
+  await library.act(async () => library.fireEvent.press(button));
+}
+
+async function record(seconds) {
+  await tap('Audio');
+  await tap('Record');
+  await see('Recording');
+  phone.recorder.seconds = seconds;
+}
+
+beforeEach(async () => {
+  account = await server.signIn();
+  target = await beginLog(account);
+  await account.logs.save(target.logId);
+
+  // Each launch has its own React.
+  const { createElement: element } = jest.requireActual('react');
+  const { SafeAreaProvider } = jest.requireActual('react-native-safe-area-context');
+  const initialMetrics = {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 0, left: 0, right: 0, bottom: 0 },
+  };
+  library = jest.requireActual('@testing-library/react-native/pure');
+  screen = library.render(
+    element(
+      SafeAreaProvider,
+      { initialMetrics },
+      element(
+        appModule('state/account').AccountContext,
+        { value: account },
+        element(appModule('screens/logs/media/IssueMedia').IssueMedia, target),
+        element(appModule('components/overlay/Overlays').Overlays),
+      ),
+    ),
+  );
+});
+
+afterEach(() => library.cleanup());
+
+test.each([
+  ['camera', 'Photo', 'Camera access is off'],
+  ['microphone', 'Audio', 'Microphone access is off'],
+])('check 6: a denied %s is explained with Open settings, and the rest works', async (sensor, button, title) => {
+  phone.granted[sensor] = false;
+  await tap(button);
+  await see(title);
+  await tap('Open settings');
+  expect(jest.requireActual('react-native').Linking.openSettings).toHaveBeenCalledTimes(1);
+
+  phone.picker = async () => photoAsset();
+  await tap('Library');
+  await see('Photo 1');
+});
+
+test('under 200 MB free, a video needs a yes first', async () => {
+  phone.freeBytes = 150 * 2 ** 20;
+  phone.picker = jest.fn(async () => videoAsset());
+  await tap('Video');
+  await see(/Only 150 MB is free/);
+  await tap('Cancel');
+  expect(phone.picker).not.toHaveBeenCalled();
+
+  await tap('Video');
+  await tap('Record anyway');
+  await see('Video 1');
+});
+
+test('unknown free space is no reason to warn', async () => {
+  phone.freeBytes = undefined;
+  phone.picker = async () => videoAsset();
+  await tap('Video');
+  await see('Video 1');
+});
+
+test('removing an attachment asks first, then frees its file', async () => {
+  phone.picker = async () => photoAsset();
+  await tap('Photo');
+  await tap('Remove Photo 1');
+  await tap('Cancel');
+  expect(await attached()).toHaveLength(1);
+
+  await tap('Remove Photo 1');
+  await tap(/^Remove$/);
+  await eventually(() => expect(filesUnder(documentsUri())).toEqual([]));
+  expect(await attached()).toEqual([]);
+});
+
+test('K5: a call at 20 s attaches those 20 s, and they play', async () => {
+  await record(20);
+  await see('0:20');
+  // iOS pauses the recorder under a banner; Android's call screen covers the app.
+  await library.act(async () => (isIos ? (phone.recorder.live = false) : setAppState('background')));
+
+  await see(/The recording was interrupted/);
+  expect(await attached()).toMatchObject([{ kind: 'audio', mimeType: 'audio/mp4', durationSec: 20 }]);
+  await tap(/^Play$/);
+  await eventually(() => expect(phone.sounds).toMatchObject([{ codec: 'aac', seconds: 20, audible: true }]));
+  await tap('Done');
+  await eventually(() => expect(phone.sounds[0].loaded).toBe(false));
+});
+
+test.each([
+  ['going to the background', () => library.act(async () => setAppState('background'))],
+  ['closing the recorder', () => tap('Close')],
+  ['leaving the screen', () => screen.unmount()],
+])('K5: %s keeps the recording and frees the microphone', async (_event, happen) => {
+  await record(7);
+  await see('0:07');
+  await happen();
+
+  await eventually(async () => expect(await attached()).toMatchObject([{ durationSec: 7 }]));
+  expect([phone.recorder, phone.keptAwakeBy.size, filesUnder(cacheUri)]).toEqual([undefined, 0, []]);
+});
+
+test('a recording stops itself at 10 minutes', async () => {
+  await record(600.2);
+  await see(/stopped at its limit/);
+  expect(await attached()).toMatchObject([{ durationSec: 600 }]);
+});
+
+if (!isIos) {
+  test('a stop before any sound attaches nothing, and the next recording works', async () => {
+    await record(0);
+    await tap('Stop');
+    await see(/stopped before any sound/);
+    await tap('OK');
+    expect([await attached(), filesUnder(cacheUri)]).toEqual([[], []]);
+
+    await tap('Record');
+    await see('Recording');
+    phone.recorder.seconds = 3;
+    await tap('Stop');
+    await see('Attached to the issue');
+  });
+}

@@ -1,0 +1,121 @@
+import { expect, test } from '@jest/globals';
+
+import { Random } from '../../sim/random';
+import { sampleForm } from '../../sim/sampleForms';
+import { appModule, attachmentsIn, beginLog, launch, serveThisFile, untilStatus } from './app';
+import { bytesAt, cacheUri, filesUnder, moveDocuments, purgeCache } from './fakes/disk';
+import { photoAsset, videoAsset } from './fakes/imagePicker';
+import { killApp, phone, resetPhone, setAppState, setNetwork } from './fakes/phone';
+
+const server = serveThisFile();
+
+const goOffline = () => setNetwork({ type: 'none', isConnected: false, isInternetReachable: false });
+const goOnline = () => setNetwork({ type: 'wifi', isConnected: true, isInternetReachable: true });
+
+async function capture(account, target, source, asset) {
+  phone.picker = async () => asset;
+  await appModule('state/capture').captureInto(account, target, source);
+}
+
+const localBytes = async (account, logId) =>
+  Promise.all((await attachmentsIn(account, logId)).map(async (file) => bytesAt(await account.fetchMedia(file))));
+
+async function serverBytes(logId) {
+  const { issues } = JSON.parse(await server.get(`/logs/${logId}`));
+  return Promise.all(issues[0].attachments.map(({ remoteKey }) => server.get(`/media/${remoteKey}`)));
+}
+
+async function queueLogWithPhoto() {
+  const account = await server.signIn();
+  goOffline();
+  const target = await beginLog(account);
+  await capture(account, target, 'camera', photoAsset());
+  expect(await account.logs.submit(target.logId)).toEqual({ outcome: 'queued' });
+  return { account, logId: target.logId, bytes: await localBytes(account, target.logId) };
+}
+
+test('a log filed underground arrives with its media, after a restart and a reconnect', async () => {
+  let account = await server.signIn();
+  goOffline();
+  const target = await beginLog(account);
+  const { logId, issueId } = target;
+  const { crew, minerals } = sampleForm(new Random(1), 0);
+  account.logs.edit(logId, (form) => ({ ...form, crew, minerals }));
+  await capture(account, target, 'camera', photoAsset());
+  await capture(account, target, 'video', videoAsset({ sizeBytes: 3 * 2 ** 20 }));
+  const recording = await appModule('state/media').startRecording(() => {});
+  phone.recorder.seconds = 10;
+  recording.stop();
+  await account.logs.attach(logId, issueId, (await recording.finished).clip);
+  await account.logs.submit(logId);
+  const bytes = await localBytes(account, logId);
+
+  account = await launch();
+  expect(account.catalog.summary(logId).status).toBe('queued');
+  goOnline();
+  await untilStatus(account, logId, 'submitted');
+
+  const stored = JSON.parse(await server.get(`/logs/${logId}`));
+  expect(stored.crew.map(({ name }) => name)).toEqual(['Worker 1', 'Worker 2']);
+  expect(stored.issues[0].attachments.map(({ kind, durationSec }) => [kind, durationSec])).toEqual([
+    ['photo', undefined],
+    ['video', 30],
+    ['audio', 10],
+  ]);
+  expect(Buffer.concat(await serverBytes(logId)).equals(Buffer.concat(bytes))).toBe(true);
+  expect([filesUnder(cacheUri), phone.strayRequests]).toEqual([[], []]);
+});
+
+test('K2: queued media uploads after the cache is cleared and the documents folder has moved', async () => {
+  const { logId, bytes } = await queueLogWithPhoto();
+  killApp();
+  purgeCache();
+  moveDocuments();
+  goOnline();
+
+  await untilStatus(await launch(), logId, 'submitted');
+  expect(await serverBytes(logId)).toEqual(bytes);
+});
+
+test('S6: Wi-Fi that reaches our server but not the internet sends the log', async () => {
+  const { account, logId } = await queueLogWithPhoto();
+  setNetwork({ type: 'wifi', isConnected: true, isInternetReachable: false });
+
+  await untilStatus(account, logId, 'submitted');
+  expect(phone.strayRequests).toEqual([]);
+});
+
+test('S11: signal that returned in the background is used on return to the app', async () => {
+  const { account, logId } = await queueLogWithPhoto();
+  setAppState('background');
+  goOnline();
+  setAppState('active');
+
+  await untilStatus(account, logId, 'submitted');
+});
+
+test('the background task sends the outbox with no screen and the phone locked', async () => {
+  const { logId, bytes } = await queueLogWithPhoto();
+  killApp();
+  setAppState('background');
+  goOnline();
+
+  appModule('state/session');
+  await phone.definedTasks.get([...phone.scheduledTasks.keys()][0])();
+  expect(await serverBytes(logId)).toEqual(bytes);
+});
+
+test('K9: a new phone downloads a photo when it is opened', async () => {
+  const { account, logId, bytes } = await queueLogWithPhoto();
+  goOnline();
+  await untilStatus(account, logId, 'submitted');
+  const route = phone.server;
+  killApp();
+  resetPhone();
+  phone.server = route;
+
+  const second = await server.signIn();
+  await untilStatus(second, logId, 'submitted');
+  expect(await second.media.list()).toEqual([]);
+  expect(await localBytes(second, logId)).toEqual(bytes);
+});
