@@ -15,6 +15,11 @@ export class File {
     fs.writeFileSync(pathOf(this.uri), '', { flag: 'wx' });
   }
 
+  write(bytes) {
+    requireSpace(bytes.length);
+    fs.writeFileSync(pathOf(this.uri), bytes);
+  }
+
   open() {
     const descriptor = fs.openSync(pathOf(this.uri), 'r+');
     phone.openHandles += 1;

@@ -32,6 +32,10 @@ const newPhone = () => ({
   /** Answers each request `{ method, url, headers, body }` with `{ status, headers, body }`. */
   server: async () => Promise.reject(new Error('No server')),
   strayRequests: [],
+  /** How the print dialog and the share sheet end: 'done', 'cancelled' or 'broken'. */
+  outlet: 'done',
+  printJobs: [],
+  shared: [],
   keptAwakeBy: new Set(),
   appState: 'active',
   scheduledTasks: new Map(),
