@@ -1,5 +1,5 @@
 export const serverUrlIsEditable: boolean = true;
 
 export function defaultServerUrl(): string {
-  return process.env.EXPO_PUBLIC_API_URL ?? '';
+  return String(process.env.EXPO_PUBLIC_API_URL ?? '');
 }
