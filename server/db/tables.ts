@@ -44,6 +44,8 @@ export type Tables = {
     received_at: number;
     content: string;
   };
+  /** Deletes already carried out, so that a late repeat spares a log restored since. */
+  delete_requests: { account_id: string; log_id: string; id: string };
   media: MediaRow;
   /** The attachments that any kept revision of a log names. */
   media_uses: { account_id: string; attachment_id: string; log_id: string };

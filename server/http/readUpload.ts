@@ -50,5 +50,5 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
     }
     fields[part.fieldname] = part.value;
   }
-  throw malformed();
+  throw Object.keys(fields).length > 0 ? malformed() : new Error('The form was cut off before its first field');
 }

@@ -14,6 +14,7 @@ import { readLog } from '../services/storedLogs';
 import { writeLog } from '../services/writeLog';
 
 const addressSchema = z.object({ id: idSchema });
+const deleteQuerySchema = z.object({ request: idSchema.optional() });
 const feedQuerySchema = z.object({ cursor: z.string().catch('') });
 
 export async function logRoutes(app: FastifyInstance, context: ServerContext): Promise<void> {
@@ -35,9 +36,9 @@ export async function logRoutes(app: FastifyInstance, context: ServerContext): P
     return writeLog(context, accountId, log, parseInput(writeTermsSchema, query));
   });
 
-  app.delete('/logs/:id', async ({ accountId, params }): Promise<DeleteReply> => {
+  app.delete('/logs/:id', async ({ accountId, params, query }): Promise<DeleteReply> => {
     const { id } = parseInput(addressSchema, params);
-    await deleteLog(context, accountId, id);
+    await deleteLog(context, accountId, id, parseInput(deleteQuerySchema, query).request);
     return { id, deleted: true };
   });
 }

@@ -1,6 +1,6 @@
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
-import type { Database } from '../db/tables';
+import type { Database, Tables } from '../db/tables';
 import { isInUse } from './media';
 import { removeMediaFiles, type StoredFile } from './mediaFiles';
 import { recordChange } from './storedLogs';
@@ -45,8 +45,26 @@ async function eraseLog(db: Database, accountId: string, logId: string): Promise
     .execute();
 }
 
+async function isFirstAsking(db: Database, request: Tables['delete_requests']): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('delete_requests')
+    .values(request)
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return Boolean(numInsertedOrUpdatedRows);
+}
+
 /** Leaves a tombstone even for an id never seen, since its write may still be on the way. */
-export async function deleteLog({ db, settings }: ServerContext, accountId: string, logId: string): Promise<void> {
-  const files = await withAccountLock(db, accountId, (transaction) => eraseLog(transaction, accountId, logId));
+export async function deleteLog(
+  { db, settings }: ServerContext,
+  accountId: string,
+  logId: string,
+  requestId?: string,
+): Promise<void> {
+  const files = await withAccountLock(db, accountId, async (transaction) => {
+    const isRepeat =
+      requestId && !(await isFirstAsking(transaction, { account_id: accountId, log_id: logId, id: requestId }));
+    return isRepeat ? [] : eraseLog(transaction, accountId, logId);
+  });
   await removeMediaFiles(settings.dataDir, files);
 }

@@ -29,6 +29,7 @@ export const accountsLogsMedia: string[] = [
     content text not null,
     primary key (account_id, log_id, revision)
   )`,
+  `create table delete_requests (${OWNER}, log_id text not null, id text not null, primary key (account_id, log_id, id))`,
   `create table media (
     ${OWNER},
     attachment_id text not null,
