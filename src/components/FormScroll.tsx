@@ -7,7 +7,7 @@ const CLEARANCE = 40;
 type Props = ScrollViewProps & { ref?: Ref<ScrollView | null> };
 
 /** A scroll view that keeps the focused field above the keyboard. A list can take it as `renderScrollComponent`. */
-export function FormScroll({ ref, onScroll, ...rest }: Props): ReactElement {
+export function FormScroll({ ref, onScroll, ...rest }: Props): ReactElement<ScrollViewProps> {
   const scroll = useRef<ScrollView>(null);
   const offset = useRef(0);
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroll.current, []);

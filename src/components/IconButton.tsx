@@ -12,7 +12,7 @@ type Props = {
   onPress: () => void;
   ink?: Ink;
   /** `band` is for the dark header. */
-  variant?: 'plain' | 'filled' | 'band';
+  variant?: 'plain' | 'filled' | 'outlined' | 'band';
   disabled?: boolean;
 };
 
@@ -25,9 +25,10 @@ export function IconButton({ icon, label, onPress, ink, variant = 'plain', disab
   );
 }
 
-const useStyles = themed(({ field }) => ({
+const useStyles = themed(({ card, field, outline }) => ({
   button: { alignItems: 'center', borderRadius: RADIUS.field, justifyContent: 'center' },
   plain: {},
   filled: { backgroundColor: field },
+  outlined: { backgroundColor: card, borderColor: outline, borderWidth: 1, minHeight: 52, minWidth: 64 },
   band: { backgroundColor: CONSTANT_INKS.bandControl },
 }));

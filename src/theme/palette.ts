@@ -59,6 +59,17 @@ export const NIGHT: Palette = {
   },
 };
 
+/** Over the sign-in backdrop, by day and by night. */
+export const FROSTED: Palette = {
+  ...NIGHT,
+  card: 'rgba(23, 16, 10, 0.7)',
+  field: 'rgba(255, 244, 228, 0.1)',
+  outline: '#a8906f',
+  secondary: '#eadfce',
+  faint: '#cdbfae',
+  tones: { ...NIGHT.tones, danger: { ink: '#ffb4ab', tint: '#3a1c17' } },
+};
+
 /** The same by day and by night: what is drawn on the header band, the sync strip and the sign-in backdrop. */
 export const CONSTANT_INKS = {
   bandText: '#ffffff',

@@ -1,6 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
+import { messageOf } from '../../utils/messageOf';
+
 export type ToastContent = {
   message: string;
   tone?: 'success' | 'danger' | 'info';
@@ -21,5 +23,5 @@ export function hideToast(): void {
 
 /** For `.catch(showFailure)`. */
 export function showFailure(failure: unknown): void {
-  showToast(failure instanceof Error ? failure.message : String(failure), { tone: 'danger' });
+  showToast(messageOf(failure), { tone: 'danger' });
 }

@@ -124,7 +124,7 @@ export class OutboxLedger implements OutboxStorage {
     catalog.refresh([item.logId]);
   }
 
-  private formOf(item: OutboxItem): LogForm | undefined {
+  formOf(item: OutboxItem): LogForm | undefined {
     if (item.kind === 'delete') return undefined;
     const form = item.kind === 'email' ? item.draft : this.parts.copies.find(item.logId, item.copyId)?.form;
     const { omitted } = item;
@@ -138,7 +138,7 @@ export class OutboxLedger implements OutboxStorage {
 
   private deliveryOf(item: OutboxItem): Delivery | undefined {
     const { logId } = item;
-    if (item.kind === 'delete') return { kind: 'delete', logId };
+    if (item.kind === 'delete') return { kind: 'delete', logId, requestId: item.id };
 
     const form = this.formOf(item);
     if (item.kind === 'email') {

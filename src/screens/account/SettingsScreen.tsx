@@ -1,0 +1,83 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { closeUnlessEdited } from '../../components/overlay/closeUnlessEdited';
+import { showFailure, showToast } from '../../components/overlay/toasts';
+import { Page } from '../../components/Page';
+import { Pills } from '../../components/Pills';
+import { RecipientsField } from '../../components/RecipientsField';
+import { SectionTitle } from '../../components/SectionTitle';
+import { TextField } from '../../components/TextField';
+import { readWith } from '../../rules/formRows';
+import { tidyName } from '../../rules/names';
+import { readRecipients, type RecipientEntry } from '../../rules/recipientEntry';
+import { userChangesSchema } from '../../rules/user';
+import { UNIT_NAMES, UNITS, type Unit } from '../../rules/vocabulary';
+import { useAccount, useUser } from '../../state/account';
+import { SignOutCard } from './SignOutCard';
+import { StorageCard } from './StorageCard';
+
+/** Only what was touched is saved, so that another phone's changes to the rest stand. */
+type Edits = { companyName?: string; defaultUnit?: Unit; recipients?: RecipientEntry };
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { profile } = useAccount();
+  const user = useUser();
+  const [edits, setEdits] = useState<Edits>();
+  const [tried, setTried] = useState(false);
+  const edit = (change: Edits): void => setEdits({ ...edits, ...change });
+  usePreventRemove(edits !== undefined, ({ data }) => closeUnlessEdited(true, () => navigation.dispatch(data.action)));
+
+  const recipients = edits?.recipients && readRecipients(edits.recipients);
+  const { entry, errors } = readWith(userChangesSchema, {
+    ...(edits?.companyName !== undefined && { companyName: tidyName(edits.companyName) }),
+    ...(edits?.defaultUnit && { defaultUnit: edits.defaultUnit }),
+    ...(recipients?.value && { defaultRecipients: recipients.value }),
+  });
+
+  function save(): void {
+    setTried(true);
+    if (!entry || recipients?.error) return showToast('Not saved. Check the field marked in red.', { tone: 'danger' });
+    profile.change(entry).then(() => {
+      setEdits(undefined);
+      setTried(false);
+      showToast('Settings saved');
+    }, showFailure);
+  }
+
+  return (
+    <Page title="Settings" onBack={() => navigation.goBack()} footer={edits && <Button label="Save" onPress={save} />}>
+      <SectionTitle title="Logs and reports" />
+      <Card>
+        <TextField
+          label="Company name"
+          hint="Heads every report."
+          autoCapitalize="words"
+          value={edits?.companyName ?? user.companyName}
+          onChangeText={(companyName) => edit({ companyName })}
+          error={errors.companyName}
+        />
+        <RecipientsField
+          label="Default recipients"
+          value={edits?.recipients ?? { addresses: user.defaultRecipients, typed: '' }}
+          onChange={(typed) => edit({ recipients: typed })}
+          error={tried ? recipients?.error : undefined}
+        />
+        <Pills
+          label="Default unit"
+          choices={UNITS}
+          names={UNIT_NAMES}
+          value={edits?.defaultUnit ?? user.defaultUnit}
+          onChange={(defaultUnit) => edit({ defaultUnit })}
+        />
+      </Card>
+      <SectionTitle title="Storage" />
+      <StorageCard />
+      <SectionTitle title="Account" />
+      <SignOutCard />
+    </Page>
+  );
+}

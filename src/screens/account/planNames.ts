@@ -1,0 +1,15 @@
+import { formatDay, localDay } from '../../rules/calendar';
+import type { Entitlement } from '../../rules/user';
+import type { MonthlyUsage } from '../../state/account';
+
+export function usageInWords({ used, limit }: MonthlyUsage): string {
+  // A lapsed subscriber may be past the limit.
+  return `${Math.min(used, limit)} of ${limit} free submissions used this month`;
+}
+
+export function planInWords(entitlement: Entitlement, usage: MonthlyUsage): { name: string; terms: string } {
+  if (!usage.subscribed) return { name: 'Free plan', terms: usageInWords(usage) };
+  const { subscription, subscriptionExpiresAt } = entitlement;
+  const until = subscriptionExpiresAt ? ` until ${formatDay(localDay(Date.parse(subscriptionExpiresAt)))}` : '';
+  return { name: subscription === 'yearly' ? 'Yearly plan' : 'Monthly plan', terms: `Unlimited submissions${until}` };
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { StatusChip } from '../../../components/StatusChip';
+import { Text } from '../../../components/Text';
+import { formatDay } from '../../../rules/calendar';
+import { LOG_STATUS_NAMES } from '../../../rules/vocabulary';
+import type { LogSummary } from '../../../state/logs';
+import { SPACE } from '../../../theme';
+import { plural } from '../../../utils/plural';
+import { shiftName, siteName } from '../logNames';
+
+export const LogCard = memo(function LogCard({ log }: { log: LogSummary }): ReactElement {
+  const navigation = useNavigation();
+  const { id, date, status, revision, violations, lastError } = log;
+  const violationCount = plural(violations, 'violation');
+  const spoken = [formatDay(date), siteName(log), shiftName(log), LOG_STATUS_NAMES[status], violationCount, lastError];
+  const details = [siteName(log), shiftName(log), revision > 1 && `Revision ${revision}`];
+  return (
+    <Card
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('LogEditor', { logId: id })}
+      style={styles.card}
+    >
+      <Row wrap spread gap={SPACE.xs}>
+        <Text variant="heading">{formatDay(date)}</Text>
+        <StatusChip status={status} />
+      </Row>
+      <Row wrap spread gap={SPACE.xs}>
+        <Text variant="detail" ink="secondary">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+        <View style={styles.violations}>
+          {violations > 0 && <Icon name="warning" size={14} ink="danger" />}
+          <Text variant="detail" ink={violations > 0 ? 'danger' : 'faint'}>
+            {violationCount}
+          </Text>
+        </View>
+      </Row>
+      {lastError ? (
+        <Text variant="detail" ink="danger">
+          {lastError}
+        </Text>
+      ) : null}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 6, paddingVertical: SPACE.md },
+  violations: { alignItems: 'center', flexDirection: 'row', gap: SPACE.xs },
+});

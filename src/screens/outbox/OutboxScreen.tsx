@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { PAGE_CONTENT } from '../../components/column';
+import { Page } from '../../components/Page';
+import { isOffline, type RunnerStatus } from '../../outbox/runnerStatus';
+import { showToast } from '../../components/overlay/toasts';
+import { useAccount } from '../../state/account';
+import { useOutboxEntries, useRunnerStatus } from '../../state/outbox';
+import { EntryCard } from './EntryCard';
+import { HeadlineCard } from './HeadlineCard';
+import { outboxHeadline } from './outboxWords';
+import { ReceiptList } from './ReceiptList';
+
+function connectionInWords({ connected, reachable, needsSignIn }: RunnerStatus): string {
+  if (!connected) return 'No signal';
+  if (!reachable) return 'The server cannot be reached';
+  return needsSignIn ? 'Sign-in needed' : 'Connected';
+}
+
+function SendNowButton(): ReactElement {
+  const { runner } = useAccount();
+  const [tries, setTries] = useState(0);
+
+  // It stays tappable while busy: a second tap abandons a request that has gone silent.
+  async function sendNow(): Promise<void> {
+    setTries((count) => count + 1);
+    await runner.wake();
+    setTries((count) => count - 1);
+    if (isOffline(runner.status.getState())) showToast('Still no connection. It will keep trying.', { tone: 'info' });
+  }
+
+  return <Button label={tries > 0 ? 'Trying…' : 'Send now'} icon="paper-plane" onPress={() => void sendNow()} />;
+}
+
+export function OutboxScreen(): ReactElement {
+  const navigation = useNavigation();
+  const entries = useOutboxEntries();
+  const status = useRunnerStatus();
+  const anyWaiting = entries.some((entry) => entry.state !== 'failed');
+
+  return (
+    <Page
+      list
+      title="Outbox"
+      subtitle={connectionInWords(status)}
+      onBack={() => navigation.goBack()}
+      footer={
+        status.needsSignIn ? (
+          <Button label="Sign in to send" icon="key" onPress={() => navigation.navigate('SignIn')} />
+        ) : (
+          anyWaiting && <SendNowButton />
+        )
+      }
+    >
+      <FlatList
+        data={entries}
+        keyExtractor={(entry) => entry.item.id}
+        renderItem={({ item }) => <EntryCard entry={item} />}
+        initialNumToRender={5}
+        windowSize={5}
+        tabIndex={0}
+        contentContainerStyle={PAGE_CONTENT}
+        ListHeaderComponent={<HeadlineCard {...outboxHeadline(entries.map((entry) => entry.item))} />}
+        ListFooterComponent={ReceiptList}
+        ListFooterComponentStyle={styles.receipts}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ receipts: { gap: PAGE_CONTENT.gap } });

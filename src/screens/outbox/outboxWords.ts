@@ -1,0 +1,60 @@
+import { format } from 'date-fns/format';
+
+import type { IconName } from '../../components/Icon';
+import type { OutboxItem } from '../../outbox/items';
+import type { Receipt } from '../../state/outbox';
+import type { Tone } from '../../theme';
+import { plural } from '../../utils/plural';
+
+export type Headline = { title: string; hint: string; tone: Tone; icon: IconName };
+
+/** The short answer to "has it gone?". */
+export function outboxHeadline(items: readonly OutboxItem[]): Headline {
+  const failed = items.filter((item) => item.failure).length;
+  const waiting = items.length - failed;
+  if (failed > 0) {
+    const hint = waiting > 0 ? `${waiting} more waiting to go.` : 'It is safe on this phone until you decide.';
+    return {
+      title: `${plural(failed, 'item needs', 'items need')} your decision`,
+      hint,
+      tone: 'danger',
+      icon: 'alert-circle',
+    };
+  }
+  if (waiting > 0) {
+    const hint = 'Safe on this phone. Sending goes on whenever the app is open and connected.';
+    return { title: `${plural(waiting, 'item has', 'items have')} not gone yet`, hint, tone: 'warning', icon: 'time' };
+  }
+  return {
+    title: 'Nothing is waiting',
+    hint: 'All that you submitted has reached the server.',
+    tone: 'success',
+    icon: 'checkmark-done',
+  };
+}
+
+export function formatInstant(instant: string): string {
+  return format(Date.parse(instant), 'd MMM, HH:mm');
+}
+
+export function formatWait(waitMs: number): string {
+  const seconds = Math.max(1, Math.ceil(waitMs / 1000));
+  return seconds <= 60 ? `${seconds} s` : `${Math.ceil(seconds / 60)} min`;
+}
+
+export type Outcome = { text: string; caveat?: string };
+
+/** Says no more than the server did: mail that went to its folder, or to nobody, was not sent. */
+export function receiptOutcome({ kind, revision = 1, delivery, recipients = [], rejected = [] }: Receipt): Outcome {
+  if (kind === 'delete') return { text: 'Deleted from the server' };
+  if (kind === 'submit') return { text: revision > 1 ? `Revision ${revision} received` : 'Log received' };
+  if (delivery === 'folder') {
+    const caveat = `The server has no mail set up, so nothing went to ${recipients.join(', ')}.`;
+    return { text: 'Email saved in the server’s mail folder', caveat };
+  }
+  const reached = recipients.filter((address) => !rejected.includes(address));
+  return {
+    text: reached.length > 0 ? `Email sent to ${reached.join(', ')}` : 'Email not sent',
+    caveat: rejected.length > 0 ? `The mail server rejected ${rejected.join(', ')}.` : undefined,
+  };
+}
