@@ -5,6 +5,7 @@ import { INK, type Report } from '../../src/rules/report/content';
 import type { ReportPhotos } from '../../src/rules/report/photos';
 import { reportFonts } from './fonts';
 import { PAGE_WIDTH, sectionOf } from './pdfSections';
+import { proseSetter } from './prose';
 import { BODY_SIZE, typeset } from './typeset';
 
 const MARGIN = 40;
@@ -40,6 +41,7 @@ function headOf({ title, company, warnings, facts, figures }: Report): Content {
 export function pdfOf(report: Report, photos: ReportPhotos, madeAt: Date): Promise<Buffer> {
   // Its types name only paths and bytes, but it takes parsed fonts too.
   pdfmake.setFonts(reportFonts() as unknown as TFontDictionary);
+  const prose = proseSetter(PAGE_WIDTH);
   const small = { fontSize: 8, color: INK.faint };
   return pdfmake
     .createPdf({
@@ -47,7 +49,7 @@ export function pdfOf(report: Report, photos: ReportPhotos, madeAt: Date): Promi
       pageSize: 'A4',
       pageMargins: [MARGIN, MARGIN, MARGIN, MARGIN + 14],
       defaultStyle: { font: 'text', fontSize: BODY_SIZE, lineHeight: 1.15, color: INK.text },
-      content: [headOf(report), ...report.sections.map((section) => sectionOf(section, photos))],
+      content: [headOf(report), ...report.sections.map((section) => sectionOf(section, photos, prose))],
       footer: (page, pages) => ({
         margin: [MARGIN, 12, MARGIN, 0],
         columns: [

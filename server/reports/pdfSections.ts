@@ -4,6 +4,7 @@ import { INK, type ReportSection } from '../../src/rules/report/content';
 import type { ReportIssue } from '../../src/rules/report/issues';
 import { evidenceOf, type IssueEvidence, type ReportPhotos } from '../../src/rules/report/photos';
 import type { ReportTable } from '../../src/rules/report/tables';
+import type { ProseSetter } from './prose';
 import { typeset } from './typeset';
 
 /** A4 within its margins, in points. */
@@ -79,12 +80,12 @@ function keptTogether(parts: Content[], lines: number): Content {
   return { stack: parts, unbreakable: lines <= LINES_KEPT_TOGETHER };
 }
 
-function issueOf(issue: ReportIssue, photos: ReportPhotos, lead: Content[]): Content {
+function issueOf(issue: ReportIssue, photos: ReportPhotos, prose: ProseSetter, lead: Content[]): Content {
   const { pictures, remarks } = evidenceOf(issue, photos, 'Not shown here, only linked in the email');
   const passages = [
-    typeset(issue.title, PAGE_WIDTH, { bold: true, fontSize: 11, marginTop: 4 }),
+    prose(issue.title, { bold: true, fontSize: 11, marginTop: 4 }),
     typeset(issue.grading, PAGE_WIDTH, { color: issue.isViolation ? INK.alarm : INK.faint, bold: issue.isViolation }),
-    ...(issue.description ? [typeset(issue.description, PAGE_WIDTH, { marginTop: 2 })] : []),
+    ...(issue.description ? [prose(issue.description, { marginTop: 2 })] : []),
     ...remarks.map((remark) => typeset(remark, PAGE_WIDTH, { color: INK.faint, marginTop: 2 })),
   ];
   const lines = passages.reduce((count, passage) => count + passage.stack.length, 0);
@@ -95,10 +96,11 @@ function issueOf(issue: ReportIssue, photos: ReportPhotos, lead: Content[]): Con
   };
 }
 
-export function sectionOf(section: ReportSection, photos: ReportPhotos): Content {
+export function sectionOf(section: ReportSection, photos: ReportPhotos, prose: ProseSetter): Content {
   if ('table' in section) return tableOf(section.heading, section.table);
   const heading = headingOf(section.heading);
-  if ('issues' in section) return section.issues.map((issue, place) => issueOf(issue, photos, place ? [] : [heading]));
-  const passage = typeset(section.text, PAGE_WIDTH);
+  if ('issues' in section)
+    return section.issues.map((issue, place) => issueOf(issue, photos, prose, place ? [] : [heading]));
+  const passage = prose(section.text);
   return keptTogether([heading, passage], passage.stack.length);
 }

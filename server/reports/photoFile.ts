@@ -1,13 +1,17 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 
-// An upload can hold anything. Only these are decoded: SVG, for one, can name other files.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
+// An upload can hold anything, and sharp would also draw an SVG, which can name other files.
+const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+
 // Its cache would keep deleted photos open.
 sharp.cache(false);
 
 /** The photo upright, as a JPEG data URI no longer than `edge` pixels a side. Rejects where it cannot be read. */
 export async function shrinkPhotoFile(path: string, edge: number): Promise<string> {
+  const head = await buffer(createReadStream(path, { end: 11 }));
+  if (!JPEG_PNG_OR_WEBP.test(head.toString('latin1'))) throw new Error('Not a JPEG, PNG or WebP file');
   const jpeg = await sharp(path, { failOn: 'error', autoOrient: true })
     .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })

@@ -3,7 +3,7 @@ import bidiFactory from 'bidi-js';
 import type { Letter } from './fonts';
 
 const bidi = bidiFactory();
-const WORD_LETTER = /^[\p{L}\u200c\u200d]/u;
+const LETTER_OR_SPACE = /^[\p{L} \u200c\u200d]/u;
 
 export type Direction = 'ltr' | 'rtl';
 
@@ -16,10 +16,12 @@ export function directionOf(paragraph: string): Direction {
   return bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level === 1 ? 'rtl' : 'ltr';
 }
 
-/**
- * One line's pieces from left to right. A word stays whole and as typed, since the font joins and
- * turns its letters; each digit, space and sign is a piece of its own, which the font cannot turn.
- */
+// The font joins and turns any piece in a right-to-left script, which is right for words and wrong for Arabic digits.
+function canShare({ text }: Letter, level: number): boolean {
+  return level % 2 === 1 ? LETTER_OR_SPACE.test(text) : !hasRightToLeft(text);
+}
+
+/** One line's pieces from left to right. Within a piece the letters stay as typed. */
 export function visualOrder(line: readonly Letter[], direction: Direction): Letter[] {
   // One code unit for each letter, so that positions in the text are positions in the line.
   const text = line.map((letter) => (letter.family === 'emoji' ? '*' : letter.text[0])).join('');
@@ -28,14 +30,15 @@ export function visualOrder(line: readonly Letter[], direction: Direction): Lett
 
   const pieceAt: Letter[] = [];
   line.forEach((letter, position) => {
-    const word = pieceAt[position - 1];
-    const continuesWord =
-      word?.family === letter.family &&
-      embedding.levels[position - 1] === embedding.levels[position] &&
-      WORD_LETTER.test(word.text) &&
-      WORD_LETTER.test(letter.text);
-    if (continuesWord) word.text += letter.text;
-    pieceAt.push(continuesWord ? word : { ...letter, text: mirrored.get(position) ?? letter.text });
+    const piece = pieceAt[position - 1];
+    const level = embedding.levels[position] ?? 0;
+    const continues =
+      piece?.family === letter.family &&
+      embedding.levels[position - 1] === level &&
+      canShare(piece, level) &&
+      canShare(letter, level);
+    if (continues) piece.text += letter.text;
+    pieceAt.push(continues ? piece : { ...letter, text: mirrored.get(position) ?? letter.text });
   });
   return [...new Set(bidi.getReorderedIndices(text, embedding).flatMap((position) => pieceAt[position] ?? []))];
 }

@@ -1,9 +1,16 @@
-import type { ContentStack, ContentText, Style } from 'pdfmake/interfaces';
+import type { ContentText, Style } from 'pdfmake/interfaces';
 
 import { lettersOf, type Letter } from './fonts';
 import { directionOf, hasRightToLeft, visualOrder } from './rightToLeft';
 
 export const BODY_SIZE = 10;
+
+/** Each piece of a line is in one font and direction. */
+type Line = Style & { text: ContentText[] };
+export type Passage = Style & { stack: Line[] };
+
+// Without a list of features each word is shaped alone, and the words of a piece would run left to right.
+const SHAPED_WHOLE: Style = { fontFeatures: [], preserveLeadingSpaces: true, preserveTrailingSpaces: true };
 
 // pdfmake has no font fallback and no right-to-left order, and its time for one long word grows with the square
 // of the length. So lines are broken here, and it only places them.
@@ -37,13 +44,14 @@ function joinedByFont(line: readonly Letter[]): Letter[] {
   return runs;
 }
 
-function linesOf(paragraph: string, width: number, { bold, fontSize = BODY_SIZE }: Style): ContentText[] {
+function linesOf(paragraph: string, width: number, { bold, fontSize = BODY_SIZE }: Style): Line[] {
   const lines = breakLines(lettersOf(paragraph || ' ', bold ? 'bold' : 'normal'), width / fontSize);
   const direction = hasRightToLeft(paragraph) ? directionOf(paragraph) : undefined;
   return lines.map((line) => ({
     text: (direction ? visualOrder(line, direction) : joinedByFont(line)).map(({ text, family }) => ({
       text,
       font: family,
+      ...(hasRightToLeft(text) && SHAPED_WHOLE),
     })),
     noWrap: true,
     ...(direction === 'rtl' && lines.length > 1 && { alignment: 'right' }),
@@ -51,11 +59,11 @@ function linesOf(paragraph: string, width: number, { bold, fontSize = BODY_SIZE 
 }
 
 /** Text in any script, set in lines of at most `width` points. */
-export function typeset(text: string, width: number, style: Style = {}): ContentStack {
+export function typeset(text: string, width: number, style: Style = {}): Passage {
   const paragraphs = text
     .trim()
     .replace(/[^\S\n]+/g, ' ')
-    .split(/\n(?: ?\n)+/)
-    .flatMap((passage, position) => [...(position > 0 ? [''] : []), ...passage.split('\n')]);
+    .replace(/\n(?: ?\n)+/g, '\n\n')
+    .split('\n');
   return { ...style, stack: paragraphs.flatMap((paragraph) => linesOf(paragraph, width, style)) };
 }
