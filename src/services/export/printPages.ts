@@ -23,7 +23,8 @@ tr, figure { break-inside: avoid }
 th, td { padding: 3pt 4pt; border-bottom: 0.5pt solid ${INK.rule}; text-align: left; vertical-align: top }
 th { background: ${INK.tint} }
 .sheet { font-size: 7pt }
-.sheet th, .sheet td { min-width: 5em; padding: 2pt }
+.sheet th, .sheet td { min-width: 4em; padding: 2pt }
+.sheet th { overflow-wrap: normal }
 .total { font-weight: bold }
 .number { text-align: right }
 .faint { color: ${INK.faint} }
