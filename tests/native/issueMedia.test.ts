@@ -129,6 +129,18 @@ test.each([
   expect([phone.recorder, phone.keptAwakeBy.size, filesUnder(cacheUri)]).toEqual([undefined, 0, []]);
 });
 
+test('K6: a recording that does not fit is held until there is room', async () => {
+  await record(12);
+  phone.freeBytes = 0;
+  await tap('Stop');
+  await see(/Free some space/);
+
+  phone.freeBytes = 2 ** 30;
+  await tap('Try again');
+  await see('Attached to the issue');
+  expect(await attached()).toMatchObject([{ durationSec: 12 }]);
+});
+
 test('a recording stops itself at 10 minutes', async () => {
   await record(600.2);
   await see(/stopped at its limit/);

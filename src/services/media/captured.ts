@@ -19,3 +19,8 @@ export class AccessDenied extends Error {
     super(`Access to the ${sensor} is turned off`);
   }
 }
+
+/** The systems' own words for a file that cannot be stored are no help to the user. */
+export function refuseForSpace(cause: unknown): never {
+  throw new Error('This phone could not store the file. Free some space, then try again.', { cause });
+}

@@ -7,6 +7,7 @@ import {
 } from 'expo-file-system/legacy';
 
 import type { MediaFolder } from '../../types/mediaFolder';
+import { refuseForSpace } from './captured';
 import { discardFile, fileSize } from './localFiles';
 
 // The legacy functions work off the JavaScript thread; their successors block it.
@@ -19,8 +20,8 @@ export function openMediaFolder(ownerId: string): MediaFolder {
     async adopt(sourceUri, name) {
       const sizeBytes = await fileSize(sourceUri);
       if (sizeBytes === undefined) throw new Error('The phone no longer has that file. Capture it again.');
-      await makeDirectoryAsync(folder, { intermediates: true });
-      await moveAsync({ from: sourceUri, to: place(name) });
+      await makeDirectoryAsync(folder, { intermediates: true }).catch(refuseForSpace);
+      await moveAsync({ from: sourceUri, to: place(name) }).catch(refuseForSpace);
       return sizeBytes;
     },
     sizeOf: (name) => fileSize(place(name)),

@@ -2,6 +2,7 @@ import { del, entries, get, set } from 'idb-keyval';
 
 import type { MediaFolder } from '../../types/mediaFolder';
 import { openDurableStore } from '../device/browserDatabase.web';
+import { refuseForSpace } from './captured';
 import { discardFile, readBlob } from './localFiles.web';
 
 export function openMediaFolder(ownerId: string): MediaFolder {
@@ -17,7 +18,7 @@ export function openMediaFolder(ownerId: string): MediaFolder {
   return {
     async adopt(sourceUri, name) {
       const blob = await readBlob(sourceUri);
-      await set(name, blob, blobs);
+      await set(name, blob, blobs).catch(refuseForSpace);
       await Promise.all([discardFile(sourceUri), forgetAddress(name)]);
       return blob.size;
     },

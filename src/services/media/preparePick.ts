@@ -13,7 +13,7 @@ export async function preparePick(picked: Captured): Promise<Captured> {
     try {
       return { uri: await reducePhoto(picked.uri), kind: 'photo', mimeType: 'image/jpeg' };
     } catch (cause) {
-      throw new Error('That file could not be read as a photo. Take it again, or choose another.', { cause });
+      throw new Error('That file could not be read as a photo, or there is no space left to keep it.', { cause });
     } finally {
       await discardFile(picked.uri);
     }

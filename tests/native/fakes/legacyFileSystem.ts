@@ -31,7 +31,12 @@ export const makeDirectoryAsync = nativeCall(
   (uri, { intermediates = false } = {}) => void fs.mkdirSync(pathOf(uri), { recursive: intermediates }),
 );
 
-export const moveAsync = nativeCall(({ from, to }) => fs.renameSync(pathOf(from), pathOf(to)));
+export const moveAsync = nativeCall(({ from, to }) => {
+  // The folder's new entry takes a little room.
+  requireSpace(1);
+  fs.renameSync(pathOf(from), pathOf(to));
+});
+
 export const copyAsync = nativeCall(({ from, to }) => fs.copyFileSync(pathOf(from), pathOf(to)));
 export const readDirectoryAsync = nativeCall((uri) => fs.readdirSync(pathOf(uri)));
 

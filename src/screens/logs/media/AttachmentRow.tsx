@@ -43,7 +43,7 @@ export function AttachmentRow({ logId, attachment, name }: Props): ReactElement 
   return (
     <Row>
       <Tappable
-        aria-label={`${kind === 'photo' ? 'View' : 'Play'} ${name}, ${upload.label}`}
+        aria-label={`${kind === 'photo' ? 'View' : 'Play'} ${name}, ${measures}, ${upload.label}`}
         onPress={() => setOpen(true)}
         style={styles.opener}
       >

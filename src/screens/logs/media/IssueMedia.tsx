@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
 import type { IconName } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { LIMITS } from '../../../rules/limits';
 import { findRow } from '../../../rules/rowEditing';
@@ -26,6 +26,7 @@ export function IssueMedia({ logId, issueId }: Props): ReactElement {
   const pickButton = (source: PickSource, label: string, icon: IconName): ReactElement => (
     <Button
       variant="dashed"
+      style={styles.half}
       label={label}
       icon={icon}
       busy={busyWith === source}
@@ -45,16 +46,12 @@ export function IssueMedia({ logId, issueId }: Props): ReactElement {
         return <AttachmentRow key={attachment.id} logId={logId} attachment={attachment} name={name} />;
       })}
       {attachments.length < LIMITS.attachmentsPerIssue ? (
-        <>
-          <ButtonRow>
-            {pickButton('camera', 'Photo', 'camera')}
-            {pickButton('library', 'Library', 'images')}
-          </ButtonRow>
-          <ButtonRow>
-            {pickButton('video', 'Video', 'videocam')}
-            <Button variant="dashed" label="Audio" icon="mic" onPress={openRecorder} />
-          </ButtonRow>
-        </>
+        <Row wrap>
+          {pickButton('camera', 'Photo', 'camera')}
+          {pickButton('library', 'Library', 'images')}
+          {pickButton('video', 'Video', 'videocam')}
+          <Button variant="dashed" style={styles.half} label="Audio" icon="mic" onPress={openRecorder} />
+        </Row>
       ) : (
         <Text variant="detail" ink="secondary">
           An issue can have at most {LIMITS.attachmentsPerIssue} attachments. Remove one, or add another issue.
@@ -65,4 +62,4 @@ export function IssueMedia({ logId, issueId }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ media: { gap: SPACE.sm } });
+const styles = StyleSheet.create({ media: { gap: SPACE.sm }, half: { flexGrow: 1, minWidth: '48%' } });
