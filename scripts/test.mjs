@@ -20,4 +20,4 @@ if (browser) {
 } else {
   console.log(`SKIPPED: the browser tests. ${NO_BROWSER_MESSAGE}`);
 }
-if (!process.env.TEST_DATABASE_URL) console.log('SKIPPED: the PostgreSQL tests. Set TEST_DATABASE_URL to run them.');
+if (!process.env.TEST_DATABASE_URL) console.log('The server ran on SQLite. Set TEST_DATABASE_URL for PostgreSQL.');

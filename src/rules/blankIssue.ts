@@ -2,5 +2,5 @@ import type { IssueRow } from './logForm';
 
 export function blankIssue(id: string, now: number): IssueRow {
   const createdAt = new Date(now).toISOString();
-  return { id, title: '', type: 'other', severity: 'med', description: '', createdAt, attachments: [] };
+  return { id, title: '', type: 'other', severity: 'med', createdAt, attachments: [] };
 }

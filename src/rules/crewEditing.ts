@@ -8,12 +8,16 @@ export type TimeField = keyof CrewTimes;
 export const STEP_MINUTES = 15;
 export const NO_TIMES: CrewTimes = { start: '', end: '', breakMinutes: '' };
 
-export function timesOf({ start, end, breakMinutes }: CrewTimes): CrewTimes {
+function timesOf({ start, end, breakMinutes }: CrewTimes): CrewTimes {
   return { start, end, breakMinutes };
 }
 
 export function crewRowFor({ id, name, role }: Employee, rowId: string, times: CrewTimes): CrewRow {
   return { id: rowId, employeeId: id, name, ...(role ? { role } : {}), ...timesOf(times) };
+}
+
+export function planFor(employee: Employee, planned: readonly PlannedShift[]): PlannedShift | undefined {
+  return planned.find((shift) => shift.employeeId === employee.id);
 }
 
 /**
@@ -23,7 +27,7 @@ export function crewRowFor({ id, name, role }: Employee, rowId: string, times: C
 export function addCrew(
   crew: readonly CrewRow[],
   employees: readonly Employee[],
-  planFor: (employeeId: string) => Pick<PlannedShift, 'start' | 'end'> | undefined,
+  planned: readonly PlannedShift[],
   newId: () => string,
 ): CrewRow[] {
   const rows = [...crew];
@@ -33,7 +37,7 @@ export function addCrew(
       rows.splice(ownRow + 1, 0, crewRowFor(employee, newId(), NO_TIMES));
     } else {
       const above = firstRowsOnly(rows).pop() ?? NO_TIMES;
-      rows.push(crewRowFor(employee, newId(), { ...above, ...planFor(employee.id) }));
+      rows.push(crewRowFor(employee, newId(), { ...above, ...planFor(employee, planned) }));
     }
   }
   return rows;
@@ -55,6 +59,12 @@ export function singleShiftRows(crew: readonly CrewRow[]): CrewRow[] {
 export function setTimesForAll(crew: readonly CrewRow[], times: CrewTimes): CrewRow[] {
   const changing = new Set(singleShiftRows(crew));
   return crew.map((row) => (changing.has(row) ? { ...row, ...tidyTimes(times) } : row));
+}
+
+/** Gives each row the times that it had before. */
+export function restoreTimes(crew: readonly CrewRow[], before: readonly CrewRow[]): CrewRow[] {
+  const earlier = new Map(before.map((row) => [row.id, timesOf(row)]));
+  return crew.map((row) => ({ ...row, ...earlier.get(row.id) }));
 }
 
 /** The times that most rows have. */

@@ -47,3 +47,8 @@ export function formFigures(form: LogForm): FormFigures {
     violations: countViolations({ issues }),
   };
 }
+
+/** Whether nothing has been written but the site, date and shift. */
+export function holdsNothing({ conditions, notes, crew, minerals, issues }: LogForm): boolean {
+  return (conditions + notes).trim() === '' && crew.length + minerals.length + issues.length === 0;
+}

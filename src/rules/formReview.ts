@@ -17,6 +17,10 @@ export type FormReview = {
   problems: FormProblem[];
 };
 
+export function rowLimitProblem(section: RowSection, rowCount: number): string | undefined {
+  return rowCount > LIMITS[section] ? `A log can have at most ${LIMITS[section]} rows of ${section}` : undefined;
+}
+
 export function reviewForm(form: LogForm): FormReview {
   const problems: FormProblem[] = [];
 
@@ -36,9 +40,8 @@ export function reviewForm(form: LogForm): FormReview {
       note(section, reading, row.id);
       return reading.entry ? [reading.entry] : [];
     });
-    if (entries.length > LIMITS[section]) {
-      problems.push({ section, message: `A log can have at most ${LIMITS[section]} rows of ${section}` });
-    }
+    const message = rowLimitProblem(section, entries.length);
+    if (message) problems.push({ section, message });
     return entries;
   }
 

@@ -1,5 +1,5 @@
 import { daysAfter } from './calendar';
-import { crewRowFor, NO_TIMES, tidyTimes } from './crewEditing';
+import { crewRowFor, NO_TIMES, planFor, tidyTimes } from './crewEditing';
 import type { LogForm, MineralRow } from './logForm';
 import { nameKey, tidyName } from './names';
 import type { Employee, PlannedShift } from './roster';
@@ -49,7 +49,7 @@ export function findPrecedent<Log extends Slot>(
 type Surroundings = {
   shift: Shift;
   roster: readonly Employee[];
-  planFor: (employeeId: string) => Pick<PlannedShift, 'start' | 'end'> | undefined;
+  planned: readonly PlannedShift[];
   newId: () => string;
 };
 
@@ -57,7 +57,7 @@ type Surroundings = {
  * Adds the last shift's site, active crew and mineral names to the form, and takes nothing away from it.
  * Quantities, issues and notes are never copied; nor are times from another kind of shift.
  */
-export function startFrom(form: LogForm, last: LogForm, { shift, roster, planFor, newId }: Surroundings): LogForm {
+export function startFrom(form: LogForm, last: LogForm, { shift, roster, planned, newId }: Surroundings): LogForm {
   const available = new Map(roster.filter((employee) => employee.active).map((employee) => [employee.id, employee]));
   for (const row of form.crew) available.delete(row.employeeId);
 
@@ -66,7 +66,7 @@ export function startFrom(form: LogForm, last: LogForm, { shift, roster, planFor
     if (!employee) return [];
     if (shift === last.shift) return [crewRowFor(employee, newId(), tidyTimes(row))];
     available.delete(employee.id);
-    return [crewRowFor(employee, newId(), { ...NO_TIMES, ...planFor(employee.id) })];
+    return [crewRowFor(employee, newId(), { ...NO_TIMES, ...planFor(employee, planned) })];
   });
 
   const keyOf = (row: MineralRow): string => `${row.unit}|${nameKey(row.mineral)}`;
@@ -81,5 +81,18 @@ export function startFrom(form: LogForm, last: LogForm, { shift, roster, planFor
     shift,
     crew: [...form.crew, ...crew],
     minerals: [...form.minerals, ...minerals],
+  };
+}
+
+/** Takes back what `startFrom` put in, and leaves whatever has been typed since. */
+export function undoStart(form: LogForm, before: LogForm, started: LogForm): LogForm {
+  const ownRows = new Set<object>([...before.crew, ...before.minerals]);
+  const copied = new Set([...started.crew, ...started.minerals].filter((row) => !ownRows.has(row)));
+  return {
+    ...form,
+    site: form.site === started.site ? before.site : form.site,
+    shift: form.shift === started.shift ? before.shift : form.shift,
+    crew: form.crew.filter((row) => !copied.has(row)),
+    minerals: form.minerals.filter((row) => !copied.has(row)),
   };
 }

@@ -5,12 +5,12 @@ import { changeRow, withoutRow, withRow } from '../../src/rules/rowEditing';
 import { crewRow, employee, form, newId } from './support';
 
 const [ana, kofi, mei] = ['Ana', 'Kofi', 'Mei'].map((name) => employee(name));
-const noPlan = () => undefined;
+const noPlan = [];
 const lines = (crew) => crew.map((row) => `${row.name} ${row.start}-${row.end}/${row.breakMinutes}`);
 
 test('new rows take their times from the schedule, else from the row above', () => {
-  const planFor = (id) => (id === mei.id ? { start: '08:00', end: '16:00' } : undefined);
-  expect(lines(addCrew([crewRow(ana)], [kofi, mei], planFor, newId))).toEqual([
+  const planned = [{ employeeId: mei.id, start: '08:00', end: '16:00' }];
+  expect(lines(addCrew([crewRow(ana)], [kofi, mei], planned, newId))).toEqual([
     'Ana 06:00-14:30/30',
     'Kofi 06:00-14:30/30',
     'Mei 08:00-16:00/30',

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { findPrecedent, startFrom } from '../../src/rules/lastShift';
+import { findPrecedent, startFrom, undoStart } from '../../src/rules/lastShift';
 import { likelyStartDay } from '../../src/rules/startedYesterday';
 import { crewRow, employee, form, issueRow, mineralRow, newId } from './support';
 
@@ -43,7 +43,7 @@ describe('starting from it', () => {
     minerals: [mineralRow('Gold', '5'), mineralRow('gold', '2'), mineralRow('Waste', '9', { unit: 'm3' })],
     issues: [issueRow('Guard missing')],
   });
-  const around = { shift: 'day', roster: [{ ...ana, name: 'Ana Ruiz' }, kofi, gone], planFor: () => undefined, newId };
+  const around = { shift: 'day', roster: [{ ...ana, name: 'Ana Ruiz' }, kofi, gone], planned: [], newId };
 
   test('takes the site, active crew and mineral names, and nothing else', () => {
     const started = startFrom(form({ site: '' }), last, around);
@@ -75,9 +75,16 @@ describe('starting from it', () => {
     });
   });
 
+  test('can be undone, but for what was typed since', () => {
+    const before = form({ site: '' });
+    const started = startFrom(before, last, around);
+    const minerals = [{ ...started.minerals[0], quantity: '4' }, started.minerals[1]];
+    expect(undoStart({ ...started, minerals }, before, started)).toEqual({ ...before, minerals: [minerals[0]] });
+  });
+
   test("never puts a day's times on a night", () => {
-    const planFor = (id) => (id === kofi.id ? { start: '22:00', end: '06:00' } : undefined);
-    expect(startFrom(form(), last, { ...around, shift: 'night', planFor }).crew).toMatchObject([
+    const planned = [{ employeeId: kofi.id, start: '22:00', end: '06:00' }];
+    expect(startFrom(form(), last, { ...around, shift: 'night', planned }).crew).toMatchObject([
       { start: '', end: '' },
       { start: '22:00', end: '06:00' },
     ]);

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { FigureStrip } from '../../../components/FigureStrip';
+import { formFigures } from '../../../rules/formFigures';
+import { formatHours } from '../../../rules/hours';
+import { useForm } from './editorContext';
+
+export function LogFigures(): ReactElement | null {
+  const figures = useForm(useShallow(formFigures));
+  if (!figures) return null;
+  return (
+    <FigureStrip
+      figures={[
+        { label: 'People', value: figures.people },
+        { label: 'Hours', value: formatHours(figures.hours) },
+        { label: 'Minerals', value: figures.minerals },
+        { label: 'Violations', value: figures.violations, ink: figures.violations > 0 ? 'danger' : undefined },
+      ]}
+    />
+  );
+}

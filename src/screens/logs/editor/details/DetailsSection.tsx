@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../../../components/Card';
+import { PAGE_CONTENT } from '../../../../components/column';
+import { DateField } from '../../../../components/DateField';
+import { FormScroll } from '../../../../components/FormScroll';
+import { Pills } from '../../../../components/Pills';
+import { SHIFT_NAMES, SHIFTS } from '../../../../rules/vocabulary';
+import { useLogSummary } from '../../../../state/logs';
+import { SPACE } from '../../../../theme';
+import { LogFailure } from '../../../outbox/LogFailure';
+import { DuplicateNotice, useDuplicate } from '../duplicates';
+import { useEditor, useForm, useView } from '../editorContext';
+import { LogFigures } from '../LogFigures';
+import { StartedYesterday } from '../StartedYesterday';
+import { DeleteLogButton } from './DeleteLogButton';
+import { FreeTextField, SiteField } from './DetailFields';
+import { LastShiftOffer } from './LastShiftOffer';
+
+export function DetailsSection(): ReactElement {
+  const { logId } = useEditor();
+  return (
+    <FormScroll contentContainerStyle={PAGE_CONTENT}>
+      <LogFailure logId={logId} />
+      <LastShiftOffer otherwise={<LogFigures />} />
+      <Card style={styles.fields}>
+        <DateAndShift />
+        <StartedYesterday />
+        <SiteField />
+        <StandingDuplicate />
+      </Card>
+      <Card style={styles.fields}>
+        <FreeTextField
+          field="conditions"
+          label="Weather / conditions"
+          placeholder="Wet floor below 420 level"
+          compact
+        />
+        <FreeTextField field="notes" label="Notes" placeholder="Anything the office should know" />
+      </Card>
+      <DeleteLogButton />
+    </FormScroll>
+  );
+}
+
+function DateAndShift(): ReactElement | null {
+  const { edit, view } = useEditor();
+  const date = useForm((form) => form.date);
+  const shift = useForm((form) => form.shift);
+  if (!date) return null;
+  return (
+    <>
+      <DateField label="Date" value={date} onChange={(day) => edit((form) => ({ ...form, date: day }))} />
+      <Pills
+        label="Shift"
+        choices={SHIFTS}
+        names={SHIFT_NAMES}
+        value={shift}
+        onChange={(chosen) => {
+          view.setState({ shiftWasChosen: true });
+          edit((form) => ({ ...form, shift: chosen }));
+        }}
+      />
+    </>
+  );
+}
+
+/** Not while the site is being typed: "North" may be on its way to "North Decline". */
+function StandingDuplicate(): ReactElement | null {
+  const existing = useDuplicate();
+  const typingSite = useView((view) => view.typingSite);
+  const status = useLogSummary(useEditor().logId)?.status;
+  return existing && !typingSite && status === 'draft' ? <DuplicateNotice existing={existing} /> : null;
+}
+
+const styles = StyleSheet.create({ fields: { gap: SPACE.lg } });

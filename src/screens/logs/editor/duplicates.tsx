@@ -1,0 +1,83 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
+
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { askToConfirm } from '../../../components/overlay/dialogs';
+import { showFailure } from '../../../components/overlay/toasts';
+import { formatDay } from '../../../rules/calendar';
+import { holdsNothing } from '../../../rules/formFigures';
+import { tidyName } from '../../../rules/names';
+import { SHIFT_NAMES } from '../../../rules/vocabulary';
+import { useAccount } from '../../../state/account';
+import { useLogSummaries, useLogSummary, type LogSummary } from '../../../state/logs';
+import { useEditor, useForm, useView } from './editorContext';
+
+// Lets a tap on another shift or day, which is what took the cursor out of the site, land first.
+const PROMPT_DELAY_MS = 400;
+
+/** The other log of this site, date and shift. */
+export function useDuplicate(): LogSummary | undefined {
+  const { catalog } = useAccount();
+  const { logId } = useEditor();
+  useLogSummaries();
+  return useForm((form) => catalog.duplicateOf(logId, form));
+}
+
+function describe({ site, shift, date }: LogSummary): string {
+  return `There is already a log for ${tidyName(site)}, ${SHIFT_NAMES[shift]} shift, ${formatDay(date)}.`;
+}
+
+/** Swaps to the other log. This one stays as a draft, unless it is no more than the site, date and shift. */
+function useOpenInstead(): { keepsThisOne: () => boolean; open: (existing: LogSummary) => void } {
+  const navigation = useNavigation();
+  const { logs } = useAccount();
+  const editor = useEditor();
+  const summary = useLogSummary(editor.logId);
+  const keepsThisOne = (): boolean => {
+    const form = editor.form();
+    return !form || !holdsNothing(form) || summary?.revision !== 1;
+  };
+  return {
+    keepsThisOne,
+    open(existing) {
+      if (!keepsThisOne()) logs.remove(editor.logId).catch(showFailure);
+      navigation.dispatch(StackActions.replace('LogEditor', { logId: existing.id }));
+    },
+  };
+}
+
+/** Asks, once, when a change of site, date or shift has made this log a duplicate. */
+export function useDuplicatePrompt(): void {
+  const existing = useDuplicate();
+  const typingSite = useView((view) => view.typingSite);
+  const { keepsThisOne, open } = useOpenInstead();
+  const askedAbout = useRef(existing?.id);
+
+  useEffect(() => {
+    if (!existing) askedAbout.current = undefined;
+    if (!existing || typingSite || askedAbout.current === existing.id) return;
+    const timer = setTimeout(() => {
+      askedAbout.current = existing.id;
+      void askToConfirm({
+        title: 'Open existing log?',
+        message: describe(existing) + (keepsThisOne() ? ' What you wrote here is kept as a draft.' : ''),
+        confirmLabel: 'Open existing log',
+        cancelLabel: 'Keep editing',
+      }).then((confirmed) => confirmed && open(existing));
+    }, PROMPT_DELAY_MS);
+    return () => clearTimeout(timer);
+  });
+}
+
+export function DuplicateNotice({ existing }: { existing: LogSummary }): ReactElement {
+  const { open } = useOpenInstead();
+  return (
+    <Notice
+      tone="warning"
+      message={`${describe(existing)} To submit this one, change its site, date or shift, or delete the other.`}
+    >
+      <Button variant="secondary" label="Open existing log" onPress={() => open(existing)} />
+    </Notice>
+  );
+}

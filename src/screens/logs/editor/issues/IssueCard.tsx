@@ -1,0 +1,77 @@
+import { memo, type ReactElement } from 'react';
+
+import { Card } from '../../../../components/Card';
+import { IconButton } from '../../../../components/IconButton';
+import { Pills } from '../../../../components/Pills';
+import { TextField } from '../../../../components/TextField';
+import { readIssueRow } from '../../../../rules/formRows';
+import { ISSUE_TYPE_NAMES, ISSUE_TYPES, SEVERITIES, SEVERITY_NAMES } from '../../../../rules/vocabulary';
+import { SPACE, themed } from '../../../../theme';
+import { IssueMedia } from '../../media/IssueMedia';
+import { useEditor, useRow } from '../editorContext';
+import type { RowProps } from '../RowList';
+import { usePatientErrors } from '../usePatientErrors';
+import { useRowActions } from '../useRowActions';
+import { useWantedField } from '../useWantedField';
+
+const Media = memo(IssueMedia);
+
+export const IssueCard = memo(function IssueCard({ rowId, number }: RowProps): ReactElement | null {
+  const styles = useStyles();
+  const { logId } = useEditor();
+  const row = useRow('issues', rowId);
+  const { change, remove } = useRowActions('issues', rowId);
+  const { shown } = usePatientErrors(row, row ? readIssueRow(row).errors : {});
+  const titleInput = useWantedField('title', rowId);
+  const descriptionInput = useWantedField('description', rowId);
+  if (!row) return null;
+
+  const name = `issue ${number}`;
+  return (
+    <Card
+      role="group"
+      aria-label={`Issue ${number}`}
+      style={[styles.card, row.type === 'safety_violation' && styles.violation]}
+    >
+      <TextField
+        ref={titleInput}
+        label="Title"
+        placeholder="What happened?"
+        returnKeyType="done"
+        value={row.title}
+        error={shown.title}
+        onChangeText={(title) => change({ title })}
+        trailing={<IconButton icon="trash-outline" label={`Remove ${name}`} onPress={() => remove(name)} />}
+      />
+      <Pills
+        label="Type"
+        choices={ISSUE_TYPES}
+        names={ISSUE_TYPE_NAMES}
+        value={row.type}
+        onChange={(type) => change({ type })}
+      />
+      <Pills
+        label="Severity"
+        choices={SEVERITIES}
+        names={SEVERITY_NAMES}
+        value={row.severity}
+        onChange={(severity) => change({ severity })}
+      />
+      <TextField
+        ref={descriptionInput}
+        multiline
+        label="Description"
+        placeholder="Where, and what was done about it"
+        value={row.description ?? ''}
+        error={shown.description}
+        onChangeText={(text) => change({ description: text || undefined })}
+      />
+      <Media logId={logId} issueId={rowId} />
+    </Card>
+  );
+});
+
+const useStyles = themed(({ tones }) => ({
+  card: { gap: SPACE.lg },
+  violation: { borderColor: tones.danger.ink },
+}));

@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../../../../components/Button';
+import { Notice } from '../../../../components/Notice';
+import { askToConfirm } from '../../../../components/overlay/dialogs';
+import { showFailure, showToast } from '../../../../components/overlay/toasts';
+import { Pill } from '../../../../components/Pill';
+import { RecipientsField } from '../../../../components/RecipientsField';
+import { Row } from '../../../../components/Row';
+import { Sheet } from '../../../../components/Sheet';
+import { SwitchRow } from '../../../../components/SwitchRow';
+import { TextField } from '../../../../components/TextField';
+import { defaultSubject, emailOptionsSchema } from '../../../../rules/email';
+import { readWith } from '../../../../rules/formRows';
+import { LIMITS } from '../../../../rules/limits';
+import { tidyName } from '../../../../rules/names';
+import { readRecipients } from '../../../../rules/recipientEntry';
+import { countsAsDraft } from '../../../../rules/report/source';
+import { useAccount, usePreferences, useUser } from '../../../../state/account';
+import { useLogSummary } from '../../../../state/logs';
+import { useEditor } from '../editorContext';
+import { useOneAtATime } from '../useOneAtATime';
+
+export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { logs, profile } = useAccount();
+  const { logId, form } = useEditor();
+  const status = useLogSummary(logId)?.status ?? 'draft';
+  const { defaultRecipients } = useUser();
+  const { recentRecipients } = usePreferences();
+  const [prefilled] = useState(() => ({
+    to: { addresses: recentRecipients.length > 0 ? recentRecipients : defaultRecipients, typed: '' },
+    subject: defaultSubject(form() ?? { site: '', date: '' }),
+  }));
+  const [to, setTo] = useState(prefilled.to);
+  const [subject, setSubject] = useState(prefilled.subject);
+  const [attachFiles, setAttachFiles] = useState(true);
+  const [tried, setTried] = useState(false);
+
+  const recipients = readRecipients(to);
+  const { entry: options, errors } = readWith(emailOptionsSchema, {
+    recipients: recipients.value,
+    subject: tidyName(subject),
+    attachFiles,
+  });
+  const otherDefaults = defaultRecipients.filter((address) => !to.addresses.includes(address));
+
+  const { run, busy, error } = useOneAtATime(async () => {
+    setTried(true);
+    if (!options) return;
+    await logs.email(logId, options);
+    onClose();
+    showToast('Email queued. It sends when there is a connection.');
+    profile.prefer({ recentRecipients: options.recipients }).catch(showFailure);
+  });
+
+  async function close(): Promise<void> {
+    const untouched = JSON.stringify({ to, subject }) === JSON.stringify(prefilled);
+    const question = { title: 'Discard this email?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
+    if (untouched || (await askToConfirm({ ...question, danger: true }))) onClose();
+  }
+
+  return (
+    <Sheet
+      title="Email this log"
+      onClose={() => void close()}
+      footer={
+        <>
+          {error && <Notice tone="danger" title="Not queued" message={error} />}
+          <Button icon="mail" label="Send email" busy={busy} onPress={run} />
+        </>
+      }
+    >
+      {countsAsDraft(status) && (
+        <Notice message="This version has not been submitted, so it goes marked DRAFT. Emailing does not submit it." />
+      )}
+      <RecipientsField
+        label="Recipients"
+        value={to}
+        onChange={setTo}
+        error={tried ? (recipients.error ?? errors.recipients) : undefined}
+      />
+      {otherDefaults.length > 0 && (
+        <Row wrap>
+          {otherDefaults.map((address) => (
+            <Pill
+              key={address}
+              icon="add"
+              label={`Add ${address}`}
+              onPress={() => setTo({ ...to, addresses: [...to.addresses, address] })}
+            />
+          ))}
+        </Row>
+      )}
+      <TextField label="Subject" value={subject} onChangeText={setSubject} error={tried ? errors.subject : undefined} />
+      <SwitchRow
+        label="Attach files"
+        hint={`Adds the spreadsheet. The PDF always goes, with ${LIMITS.linkDays}-day links to photos, video and audio.`}
+        value={attachFiles}
+        onChange={setAttachFiles}
+      />
+    </Sheet>
+  );
+}

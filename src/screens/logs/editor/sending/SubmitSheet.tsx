@@ -1,0 +1,77 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { Button } from '../../../../components/Button';
+import { Notice } from '../../../../components/Notice';
+import { Sheet } from '../../../../components/Sheet';
+import { Text } from '../../../../components/Text';
+import { formatDay } from '../../../../rules/calendar';
+import { reviewForm } from '../../../../rules/formReview';
+import { tidyName } from '../../../../rules/names';
+import { placeProblems } from '../../../../rules/problemPlaces';
+import { SHIFT_NAMES } from '../../../../rules/vocabulary';
+import { useUsage } from '../../../../state/account';
+import { DuplicateNotice, useDuplicate } from '../duplicates';
+import { useEditor, useForm, type Place } from '../editorContext';
+import { LogFigures } from '../LogFigures';
+import { StartedYesterday } from '../StartedYesterday';
+import { Blockers } from './Blockers';
+import { EmailOnSubmit } from './EmailOnSubmit';
+import { MineralTotals } from './MineralTotals';
+import { useSubmit } from './useSubmit';
+
+// The sheet's button rises where the editor's was: the second half of a double tap must not press it.
+const DOUBLE_TAP_MS = 300;
+
+export function SubmitSheet({ onClose }: { onClose: () => void }): ReactElement | null {
+  const { view, goTo } = useEditor();
+  const form = useForm((whole) => whole);
+  const duplicate = useDuplicate();
+  const { used, limit, subscribed } = useUsage();
+  const { submit, busy, error } = useSubmit(onClose);
+  const [armed, setArmed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!form) return null;
+
+  const problems = placeProblems(form, reviewForm(form).problems);
+  const isBlocked = problems.length > 0 || duplicate !== undefined;
+
+  function leaveFor(place?: Place): void {
+    if (problems.length > 0) view.setState({ reviewed: true });
+    onClose();
+    if (place) goTo(place);
+  }
+
+  return (
+    <Sheet
+      title="Submit this log"
+      subtitle={[tidyName(form.site), formatDay(form.date), SHIFT_NAMES[form.shift]].filter(Boolean).join(' · ')}
+      onClose={() => leaveFor()}
+      footer={
+        <>
+          {error && <Notice tone="danger" title="Not submitted" message={error} />}
+          <Button icon="paper-plane" label="Submit" disabled={isBlocked || !armed} busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      <LogFigures />
+      <Blockers problems={problems} onJump={leaveFor} />
+      {duplicate && <DuplicateNotice existing={duplicate} />}
+      <StartedYesterday />
+      {!isBlocked && (
+        <>
+          <MineralTotals form={form} />
+          <EmailOnSubmit onLeave={onClose} />
+          <Text variant="detail" ink="secondary">
+            {!subscribed && used >= limit
+              ? `You have used this month’s ${limit} free submissions. Submit opens Plans, and the draft is kept.`
+              : 'No signal is needed now. The log waits on this phone and sends when the app has a connection.'}
+          </Text>
+        </>
+      )}
+    </Sheet>
+  );
+}

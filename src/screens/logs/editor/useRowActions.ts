@@ -1,0 +1,29 @@
+import { showToast } from '../../../components/overlay/toasts';
+import type { RowSection } from '../../../rules/formReview';
+import { changeRow, findRow, rowsOf, withoutRow, withRow, type RowOf } from '../../../rules/rowEditing';
+import { useEditor, type Editor } from './editorContext';
+
+type RowActions<Section extends RowSection> = {
+  change: (changes: Partial<RowOf<Section>>) => void;
+  /** `name` is what the toast calls the row. */
+  remove: (name: string) => void;
+};
+
+export function offerUndo({ edit }: Editor, message: string, undo: Parameters<Editor['edit']>[0]): void {
+  showToast(message, { tone: 'info', action: { label: 'Undo', onPress: () => edit(undo) } });
+}
+
+export function useRowActions<Section extends RowSection>(section: Section, rowId: string): RowActions<Section> {
+  const editor = useEditor();
+  return {
+    change: (changes) => editor.edit((form) => changeRow(form, section, rowId, changes)),
+    remove(name) {
+      const before = editor.form();
+      const row = before && findRow(before, section, rowId);
+      if (!row) return;
+      const position = rowsOf(before, section).indexOf(row);
+      editor.edit((form) => withoutRow(form, section, rowId));
+      offerUndo(editor, `Removed ${name}`, (form) => withRow(form, section, row, position));
+    },
+  };
+}
