@@ -26,7 +26,13 @@ export function FigureStrip({ figures }: { figures: readonly Figure[] }): ReactE
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, padding: SPACE.md },
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.md,
+  },
   figure: { alignItems: 'center', flexGrow: 1, gap: 2, maxWidth: '100%' },
   label: { textAlign: 'center' },
 });

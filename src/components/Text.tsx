@@ -14,5 +14,11 @@ type Props = TextProps & { variant?: keyof typeof TYPE; ink?: Ink };
 
 export function Text({ variant = 'body', ink = 'text', style, ...rest }: Props): ReactElement {
   const color = inkColor(usePalette(), ink);
-  return <NativeText maxFontSizeMultiplier={2} {...rest} style={[TYPE[variant], { color, flexShrink: 1 }, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[TYPE[variant], { color, flexShrink: 1, minWidth: 0 }, style]}
+    />
+  );
 }

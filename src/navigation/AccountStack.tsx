@@ -31,7 +31,7 @@ export function AccountStack(): ReactElement {
         <Stack.Screen name="Plans" component={PlansScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="SignIn">
-          {({ navigation }) => <SignInScreen onDone={() => navigation.goBack()} />}
+          {({ navigation }) => <SignInScreen onDone={() => navigation.isFocused() && navigation.goBack()} />}
         </Stack.Screen>
       </Stack.Navigator>
     </NavigationContainer>

@@ -20,5 +20,5 @@ export const TYPE = {
   detail: { fontSize: 13, fontWeight: '600', lineHeight: 18 },
   caption: { fontSize: 12, fontWeight: '600', lineHeight: 16 },
   label: { fontSize: 11, fontWeight: '800', letterSpacing: 0.6, textTransform: 'uppercase' },
-  greeting: { fontFamily: GREETING_FONT, fontSize: 28 },
+  greeting: { fontFamily: GREETING_FONT, fontSize: 27, lineHeight: 32 },
 } satisfies Record<string, TextStyle>;

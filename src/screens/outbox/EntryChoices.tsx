@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -64,8 +65,12 @@ export function EntryChoices({ entry: { item, choices, state } }: { entry: Outbo
           label={LABELS[choice]}
           variant={state === 'failed' && position === 0 ? 'primary' : 'secondary'}
           onPress={() => void decide(choice).catch(showFailure)}
+          style={styles.choice}
         />
       ))}
     </ButtonRow>
   );
 }
+
+// Two to a line on a phone.
+const styles = StyleSheet.create({ choice: { minWidth: 116 } });

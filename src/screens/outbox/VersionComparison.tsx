@@ -69,8 +69,20 @@ export function VersionComparison({ item, other }: { item: OutboxItem; other: St
         {differences.length > 0 ? 'What each version has that the other lacks:' : 'The two versions read the same.'}
       </Text>
       <View style={styles.sides}>
-        <Side title="Mine" side="mine" submittedAt={item.createdAt} differences={differences} whole={whole} />
-        <Side title="The other" side="other" submittedAt={other.submittedAt} differences={differences} whole={whole} />
+        <Side
+          title="Mine, on this phone"
+          side="mine"
+          submittedAt={item.createdAt}
+          differences={differences}
+          whole={whole}
+        />
+        <Side
+          title="The other, on the server"
+          side="other"
+          submittedAt={other.submittedAt}
+          differences={differences}
+          whole={whole}
+        />
       </View>
       {!whole && differences.some((difference) => isLong(difference.mine) || isLong(difference.other)) && (
         <Button label="Show every difference" variant="quiet" onPress={() => setWhole(true)} />
@@ -84,7 +96,7 @@ const useStyles = themed(({ field }) => ({
   side: {
     backgroundColor: field,
     borderRadius: RADIUS.field,
-    flexBasis: 150,
+    flexBasis: 240,
     flexGrow: 1,
     flexShrink: 1,
     gap: SPACE.sm,

@@ -20,11 +20,7 @@ function EmployeeCard({ employee, onPress }: { employee: Employee; onPress: () =
   const { name, role, defaultShift, active } = employee;
   const details = [role, defaultShift && shiftName({ shift: defaultShift })].filter(Boolean);
   return (
-    <Card
-      aria-label={[name, ...details, ...(active ? [] : ['Inactive'])].join(', ')}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card onPress={onPress} style={styles.card}>
       <ListRow
         title={name}
         detail={details.join(' · ')}

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { formatDay, noonOn } from '../../rules/calendar';
+import { noonOn } from '../../rules/calendar';
 import { formatHours } from '../../rules/hours';
 import type { Employee } from '../../rules/roster';
 import type { HoursPair, ScheduleDay, ScheduleWeek } from '../../rules/schedule';
@@ -20,9 +20,32 @@ function spokenHours({ plannedHours, actualHours }: HoursPair): string {
   return `planned ${formatHours(plannedHours)} hours, actual ${formatHours(actualHours)}`;
 }
 
-function spokenDay({ date, planned, ...hours }: ScheduleDay): string {
-  const plan = planned ? [`${planned.start} to ${planned.end}`, planned.site] : ['no shift'];
-  return [formatDay(date), ...plan, spokenHours(hours)].filter(Boolean).join(', ');
+type DayProps = { name: string; day: ScheduleDay; isToday: boolean; onPress: () => void; share: ViewStyle };
+
+function DayCell({ name, day, isToday, onPress, share }: DayProps): ReactElement {
+  const styles = useStyles();
+  const { date, planned, plannedHours, actualHours } = day;
+  const dayName = format(noonOn(date), 'EEE d');
+  const times = planned && `${planned.start}–${planned.end}`;
+  const hours = plannedHours + actualHours > 0 && `${formatHours(plannedHours)}/${formatHours(actualHours)}`;
+  const spoken = [name, dayName, times, hours && `${hours} hours planned/actual`, planned ? planned.site : 'no shift'];
+  return (
+    <Tappable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[styles.cell, share, planned && styles.planned]}
+    >
+      <Text variant="label" ink={isToday ? 'onFill' : 'secondary'} style={isToday && styles.today}>
+        {dayName}
+      </Text>
+      {times ? <Text variant="caption">{times}</Text> : <Icon name="add" size={16} ink="faint" />}
+      {hours && (
+        <Text variant="caption" ink="secondary">
+          {hours}
+        </Text>
+      )}
+    </Tappable>
+  );
 }
 
 /** Seven days and their total. A phone is too narrow for seven glove-sized cells in a row, so there they fold. */
@@ -40,29 +63,14 @@ export function WeekCard({ employee, week, today, onPressDay }: Props): ReactEle
       </View>
       <View style={styles.grid}>
         {week.days.map((day) => (
-          <Tappable
+          <DayCell
             key={day.date}
-            aria-label={`${employee.name}, ${spokenDay(day)}`}
+            name={employee.name}
+            day={day}
+            isToday={day.date === today}
             onPress={() => onPressDay(day.date)}
-            style={[styles.cell, share, day.planned && styles.planned]}
-          >
-            <Text variant="label" ink={day.date === today ? 'accent' : 'secondary'}>
-              {day.date === today ? 'Today' : format(noonOn(day.date), 'EEE d')}
-            </Text>
-            {day.planned ? (
-              <Text variant="caption">{`${day.planned.start}–${day.planned.end}`}</Text>
-            ) : (
-              <Icon name="add" size={16} ink="faint" />
-            )}
-            {day.plannedHours + day.actualHours > 0 && (
-              <Text variant="caption" ink="secondary">
-                {`${formatHours(day.plannedHours)}/`}
-                <Text variant="caption" ink="accent">
-                  {formatHours(day.actualHours)}
-                </Text>
-              </Text>
-            )}
-          </Tappable>
+            share={share}
+          />
         ))}
         <View
           accessible
@@ -87,7 +95,8 @@ const useStyles = themed(({ field, hairline, tones }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: {
     alignItems: 'center',
-    borderTopColor: hairline,
+    borderColor: hairline,
+    borderRightWidth: 1,
     borderTopWidth: 1,
     flexGrow: 1,
     gap: 2,
@@ -95,5 +104,6 @@ const useStyles = themed(({ field, hairline, tones }) => ({
     paddingVertical: SPACE.sm,
   },
   planned: { backgroundColor: tones.accent.tint },
+  today: { backgroundColor: tones.accent.ink, borderRadius: SPACE.xs, paddingHorizontal: SPACE.xs },
   total: { backgroundColor: field },
 }));

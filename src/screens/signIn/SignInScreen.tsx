@@ -1,5 +1,6 @@
+import { BlurView } from 'expo-blur';
 import { useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -9,6 +10,7 @@ import { TextField } from '../../components/TextField';
 import { readWith } from '../../rules/formRows';
 import { signInFormSchema } from '../../rules/signInForm';
 import { defaultServerUrl, serverUrlIsEditable, signIn, useSession } from '../../state/session';
+import { RADIUS } from '../../theme';
 import { messageOf } from '../../utils/messageOf';
 import { Backdrop } from './Backdrop';
 
@@ -30,6 +32,7 @@ export function SignInScreen({ onDone }: { onDone?: () => void }): ReactElement 
 
   const field = (name: keyof typeof typed) => ({
     ...VERBATIM,
+    leading: <BlurView pointerEvents="none" tint="dark" intensity={20} style={styles.frost} />,
     value: typed[name],
     error: attempt && errors[name],
     onChangeText: (text: string) => setTyped((before) => ({ ...before, [name]: text })),
@@ -77,9 +80,14 @@ export function SignInScreen({ onDone }: { onDone?: () => void }): ReactElement 
       {attempt?.refusal && <Notice tone="danger" message={attempt.refusal} />}
       <Button label="Sign in" busy={attempt?.busy} onPress={send} />
       {onDone && <Button label="Not now" variant="secondary" disabled={attempt?.busy} onPress={onDone} />}
-      <Text variant="detail" ink="faint" style={{ textAlign: 'center' }}>
+      <Text variant="detail" ink="faint" style={styles.help}>
         No account, or forgotten your password? Ask whoever runs your mine’s server.
       </Text>
     </Backdrop>
   );
 }
+
+const styles = StyleSheet.create({
+  frost: { ...StyleSheet.absoluteFillObject, borderRadius: RADIUS.field, overflow: 'hidden', zIndex: -1 },
+  help: { textAlign: 'center' },
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
 import { Row } from '../../../components/Row';
 import { StatusChip } from '../../../components/StatusChip';
 import { Text } from '../../../components/Text';
@@ -16,31 +17,30 @@ import { shiftName, siteName } from '../logNames';
 
 export const LogCard = memo(function LogCard({ log }: { log: LogSummary }): ReactElement {
   const navigation = useNavigation();
-  const { id, date, status, revision, violations, lastError } = log;
+  const { id, date, status, violations, lastError } = log;
   const violationCount = plural(violations, 'violation');
   const spoken = [formatDay(date), siteName(log), shiftName(log), LOG_STATUS_NAMES[status], violationCount, lastError];
-  const details = [siteName(log), shiftName(log), revision > 1 && `Revision ${revision}`];
   return (
     <Card
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('LogEditor', { logId: id })}
       style={styles.card}
     >
-      <Row wrap spread gap={SPACE.xs}>
-        <Text variant="heading">{formatDay(date)}</Text>
-        <StatusChip status={status} />
-      </Row>
-      <Row wrap spread gap={SPACE.xs}>
-        <Text variant="detail" ink="secondary">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-        <View style={styles.violations}>
-          {violations > 0 && <Icon name="warning" size={14} ink="danger" />}
-          <Text variant="detail" ink={violations > 0 ? 'danger' : 'faint'}>
-            {violationCount}
-          </Text>
-        </View>
-      </Row>
+      <ListRow
+        title={formatDay(date)}
+        detail={`${siteName(log)} · ${shiftName(log)}`}
+        aside={
+          <View style={styles.standing}>
+            <StatusChip status={status} />
+            <Row gap={SPACE.xs}>
+              {violations > 0 && <Icon name="warning" size={14} ink="danger" />}
+              <Text variant="caption" ink={violations > 0 ? 'danger' : 'faint'}>
+                {violationCount}
+              </Text>
+            </Row>
+          </View>
+        }
+      />
       {lastError ? (
         <Text variant="detail" ink="danger">
           {lastError}
@@ -52,5 +52,5 @@ export const LogCard = memo(function LogCard({ log }: { log: LogSummary }): Reac
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: SPACE.md },
-  violations: { alignItems: 'center', flexDirection: 'row', gap: SPACE.xs },
+  standing: { alignItems: 'flex-end', gap: SPACE.xs },
 });

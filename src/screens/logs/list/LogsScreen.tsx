@@ -20,6 +20,9 @@ import { LogCard } from './LogCard';
 import { StatusTally } from './StatusTally';
 import { UsageBanner } from './UsageBanner';
 
+// The newest logs come before the ad, which would push them off a small screen.
+const LOGS_ABOVE_AD = 2;
+
 function greetingAt(now: number): string {
   const hour = new Date(now).getHours();
   if (hour >= 4 && hour < 12) return 'Good morning';
@@ -40,6 +43,8 @@ export function LogsScreen(): ReactElement {
     [summaries, status],
   );
 
+  const ad = adsRemoved ? null : <PlaceholderAdBanner />;
+
   function startLog(): void {
     // Or the new log might be filtered out of sight on return.
     setStatus(undefined);
@@ -57,7 +62,12 @@ export function LogsScreen(): ReactElement {
       <FlatList
         data={shown}
         keyExtractor={(log) => log.id}
-        renderItem={({ item }) => <LogCard log={item} />}
+        renderItem={({ item, index }) => (
+          <View style={styles.row}>
+            <LogCard log={item} />
+            {index === Math.min(LOGS_ABOVE_AD, shown.length) - 1 && ad}
+          </View>
+        )}
         initialNumToRender={8}
         windowSize={5}
         contentContainerStyle={PAGE_CONTENT}
@@ -72,9 +82,9 @@ export function LogsScreen(): ReactElement {
             )}
             {summaries.length > 0 && <StatusTally logs={summaries} value={status} onChange={setStatus} />}
             <UsageBanner />
-            {!adsRemoved && <PlaceholderAdBanner />}
           </View>
         }
+        ListFooterComponent={shown.length === 0 ? ad : null}
         ListEmptyComponent={
           summaries.length === 0 ? (
             <EmptyState
@@ -91,4 +101,4 @@ export function LogsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ head: { gap: SPACE.sm } });
+const styles = StyleSheet.create({ head: { gap: SPACE.sm }, row: { gap: SPACE.md } });

@@ -53,7 +53,7 @@ const useStyles = themed(({ tones }) => ({
     alignItems: 'center',
     borderRadius: RADIUS.field,
     flexGrow: 1,
-    paddingHorizontal: 2,
+    paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.sm,
   },
   selected: { backgroundColor: tones.accent.ink },

@@ -1,0 +1,76 @@
+import { expect } from 'vitest';
+
+import { accessibilityFaults } from '../support/accessibility';
+import { eventually, test, textOf } from '../support/fixtures';
+import { button, field, fillTimes, goBack, group, openLog, tab } from '../support/screens';
+import { filedLog, manyEmployees, seedPhone } from '../support/seed';
+import { NOW } from './steps';
+
+const cell = (page, day) => button(page, new RegExp(`^Ana Ruiz, ${day},`));
+const spoken = (locator) => eventually(() => locator.getAttribute('aria-label'));
+const weekTotal = (page) => spoken(group(page, /^Ana Ruiz, week/));
+
+test('a shift is set, repeated and cleared offline, week by week', async ({ newPhone, account }) => {
+  const phone = await newPhone({ time: NOW });
+  await phone.goOffline();
+  let page = await seedPhone(phone, account.user.id, { employees: manyEmployees(2) });
+  await tab(page, 'Schedule').click();
+
+  await cell(page, 'Mon 4').click();
+  await field(page, 'Start').fill('10pm');
+  await field(page, 'End').fill('2200');
+  await field(page, 'Site').fill('North Pit');
+  await button(page, 'Save shift').click();
+  await textOf(page.getByRole('alert')).toBe('Start and end are the same time');
+  await field(page, 'End').fill('630');
+  expect(await accessibilityFaults(page, 'Shift sheet')).toEqual([]);
+  await button(page, 'Save shift').click();
+  await spoken(cell(page, 'Mon 4')).toContain('22:00–06:30, 8.50/0.00 hours planned/actual, North Pit');
+
+  await cell(page, 'Sun 10').click();
+  await button(page, 'Save shift').click();
+  await weekTotal(page).toContain('planned 17.00');
+  await button(page, 'Next week').click();
+  await spoken(cell(page, 'Mon 11')).toContain('no shift');
+  await weekTotal(page).toContain('planned 0.00');
+  await button(page, 'Previous week').click();
+  await cell(page, 'Mon 4').click();
+  await button(page, 'Clear shift').click();
+  await weekTotal(page).toContain('planned 8.50');
+
+  page = await phone.reopen();
+  await tab(page, 'Schedule').click();
+  await spoken(cell(page, 'Sun 10')).toContain('22:00–06:30');
+  await weekTotal(page).toContain('planned 8.50');
+});
+
+test('actual hours sit beside the plan, and a corrected log counts once', async ({ newPhone, account }) => {
+  const phone = await newPhone({ time: NOW });
+  const employees = manyEmployees(3);
+  const planned = ['04', '05', '06', '07', '08'].flatMap((day) =>
+    employees.map(({ id }) => ({
+      employeeId: id,
+      date: `2027-01-${day}`,
+      start: '06:00',
+      end: '14:30',
+      site: 'North Pit',
+    })),
+  );
+  const logs = [filedLog('2027-01-04', employees), filedLog('2027-01-05', employees, { site: 'North Pit' })];
+  const page = await seedPhone(phone, account.user.id, { employees, planned, logs });
+  await tab(page, 'Schedule').click();
+  await weekTotal(page).toContain('planned 42.50 hours, actual 16.00');
+  expect(await accessibilityFaults(page, 'Schedule')).toEqual([]);
+
+  await tab(page, 'Logs').click();
+  await openLog(page, 'North Pit');
+  await tab(page, 'Crew').click();
+  await button(page, /^Ana Ruiz/)
+    .first()
+    .click();
+  await fillTimes(page, 'Ana Ruiz', { start: '06:00', end: '16:30' });
+  await goBack(page);
+  await tab(page, 'Schedule').click();
+  await spoken(cell(page, 'Tue 5')).toContain('8.50/10.00');
+  await weekTotal(page).toContain('actual 18.00');
+});

@@ -1,0 +1,70 @@
+import { expect } from 'vitest';
+
+import { accessibilityFaults } from '../support/accessibility';
+import { eventually, test, textOf } from '../support/fixtures';
+import {
+  addIssue,
+  attachPhoto,
+  button,
+  choice,
+  dialog,
+  field,
+  goBack,
+  logRow,
+  submitLog,
+  words,
+  writeLog,
+} from '../support/screens';
+import { openFromMore, userOnServer } from './steps';
+
+test('settings changed offline reach the user record later', async ({ phone, account }) => {
+  const { page } = phone;
+  await phone.goOffline();
+  await openFromMore(page, 'Settings');
+  await field(page, 'Company name').fill(' Ridge  Mining ');
+  await choice(page, 'm³').click();
+  const recipients = field(page, 'Default recipients');
+  await recipients.fill('office@mine.example\nold@mine.example; safety@mine');
+  await button(page, 'Remove old@mine.example').click();
+  await button(page, 'Save').click();
+  await textOf(page.getByRole('alert')).toContain('"safety@mine" lacks its ending');
+  expect(await recipients.inputValue()).toBe('safety@mine');
+  expect(await accessibilityFaults(page, 'Settings')).toEqual([]);
+
+  await recipients.fill('safety@mine.example');
+  await goBack(page);
+  await button(dialog(page, 'Discard your changes?'), 'Keep editing').click();
+  await button(page, 'Save').click();
+  await words(page, 'Settings saved').waitFor();
+  expect(await userOnServer(account)).toMatchObject({ defaultRecipients: [] });
+
+  await button(await phone.reopen(), 'New log').waitFor();
+  await phone.goOnline();
+  await eventually(() => userOnServer(account)).toMatchObject({
+    companyName: 'Ridge Mining',
+    defaultUnit: 'm3',
+    defaultRecipients: ['office@mine.example', 'safety@mine.example'],
+  });
+});
+
+test('freeing space removes only the media that the server holds', async ({ phone }) => {
+  const { page } = phone;
+  for (const site of ['North Pit', 'South Pit']) {
+    await writeLog(page, { site });
+    await attachPhoto(page, await addIssue(page, 'No guard on the conveyor'));
+    await (site === 'North Pit' ? submitLog(page) : goBack(page));
+  }
+  await textOf(logRow(page, 'North Pit')).toContain('Submitted');
+
+  await openFromMore(page, 'Settings');
+  const kilobytes = async (text) => Number(/(\d+) KB/.exec(await words(page, text).innerText())[1]);
+  const [total, freeable] = [await kilobytes('of media on this phone'), await kilobytes(/^The server already holds/)];
+  await button(page, 'Free media the server already holds').click();
+  await button(page, 'Free the space').click();
+  await words(page, 'KB freed').waitFor();
+
+  const left = await kilobytes('of media on this phone');
+  expect(left).toBeGreaterThan(0);
+  expect(Math.abs(total - freeable - left)).toBeLessThanOrEqual(1);
+  expect(await button(page, 'Free media the server already holds').count()).toBe(0);
+});
