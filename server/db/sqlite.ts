@@ -1,7 +1,8 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
+import { SqliteDialect, type SqliteStatement } from 'kysely';
 import { join } from 'node:path';
 
+import { SharedCommitDatabase } from './sharedCommits';
 import type { Database } from './tables';
 
 const MOST_CACHED_STATEMENTS = 500;
@@ -18,6 +19,8 @@ export function connectSqlite(path: string): Database {
 
   const statements = new Map<string, SqliteStatement>();
   function prepare(text: string): SqliteStatement {
+    // On a full disk SQLite rolls back by itself, and a second rollback would fail and hide the cause.
+    if (text === 'rollback' && !connection.inTransaction) return prepare('select 1');
     if (statements.size > MOST_CACHED_STATEMENTS) statements.clear();
     // With the write lock taken at once, a transaction waits for another process instead of failing part-way.
     const statement = statements.get(text) ?? connection.prepare(text === 'begin' ? 'begin immediate' : text);
@@ -25,5 +28,7 @@ export function connectSqlite(path: string): Database {
     return statement;
   }
 
-  return new Kysely({ dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }) });
+  return new SharedCommitDatabase({
+    dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }),
+  });
 }

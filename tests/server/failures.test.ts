@@ -4,6 +4,8 @@ import { writeFile } from 'node:fs/promises';
 import { connect } from 'node:net';
 import { expect, test, vi } from 'vitest';
 
+import { withAccountLock } from '../../server/db/accountLock';
+import { Refusal } from '../../server/errors';
 import { errorReplySchema } from '../../src/rules/wire';
 import { crewOf } from '../support/reportSamples';
 import { onPostgres, runOnPostgres } from '../support/testServer';
@@ -70,6 +72,8 @@ test.skipIf(onPostgres)('S18: as the database fills up, what was acknowledged st
   for (const log of logs.slice(0, 2)) outcomes.push(outcome(await ana.put(log)));
   outcomes.push(...(await Promise.all(logs.slice(2).map((log) => ana.put(log)))).map(outcome));
   expect(new Set(outcomes)).toEqual(new Set(['200', '503 unavailable']));
+  const tooMuch = await ana.put(newLog({ crew: crewOf(400) }));
+  expect(tooMuch.json().error.message).toContain('disk is full');
   const ids = (some) => some.map((log) => log.id).sort();
   expect(ids((await pullAll(ana)).logs)).toEqual(ids(logs.filter((_, place) => outcomes[place] === '200')));
 
@@ -105,4 +109,21 @@ test.runIf(onPostgres)('S18: the server outlives the loss of its database connec
 
   for (const log of logs) await vi.waitFor(async () => expect(outcome(await ana.put(log))).toBe('200'), PATIENTLY);
   expect((await pullAll(ana)).logs).toHaveLength(40);
+});
+
+test('writes that arrive together succeed, are refused and fail each on their own', async () => {
+  const { server, ana } = await setUp();
+  const { db } = server.context;
+  const write = (key: string, error?: Error) =>
+    withAccountLock(db, ana.user.id, async (transaction) => {
+      await transaction.insertInto('rate_limits').values({ key, used: 0, resets_at: 0 }).execute();
+      if (error) throw error;
+      return key;
+    }).catch(({ message }) => message);
+
+  const refusal = new Refusal('invalid', 'refused');
+  expect(await Promise.all([write('a'), write('b', refusal), write('c')])).toEqual(['a', 'refused', 'c']);
+  expect(await Promise.all([write('d'), write('e', new Error('failed')), write('f')])).toEqual(['d', 'failed', 'f']);
+  const stored = await db.selectFrom('rate_limits').select('key').orderBy('key').execute();
+  expect(stored.map((row) => row.key)).toEqual(['a', 'c', 'd', 'f']);
 });
