@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { FastifyInstance } from 'fastify';
+import { networkInterfaces } from 'node:os';
 
 import { createApp } from '../app';
 import { OperatorError, reasonOf } from '../errors';
@@ -24,6 +25,14 @@ function startSweeping(app: FastifyInstance): () => Promise<void> {
   };
 }
 
+/** Nobody can open "every address", so that stands for each of this machine's. */
+function reachableUrls(url: string): string[] {
+  const { hostname, port } = new URL(url);
+  if (hostname !== '0.0.0.0' && hostname !== '[::]') return [url];
+  const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
+  return addresses.filter(({ family }) => family === 'IPv4').map(({ address }) => `http://${address}:${port || 80}`);
+}
+
 /** Serves until SIGINT or SIGTERM. */
 export async function serve(settings: Settings): Promise<FastifyInstance> {
   const app = await createApp(settings);
@@ -42,6 +51,7 @@ export async function serve(settings: Settings): Promise<FastifyInstance> {
   let shutdown: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (shutdown ??= shutDown()));
 
-  console.log(`Mining Daily Log is at ${listeningUrl(app, settings)}`);
+  console.log(`Mining Daily Log is at ${reachableUrls(listeningUrl(app, settings)).join(' and ')}`);
+  if (settings.smtpUrl && !settings.publicUrl) console.warn('PUBLIC_URL is not set, so emailed links may not open.');
   return app;
 }

@@ -1,12 +1,14 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { SignInReply } from '../../src/rules/wire';
+import { takingTurns } from '../../src/utils/turns';
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
 import { Refusal } from '../errors';
 import { findAccount, tidyEmail } from './accounts';
 import { passwordMatches } from './passwords';
 import { resetAllowance, spendAllowance, type RateLimit } from './rateLimit';
+import { digestOf } from './secrets';
 import { openSession } from './sessions';
 import { userOf } from './users';
 
@@ -33,16 +35,12 @@ async function attempt(context: ServerContext, email: string, password: string):
   });
 }
 
-const latestAttempts = new Map<string, Promise<SignInReply>>();
+// Attempts wait in two lines, so that hashing never takes all the threads that uploads need. One email keeps to one
+// line: each attempt counts as wrong until it proves right, and many right ones at once must not be a lock-out.
+const [evenLine, oddLine] = [takingTurns(), takingTurns()];
 
-/** Each attempt counts as wrong until it proves right, so one email's take turns: many right ones are no lock-out. */
-export async function signIn(context: ServerContext, typedEmail: string, password: string): Promise<SignInReply> {
+export function signIn(context: ServerContext, typedEmail: string, password: string): Promise<SignInReply> {
   const email = tidyEmail(typedEmail);
-  const mine = Promise.allSettled([latestAttempts.get(email)]).then(() => attempt(context, email, password));
-  latestAttempts.set(email, mine);
-  try {
-    return await mine;
-  } finally {
-    if (latestAttempts.get(email) === mine) latestAttempts.delete(email);
-  }
+  const inTurn = digestOf(email).charCodeAt(0) % 2 === 0 ? evenLine : oddLine;
+  return inTurn(() => attempt(context, email, password));
 }
