@@ -10,7 +10,7 @@ test('delete takes every revision and file of the log, and nothing of another', 
   await ana.put({ ...log, revision: 2, issues: [] });
   expect(outcome(await ana.call('GET', `/media/${remoteKey}`))).toBe('200');
 
-  for (const _ of ['first try', 'repeat']) {
+  for (let tries = 0; tries < 2; tries++) {
     await ana.upload(randomUUID(), log.id, 'named by no revision');
     expect((await ana.call('DELETE', `/logs/${log.id}`)).json()).toEqual({ id: log.id, deleted: true });
     expect(mediaFiles(server.settings.dataDir, ana.user.id)).toHaveLength(1);

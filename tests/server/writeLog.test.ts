@@ -63,7 +63,7 @@ test('S16: a second log for a site, date and shift takes its place only by namin
     expect([outcome(reply), reply.json().error.current.id]).toEqual(['409 duplicate_log', first.log.id]);
   }
 
-  for (const _ of ['first try', 'repeat']) {
+  for (let tries = 0; tries < 2; tries++) {
     expect(outcome(await ana.put(second, `${replaces}&replacesRevision=2`))).toBe('200');
   }
   expect(await pullAll(ana)).toMatchObject({ logs: [{ id: second.id }], deleted: [first.log.id] });

@@ -7,8 +7,8 @@ export const CLI = join(ROOT, 'server/cli.ts');
 
 /** A TypeScript program in its own process, with no settings but these. */
 export function startProgram(args: string[], env: Record<string, string>, input = '') {
-  const { PATH, SystemRoot } = process.env;
-  const child = spawn(process.execPath, ['--import', 'tsx', ...args], { cwd: ROOT, env: { PATH, SystemRoot, ...env } });
+  const system = { PATH: process.env.PATH, SystemRoot: process.env.SystemRoot };
+  const child = spawn(process.execPath, ['--import', 'tsx', ...args], { cwd: ROOT, env: { ...system, ...env } });
   const printed = { stdout: '', stderr: '' };
   child.stdout.on('data', (chunk) => (printed.stdout += chunk));
   child.stderr.on('data', (chunk) => (printed.stderr += chunk));
