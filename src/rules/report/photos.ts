@@ -12,7 +12,8 @@ const AT_ONCE = 3;
 
 function edgeFor(count: number): number {
   if (count <= 16) return 1200;
-  return count <= 48 ? 800 : 560;
+  // Just under half of a stored photo's 1,600, which lets JPEG be decoded at half size.
+  return count <= 48 ? 780 : 560;
 }
 
 /** Every issue's first photo before any issue's second, so that none goes unillustrated for another's sake. */

@@ -1,11 +1,15 @@
-// Under the u flag a surrogate matches only where it stands alone.
-const NOT_A_CHARACTER = /[\ud800-\udfff\ufffe\uffff]/gu;
+// No u flag: Babel rewrites it for phones in a way that swallows the character before a lone surrogate.
+const PAIR_OR_NO_CHARACTER = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff\ufffe\uffff]/g;
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
-const CONTROL = /[^\P{Cc}\t\n]/gu;
+const CONTROL = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f]/g;
 
 /** Users' text without what would corrupt a spreadsheet, a PDF or a message. */
 export function printable(text: string): string {
-  return text.replace(NOT_A_CHARACTER, '\ufffd').replace(LINE_BREAK, '\n').replace(CONTROL, '').normalize('NFC');
+  return text
+    .replace(PAIR_OR_NO_CHARACTER, (_, pair?: string) => pair ?? '\ufffd')
+    .replace(LINE_BREAK, '\n')
+    .replace(CONTROL, '')
+    .normalize('NFC');
 }
 
 export function oneLine(text: string): string {

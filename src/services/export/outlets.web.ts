@@ -21,8 +21,8 @@ async function print(html: string): Promise<void> {
   // "Save as PDF" names the file after the outer page.
   const appTitle = document.title;
   document.title = frame.contentDocument?.title ?? appTitle;
+  frame.contentWindow?.addEventListener('afterprint', () => (document.title = appTitle));
   frame.contentWindow?.print();
-  document.title = appTitle;
 }
 
 async function download(name: string, file: Blob): Promise<void> {
