@@ -12,6 +12,7 @@ import type { LogSummary } from './catalog';
 import type { LogParts } from './logParts';
 import type { Profile } from './profile';
 import { instantNow } from './storeContext';
+import { dropUndoneDraft } from './undoneDrafts';
 import type { WorkingCopy } from './workingCopies';
 
 export type SubmitResult =
@@ -51,7 +52,7 @@ export class Logbook {
   /** Saves, and frees the files of removed attachments. If the save fails it is tried again in the background. */
   close(logId: string): Promise<void> {
     const { desk } = this.parts;
-    return this.changing(logId, () => desk.save(logId).finally(() => desk.close(logId)));
+    return this.changing(logId, () => this.store(logId).finally(() => desk.close(logId)));
   }
 
   /** Applies at once to an open log, and autosaves. Throws, changing nothing, past the size limit. */
@@ -60,10 +61,7 @@ export class Logbook {
   }
 
   save(logId: string): Promise<void> {
-    return this.changing(logId, async () => {
-      await this.parts.desk.save(logId);
-      await this.parts.housekeeping.dropSpentCopies(logId).catch(this.parts.warn);
-    });
+    return this.changing(logId, () => this.store(logId));
   }
 
   async saveAll(): Promise<void> {
@@ -194,6 +192,13 @@ export class Logbook {
         await housekeeping.purge(logId).catch(warn);
       }),
     );
+  }
+
+  private async store(logId: string): Promise<void> {
+    const { desk, housekeeping, warn } = this.parts;
+    await desk.save(logId);
+    await housekeeping.dropSpentCopies(logId).catch(warn);
+    await dropUndoneDraft(this.parts, logId).catch(warn);
   }
 
   private async freeze(copy: WorkingCopy): Promise<SubmitResult> {
