@@ -17,6 +17,7 @@ import {
   tab,
   words,
 } from '../support/screens';
+import { mediaOnServer } from '../support/serverMedia';
 
 const digest = (bytes) => createHash('sha256').update(Buffer.from(bytes)).digest('hex');
 
@@ -36,7 +37,11 @@ function mediaOnPhone(page) {
   });
 }
 
-test('a log written offline survives a restart, and arrives with the same media bytes', async ({ phone, account }) => {
+test('a log written offline survives a restart, and arrives with the same media bytes', async ({
+  phone,
+  server,
+  account,
+}) => {
   let { page } = phone;
   await phone.goOffline();
   await addEmployee(page, 'Ana Ruiz', 'Driller');
@@ -71,10 +76,8 @@ test('a log written offline survives a restart, and arrives with the same media 
       ],
     },
   ]);
-  const received = await Promise.all(
-    logs[0].issues[0].attachments.map(({ remoteKey }) => account.call('GET', `/media/${remoteKey}`)),
-  );
-  expect(received.map((reply) => digest(reply.rawPayload)).sort()).toEqual(captured.map(digest).sort());
+  const received = await mediaOnServer(server, account);
+  expect(received.map(digest).sort()).toEqual(captured.map(digest).sort());
 });
 
 test('check 5: a photo and 10 s of audio queue in airplane mode, and are done once online', async ({ phone }) => {
@@ -92,6 +95,6 @@ test('check 5: a photo and 10 s of audio queue in airplane mode, and are done on
   await textOf(logRow(page, 'East Pit')).toContain('Submitted');
   await openLog(page, 'East Pit');
   await tab(page, 'Issues').click();
-  await button(page, /Photo 1, Upload done/).waitFor();
-  await textOf(button(page, /Audio 1, Upload done/)).toMatch(/0:[1-5]\d/);
+  await button(page, /^View Photo 1, .*Upload done/).waitFor();
+  await textOf(button(page, /^Play Audio 1, .*Upload done/)).toMatch(/0:[1-5]\d/);
 });

@@ -14,6 +14,7 @@ import { ExportSheet } from '../export/ExportSheet';
 import { useEditor } from './editorContext';
 import { EmailSheet } from './sending/EmailSheet';
 import { SubmitSheet } from './sending/SubmitSheet';
+import { useCramped } from './useCramped';
 
 type SheetName = 'submit' | 'email' | 'export';
 
@@ -22,6 +23,7 @@ export const EditorActions = memo(function EditorActions(): ReactElement {
   const { logId } = useEditor();
   const summary = useLogSummary(logId);
   const [sheet, setSheet] = useState<SheetName>();
+  const isCramped = useCramped();
   const close = (): void => setSheet(undefined);
   const isSent = summary?.status === 'queued' || summary?.status === 'submitted';
   const sayUnchanged = (): void => showToast('Nothing has changed since you submitted this log.', { tone: 'info' });
@@ -42,11 +44,13 @@ export const EditorActions = memo(function EditorActions(): ReactElement {
 
   return (
     <Row wrap>
-      <Row wrap gap={0} style={styles.lesser}>
-        <LesserAction icon="save-outline" label="Save draft" onPress={() => void saveDraft().catch(showFailure)} />
-        <LesserAction icon="mail-outline" label="Email" onPress={() => open('email')} />
-        <LesserAction icon="share-outline" label="Export" onPress={() => open('export')} />
-      </Row>
+      {!isCramped && (
+        <Row wrap gap={0} style={styles.lesser}>
+          <LesserAction icon="save-outline" label="Save draft" onPress={() => void saveDraft().catch(showFailure)} />
+          <LesserAction icon="mail-outline" label="Email" onPress={() => open('email')} />
+          <LesserAction icon="share-outline" label="Export" onPress={() => open('export')} />
+        </Row>
+      )}
       <Button
         label="Submit"
         variant={isSent ? 'secondary' : 'primary'}

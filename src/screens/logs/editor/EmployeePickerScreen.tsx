@@ -67,7 +67,7 @@ export function EmployeePickerScreen({ navigation, route }: Props): ReactElement
           <TextField
             labelHidden
             label="Search the roster"
-            placeholder="Search by name or role"
+            placeholder="Search"
             autoCorrect={false}
             returnKeyType="search"
             value={search}

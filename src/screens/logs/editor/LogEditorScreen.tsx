@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { memo, useEffect, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, type ReactElement } from 'react';
 
 import { EmptyState } from '../../../components/EmptyState';
-import { hideToast, showFailure, useToast } from '../../../components/overlay/toasts';
+import { showFailure } from '../../../components/overlay/toasts';
 import { Page } from '../../../components/Page';
-import { formatDay } from '../../../rules/calendar';
 import { tidyName } from '../../../rules/names';
-import { SHIFT_NAMES } from '../../../rules/vocabulary';
 import { useAccount } from '../../../state/account';
 import { useLogSummary, useOpenLog } from '../../../state/logs';
 import type { StackParams } from '../../../types/routes';
+import { SyncStrip } from '../../outbox/SyncStrip';
+import { dayAndShift } from '../logNames';
 import { CrewSection } from './crew/CrewSection';
 import { DetailsSection } from './details/DetailsSection';
 import { useDuplicatePrompt } from './duplicates';
@@ -21,6 +21,7 @@ import { LogStanding } from './LogStanding';
 import { MineralsSection } from './minerals/MineralsSection';
 import { SaveFailure } from './SaveFailure';
 import { SectionTabs } from './SectionTabs';
+import { withdrawUndo } from './undo';
 
 const SECTIONS = {
   details: memo(DetailsSection),
@@ -29,14 +30,19 @@ const SECTIONS = {
   issues: memo(IssuesSection),
 };
 
+const TITLE_LENGTH = 30;
+
+/** The header never scrolls away, so a long site is shortened there. */
+function titleOf(site: string): string {
+  const letters = [...tidyName(site)];
+  return letters.length > TITLE_LENGTH ? `${letters.slice(0, TITLE_LENGTH).join('')}…` : letters.join('') || 'New log';
+}
+
 export function LogEditorScreen({ navigation, route }: NativeStackScreenProps<StackParams, 'LogEditor'>): ReactElement {
   const { logId, section = 'details' } = route.params;
   const account = useAccount();
   const editor = useMemo(() => createEditor(account, logId, section), [account, logId, section]);
   const state = useOpenLog(logId, showFailure);
-
-  // An Undo cannot outlive the open log.
-  useEffect(() => () => void (useToast.getState().current?.action && hideToast()), [logId]);
 
   if (state !== 'open') {
     return (
@@ -61,13 +67,17 @@ export function LogEditorScreen({ navigation, route }: NativeStackScreenProps<St
 function EditorPage(): ReactElement {
   const navigation = useNavigation();
   const summary = useLogSummary(useEditor().logId);
-  const when = useForm((form) => `${formatDay(form.date)} · ${SHIFT_NAMES[form.shift]}`);
-  const Section = SECTIONS[useView((view) => view.section)];
+  const when = useForm(dayAndShift);
+  const section = useView((view) => view.section);
+  const Section = SECTIONS[section];
+  useFocusEffect(useCallback(() => withdrawUndo, []));
+  useEffect(() => withdrawUndo, [section]);
   useDuplicatePrompt();
   return (
     <Page
       list
-      title={tidyName(summary?.site ?? '') || 'New log'}
+      title={titleOf(summary?.site ?? '')}
+      strip={summary?.status === 'queued' && <SyncStrip />}
       subtitle={when}
       onBack={navigation.goBack}
       actions={<LogStanding status={summary?.status ?? 'draft'} revision={summary?.revision ?? 1} />}

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { COLUMN } from '../../../components/column';
 import { Tappable } from '../../../components/Tappable';
@@ -7,11 +7,13 @@ import { Text } from '../../../components/Text';
 import { FORM_SECTIONS, SECTION_NAMES } from '../../../rules/problemPlaces';
 import { SPACE, themed } from '../../../theme';
 import { useEditor, useView } from './editorContext';
+import { useCramped } from './useCramped';
 
-export const SectionTabs = memo(function SectionTabs(): ReactElement {
+export const SectionTabs = memo(function SectionTabs(): ReactElement | null {
   const styles = useStyles();
   const { goTo } = useEditor();
   const current = useView((view) => view.section);
+  if (useCramped()) return null;
   return (
     <View style={styles.bar}>
       <View role="tablist" aria-label="Sections of the log" style={[COLUMN, styles.tabs]}>
@@ -20,7 +22,10 @@ export const SectionTabs = memo(function SectionTabs(): ReactElement {
             key={section}
             role="tab"
             aria-selected={section === current}
-            onPress={() => goTo({ section })}
+            onPress={() => {
+              Keyboard.dismiss();
+              goTo({ section });
+            }}
             style={[styles.tab, section === current && styles.current]}
           >
             <Text variant="strong" ink={section === current ? 'accent' : 'secondary'} maxFontSizeMultiplier={1.4}>

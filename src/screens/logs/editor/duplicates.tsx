@@ -5,12 +5,10 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { askToConfirm } from '../../../components/overlay/dialogs';
 import { showFailure } from '../../../components/overlay/toasts';
-import { formatDay } from '../../../rules/calendar';
 import { holdsNothing } from '../../../rules/formFigures';
-import { tidyName } from '../../../rules/names';
-import { SHIFT_NAMES } from '../../../rules/vocabulary';
 import { useAccount } from '../../../state/account';
 import { useLogSummaries, useLogSummary, type LogSummary } from '../../../state/logs';
+import { dayAndShift, siteName } from '../logNames';
 import { useEditor, useForm, useView } from './editorContext';
 
 // Lets a tap on another shift or day, which is what took the cursor out of the site, land first.
@@ -24,8 +22,8 @@ export function useDuplicate(): LogSummary | undefined {
   return useForm((form) => catalog.duplicateOf(logId, form));
 }
 
-function describe({ site, shift, date }: LogSummary): string {
-  return `There is already a log for ${tidyName(site)}, ${SHIFT_NAMES[shift]} shift, ${formatDay(date)}.`;
+function describe(log: LogSummary): string {
+  return `There is already a log for ${siteName(log)}, ${dayAndShift(log)}.`;
 }
 
 /** Swaps to the other log. This one stays as a draft, unless it is no more than the site, date and shift. */

@@ -1,17 +1,13 @@
-import { showToast } from '../../../components/overlay/toasts';
 import type { RowSection } from '../../../rules/formReview';
 import { changeRow, findRow, rowsOf, withoutRow, withRow, type RowOf } from '../../../rules/rowEditing';
-import { useEditor, type Editor } from './editorContext';
+import { useEditor } from './editorContext';
+import { offerUndo } from './undo';
 
 type RowActions<Section extends RowSection> = {
   change: (changes: Partial<RowOf<Section>>) => void;
   /** `name` is what the toast calls the row. */
   remove: (name: string) => void;
 };
-
-export function offerUndo({ edit }: Editor, message: string, undo: Parameters<Editor['edit']>[0]): void {
-  showToast(message, { tone: 'info', action: { label: 'Undo', onPress: () => edit(undo) } });
-}
 
 export function useRowActions<Section extends RowSection>(section: Section, rowId: string): RowActions<Section> {
   const editor = useEditor();

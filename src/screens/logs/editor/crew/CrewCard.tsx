@@ -40,7 +40,6 @@ export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElemen
     <Card role="group" aria-label={row.name} style={[styles.card, isOpen && styles.open]}>
       <Row gap={0}>
         <Tappable
-          aria-label={`${row.name}, ${times}${hours ? `, ${hours} hours` : ''}`}
           aria-expanded={isOpen}
           onPress={() => view.setState({ openCrewRowId: isOpen ? undefined : rowId })}
           style={styles.summary}
@@ -54,9 +53,14 @@ export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElemen
               </Text>
             </View>
             {hours && (
-              <Text variant="heading" ink="accent" style={styles.hours}>
-                {hours}
-              </Text>
+              <View style={styles.hours}>
+                <Text variant="heading" ink="accent">
+                  {hours}
+                </Text>
+                <Text variant="caption" ink="faint">
+                  hours
+                </Text>
+              </View>
             )}
           </Row>
         </Tappable>
@@ -78,6 +82,6 @@ const useStyles = themed(({ tones }) => ({
   summary: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACE.sm, padding: SPACE.sm, minHeight: 60 },
   words: { flex: 1 },
   who: { flexBasis: 110, flexGrow: 1, flexShrink: 1 },
-  hours: { fontVariant: ['tabular-nums'] },
+  hours: { alignItems: 'flex-end' },
   times: { gap: SPACE.sm, paddingBottom: SPACE.md, paddingLeft: SPACE.md, paddingRight: SPACE.sm },
 }));

@@ -7,6 +7,7 @@ import { EmptyState } from '../../../../components/EmptyState';
 import type { CrewRow, LogForm } from '../../../../rules/logForm';
 import { useEditor, useForm } from '../editorContext';
 import { RowList } from '../RowList';
+import { withdrawUndo } from '../undo';
 import { CrewCard } from './CrewCard';
 import { SetTimesSheet } from './SetTimesSheet';
 
@@ -27,7 +28,7 @@ export function CrewSection(): ReactElement {
 
 function CrewButtons(): ReactElement {
   const navigation = useNavigation();
-  const { logId, goTo } = useEditor();
+  const { logId, goTo, view } = useEditor();
   const [settingTimes, setSettingTimes] = useState(false);
   const rowCount = useForm((form) => form.crew.length) ?? 0;
   const manyLackTimes = useForm((form) => untimedRows(form).length > 1);
@@ -35,8 +36,8 @@ function CrewButtons(): ReactElement {
 
   // One row without times opens by itself. For more, "Set times for all" is the quicker way.
   useEffect(() => {
-    if (loneUntimedId) goTo({ section: 'crew', rowId: loneUntimedId });
-    // Only as rows are added, never while another row is being typed in.
+    if (loneUntimedId && !view.getState().wantedRowId) goTo({ section: 'crew', rowId: loneUntimedId });
+    // Only as rows come and go, never while another row is being typed in.
     // eslint-disable-next-line react-hooks/exhaustive-deps
   }, [rowCount]);
 
@@ -54,7 +55,10 @@ function CrewButtons(): ReactElement {
             variant={manyLackTimes ? 'primary' : 'secondary'}
             icon="time-outline"
             label="Set times for all"
-            onPress={() => setSettingTimes(true)}
+            onPress={() => {
+              withdrawUndo();
+              setSettingTimes(true);
+            }}
           />
         )}
       </ButtonRow>

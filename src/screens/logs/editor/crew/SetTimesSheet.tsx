@@ -9,8 +9,8 @@ import { readCrewRow } from '../../../../rules/formRows';
 import { formatHours, workedHours } from '../../../../rules/hours';
 import { plural } from '../../../../utils/plural';
 import { useEditor, useForm } from '../editorContext';
+import { offerUndo } from '../undo';
 import { usePatientErrors } from '../usePatientErrors';
-import { offerUndo } from '../useRowActions';
 import { TimesFields } from './TimesFields';
 
 const EVERYONE = { id: 'everyone', name: 'everyone' };

@@ -17,6 +17,7 @@ import { StartedYesterday } from '../StartedYesterday';
 import { DeleteLogButton } from './DeleteLogButton';
 import { FreeTextField, SiteField } from './DetailFields';
 import { LastShiftOffer } from './LastShiftOffer';
+import { RevisionNote } from './RevisionNote';
 
 export function DetailsSection(): ReactElement {
   const { logId } = useEditor();
@@ -24,6 +25,7 @@ export function DetailsSection(): ReactElement {
     <FormScroll contentContainerStyle={PAGE_CONTENT}>
       <LogFailure logId={logId} />
       <LastShiftOffer otherwise={<LogFigures />} />
+      <RevisionNote />
       <Card style={styles.fields}>
         <DateAndShift />
         <StartedYesterday />
@@ -31,13 +33,8 @@ export function DetailsSection(): ReactElement {
         <StandingDuplicate />
       </Card>
       <Card style={styles.fields}>
-        <FreeTextField
-          field="conditions"
-          label="Weather / conditions"
-          placeholder="Wet floor below 420 level"
-          compact
-        />
-        <FreeTextField field="notes" label="Notes" placeholder="Anything the office should know" />
+        <FreeTextField field="conditions" label="Weather / conditions" placeholder="Optional" compact />
+        <FreeTextField field="notes" label="Notes" placeholder="Optional" />
       </Card>
       <DeleteLogButton />
     </FormScroll>

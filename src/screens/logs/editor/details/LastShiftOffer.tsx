@@ -5,15 +5,12 @@ import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { showFailure } from '../../../../components/overlay/toasts';
 import { Text } from '../../../../components/Text';
-import { formatDay } from '../../../../rules/calendar';
 import { findPrecedent, startFrom, undoStart, type ShiftPrecedent } from '../../../../rules/lastShift';
-import { tidyName } from '../../../../rules/names';
-import { SHIFT_NAMES } from '../../../../rules/vocabulary';
 import { useAccount } from '../../../../state/account';
 import { useLogSummaries, useLogSummary, type LogSummary } from '../../../../state/logs';
-import { plural } from '../../../../utils/plural';
+import { dayAndShift, shiftName, siteName } from '../../logNames';
 import { useEditor, useForm, useView } from '../editorContext';
-import { offerUndo } from '../useRowActions';
+import { offerUndo } from '../undo';
 
 /** On a new log with no crew or minerals yet, and an earlier one to copy them from. */
 export function LastShiftOffer({ otherwise }: { otherwise: ReactElement }): ReactElement {
@@ -47,17 +44,15 @@ function Offer({ source, shift }: ShiftPrecedent<LogSummary>): ReactElement {
     if (!before || before.crew.length + before.minerals.length > 0) return;
     const after = startFrom(before, last, { shift, roster: roster.state.getState(), planned, newId });
     editor.edit(() => after);
-    const copied = `${plural(after.crew.length, 'crew row')} and ${plural(after.minerals.length, 'mineral')}`;
-    offerUndo(editor, `Copied ${copied}`, (form) => undoStart(form, before, after));
+    offerUndo(editor, 'Last shift copied', (form) => undoStart(form, before, after));
   }
 
   return (
     <Card>
       <Button icon="repeat" label="Start from last shift" onPress={() => void start().catch(showFailure)} />
       <Text variant="detail" ink="secondary">
-        Copies the crew and mineral names of {tidyName(source.site)}, {SHIFT_NAMES[source.shift]} shift,{' '}
-        {formatDay(source.date)}
-        {shift === source.shift ? '.' : `, into this ${SHIFT_NAMES[shift]} shift. You set the times.`}
+        Copies the crew and mineral names of {siteName(source)}, {dayAndShift(source)}
+        {shift === source.shift ? '.' : `, into this ${shiftName({ shift })}. You set the times.`}
       </Text>
     </Card>
   );

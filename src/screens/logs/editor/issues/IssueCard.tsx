@@ -1,12 +1,16 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../../components/Card';
+import { Icon } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
 import { Pills } from '../../../../components/Pills';
+import { Row } from '../../../../components/Row';
+import { Text } from '../../../../components/Text';
 import { TextField } from '../../../../components/TextField';
 import { readIssueRow } from '../../../../rules/formRows';
 import { ISSUE_TYPE_NAMES, ISSUE_TYPES, SEVERITIES, SEVERITY_NAMES } from '../../../../rules/vocabulary';
-import { SPACE, themed } from '../../../../theme';
+import { SPACE } from '../../../../theme';
 import { IssueMedia } from '../../media/IssueMedia';
 import { useEditor, useRow } from '../editorContext';
 import type { RowProps } from '../RowList';
@@ -17,7 +21,6 @@ import { useWantedField } from '../useWantedField';
 const Media = memo(IssueMedia);
 
 export const IssueCard = memo(function IssueCard({ rowId, number }: RowProps): ReactElement | null {
-  const styles = useStyles();
   const { logId } = useEditor();
   const row = useRow('issues', rowId);
   const { change, remove } = useRowActions('issues', rowId);
@@ -26,13 +29,17 @@ export const IssueCard = memo(function IssueCard({ rowId, number }: RowProps): R
   const descriptionInput = useWantedField('description', rowId);
   if (!row) return null;
 
+  const isViolation = row.type === 'safety_violation';
   const name = `issue ${number}`;
   return (
-    <Card
-      role="group"
-      aria-label={`Issue ${number}`}
-      style={[styles.card, row.type === 'safety_violation' && styles.violation]}
-    >
+    <Card role="group" aria-label={`Issue ${number}`} style={styles.card}>
+      <Row style={styles.head}>
+        <Icon name={isViolation ? 'warning' : 'flag-outline'} ink={isViolation ? 'danger' : 'secondary'} />
+        <Text variant="heading" style={styles.name}>
+          Issue {number}
+        </Text>
+        <IconButton icon="trash-outline" label={`Remove ${name}`} onPress={() => remove(name)} />
+      </Row>
       <TextField
         ref={titleInput}
         label="Title"
@@ -41,7 +48,6 @@ export const IssueCard = memo(function IssueCard({ rowId, number }: RowProps): R
         value={row.title}
         error={shown.title}
         onChangeText={(title) => change({ title })}
-        trailing={<IconButton icon="trash-outline" label={`Remove ${name}`} onPress={() => remove(name)} />}
       />
       <Pills
         label="Type"
@@ -71,7 +77,8 @@ export const IssueCard = memo(function IssueCard({ rowId, number }: RowProps): R
   );
 });
 
-const useStyles = themed(({ tones }) => ({
-  card: { gap: SPACE.lg },
-  violation: { borderColor: tones.danger.ink },
-}));
+const styles = StyleSheet.create({
+  card: { gap: SPACE.lg, paddingTop: SPACE.xs },
+  head: { marginBottom: -SPACE.md },
+  name: { flex: 1 },
+});

@@ -1,16 +1,19 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../../components/Card';
 import { Chip } from '../../../../components/Chip';
 import { IconButton } from '../../../../components/IconButton';
 import { Pills } from '../../../../components/Pills';
 import { Row } from '../../../../components/Row';
+import { Text } from '../../../../components/Text';
 import { TextField } from '../../../../components/TextField';
 import { readMineralRow } from '../../../../rules/formRows';
 import { tidyName } from '../../../../rules/names';
 import { formatQuantity } from '../../../../rules/quantity';
 import { UNIT_NAMES, UNITS } from '../../../../rules/vocabulary';
 import type { LogSummary } from '../../../../state/logs';
+import { SPACE } from '../../../../theme';
 import { useEditor, useForm, useRow } from '../editorContext';
 import { NameField } from '../NameField';
 import type { RowProps } from '../RowList';
@@ -43,7 +46,7 @@ export const MineralCard = memo(function MineralCard({ rowId, number }: RowProps
       <NameField
         ref={nameInput}
         label="Mineral"
-        placeholder="Copper ore"
+        placeholder="What was mined?"
         value={row.mineral}
         error={shown.mineral}
         namesIn={mineralsOf}
@@ -52,7 +55,6 @@ export const MineralCard = memo(function MineralCard({ rowId, number }: RowProps
         onChangeText={(mineral) => change({ mineral })}
         onSubmitEditing={toQuantity}
         onSuggestionTaken={toQuantity}
-        trailing={<IconButton icon="trash-outline" label={`Remove ${name}`} onPress={() => remove(name)} />}
       />
       <TextField
         ref={quantityInput}
@@ -65,15 +67,25 @@ export const MineralCard = memo(function MineralCard({ rowId, number }: RowProps
         error={shown.quantity}
         hint={isPrompt ? 'From the last shift. Left empty, it stays out of this log.' : readingHint}
         onChangeText={(quantity) => change({ quantity })}
+        trailing={
+          <Text aria-hidden variant="heading" ink="secondary" style={styles.unit}>
+            {UNIT_NAMES[row.unit]}
+          </Text>
+        }
       />
-      <Pills
-        label="Unit"
-        labelHidden
-        choices={UNITS}
-        names={UNIT_NAMES}
-        value={row.unit}
-        onChange={(unit) => change({ unit })}
-      />
+      <Row spread gap={0}>
+        <View style={styles.units}>
+          <Pills
+            label="Unit"
+            labelHidden
+            choices={UNITS}
+            names={UNIT_NAMES}
+            value={row.unit}
+            onChange={(unit) => change({ unit })}
+          />
+        </View>
+        <IconButton icon="trash-outline" label={`Remove ${name}`} onPress={() => remove(name)} />
+      </Row>
       {(shown.quantity ?? shown.mineral) && (
         <Row>
           <Chip tone="danger" icon="alert-circle" label="Not saved as an entry" />
@@ -82,3 +94,5 @@ export const MineralCard = memo(function MineralCard({ rowId, number }: RowProps
     </Card>
   );
 });
+
+const styles = StyleSheet.create({ unit: { flexShrink: 0, paddingRight: SPACE.md }, units: { flex: 1 } });

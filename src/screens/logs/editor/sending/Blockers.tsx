@@ -24,7 +24,6 @@ export function Blockers({ problems, onJump }: Props): ReactElement | null {
       {problems.slice(0, MOST_LISTED).map((problem) => (
         <Tappable
           key={`${problem.rowId} ${problem.field} ${problem.message}`}
-          aria-label={`${problem.place}: ${problem.message}`}
           onPress={() => onJump(problem)}
           style={styles.blocker}
         >

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../../../components/Button';
 import { Notice } from '../../../../components/Notice';
-import { askToConfirm } from '../../../../components/overlay/dialogs';
+import { closeUnlessEdited } from '../../../../components/overlay/closeUnlessEdited';
 import { showFailure, showToast } from '../../../../components/overlay/toasts';
 import { Pill } from '../../../../components/Pill';
 import { RecipientsField } from '../../../../components/RecipientsField';
@@ -53,16 +53,10 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
     profile.prefer({ recentRecipients: options.recipients }).catch(showFailure);
   });
 
-  async function close(): Promise<void> {
-    const untouched = JSON.stringify({ to, subject }) === JSON.stringify(prefilled);
-    const question = { title: 'Discard this email?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
-    if (untouched || (await askToConfirm({ ...question, danger: true }))) onClose();
-  }
-
   return (
     <Sheet
       title="Email this log"
-      onClose={() => void close()}
+      onClose={() => closeUnlessEdited(to !== prefilled.to || subject !== prefilled.subject, onClose)}
       footer={
         <>
           {error && <Notice tone="danger" title="Not queued" message={error} />}
@@ -94,7 +88,7 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
       <TextField label="Subject" value={subject} onChangeText={setSubject} error={tried ? errors.subject : undefined} />
       <SwitchRow
         label="Attach files"
-        hint={`Adds the spreadsheet. The PDF always goes, with ${LIMITS.linkDays}-day links to photos, video and audio.`}
+        hint={`Adds the spreadsheet. The PDF always goes, with links to the media that last ${LIMITS.linkDays} days.`}
         value={attachFiles}
         onChange={setAttachFiles}
       />

@@ -4,12 +4,10 @@ import { Button } from '../../../../components/Button';
 import { Notice } from '../../../../components/Notice';
 import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
-import { formatDay } from '../../../../rules/calendar';
 import { reviewForm } from '../../../../rules/formReview';
-import { tidyName } from '../../../../rules/names';
 import { placeProblems } from '../../../../rules/problemPlaces';
-import { SHIFT_NAMES } from '../../../../rules/vocabulary';
 import { useUsage } from '../../../../state/account';
+import { dayAndShift, siteName } from '../../logNames';
 import { DuplicateNotice, useDuplicate } from '../duplicates';
 import { useEditor, useForm, type Place } from '../editorContext';
 import { LogFigures } from '../LogFigures';
@@ -48,7 +46,7 @@ export function SubmitSheet({ onClose }: { onClose: () => void }): ReactElement 
   return (
     <Sheet
       title="Submit this log"
-      subtitle={[tidyName(form.site), formatDay(form.date), SHIFT_NAMES[form.shift]].filter(Boolean).join(' · ')}
+      subtitle={`${siteName(form)} · ${dayAndShift(form)}`}
       onClose={() => leaveFor()}
       footer={
         <>
