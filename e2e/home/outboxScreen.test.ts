@@ -34,6 +34,7 @@ test('the outbox shows what waits and why, sends on request, and keeps receipts'
   await button(page, 'Send now').click();
   const log = group(page, /^Log, North Pit/);
   await textOf(log).toMatch(/The server did not answer[^]*Next try in \d+ (s|min)[^]*0 of 2 files uploaded/i);
+  await eventually(() => words(log, /^Pending/).count()).toBe(2);
   await textOf(group(page, /^Email, North Pit/)).toContain('To office@mine.example');
   expect(await accessibilityFaults(page, 'Outbox waiting')).toEqual([]);
 

@@ -27,8 +27,12 @@ export class Courier {
   ) {
     this.uploader = new Uploader(api, storage, clock, {
       onProgress: (item, file, sentShare) => this.showUpload(item, file, sentShare),
-      onEnded: ({ attachment }) =>
-        status.setState(({ uploads: { [attachment.id]: _ended, ...uploads } }) => ({ uploads })),
+      onEnded: ({ attachment }) => {
+        // Not by destructuring: Babel loses a computed key in a nested rest pattern.
+        const uploads = { ...status.getState().uploads };
+        delete uploads[attachment.id];
+        status.setState({ uploads });
+      },
     });
   }
 
