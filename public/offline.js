@@ -1,4 +1,3 @@
-/* global self, caches */
 // The service worker: keeps a copy of the web app, so that it opens without a connection. It never touches the API.
 
 const CACHE = 'app';

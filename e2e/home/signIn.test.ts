@@ -45,6 +45,18 @@ test('the web app opens from its own copy, signed in, once the server is gone', 
   await textOf(logRow(page, 'North Pit')).toContain('Queued');
 });
 
+test("a captive portal's page never takes the place of the web app", async ({ newPhone, server }) => {
+  const phone = await newPhone({ serviceWorkers: 'allow' });
+  await phone.page.evaluate(() => navigator.serviceWorker.ready);
+  server.app.server.removeAllListeners('request');
+  server.app.server.on('request', (_request, response) =>
+    response.setHeader('content-type', 'text/html').end('<h1>Wi-Fi</h1>'),
+  );
+
+  for (let launch = 0; launch < 2; launch++) await button(await phone.reopen(), /^Offline/).waitFor();
+  expect(await button(phone.page, 'New log').count()).toBe(1);
+});
+
 test('an expired session is renewed from the sync strip, or put off', async ({ phone, account, server }) => {
   const { page } = phone;
   await server.context.db.deleteFrom('sessions').execute();

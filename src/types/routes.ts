@@ -1,9 +1,7 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
-
 export type TabParams = { Logs: undefined; Roster: undefined; Schedule: undefined; More: undefined };
 
 export type StackParams = {
-  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Tabs: { screen: keyof TabParams } | undefined;
   LogEditor: { logId: string; section?: 'details' | 'crew' | 'minerals' | 'issues' };
   EmployeePicker: { logId: string };
   Outbox: undefined;

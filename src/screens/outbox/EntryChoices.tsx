@@ -63,7 +63,7 @@ export function EntryChoices({ entry: { item, choices, state } }: { entry: Outbo
         <Button
           key={choice}
           label={LABELS[choice]}
-          variant={state === 'failed' && position === 0 ? 'primary' : 'secondary'}
+          variant={state !== 'failed' ? 'quiet' : position === 0 ? 'primary' : 'secondary'}
           onPress={() => void decide(choice).catch(showFailure)}
           style={styles.choice}
         />

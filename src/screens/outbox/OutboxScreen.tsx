@@ -4,9 +4,10 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { PAGE_CONTENT } from '../../components/column';
+import { hideToast, showToast } from '../../components/overlay/toasts';
 import { Page } from '../../components/Page';
 import { isOffline, type RunnerStatus } from '../../outbox/runnerStatus';
-import { showToast } from '../../components/overlay/toasts';
+
 import { useAccount } from '../../state/account';
 import { useOutboxEntries, useRunnerStatus } from '../../state/outbox';
 import { EntryCard } from './EntryCard';
@@ -26,6 +27,7 @@ function SendNowButton(): ReactElement {
 
   // It stays tappable while busy: a second tap abandons a request that has gone silent.
   async function sendNow(): Promise<void> {
+    hideToast();
     setTries((count) => count + 1);
     await runner.wake();
     setTries((count) => count - 1);

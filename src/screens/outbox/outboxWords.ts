@@ -27,7 +27,7 @@ export function outboxHeadline(items: readonly OutboxItem[]): Headline {
   }
   return {
     title: 'Nothing is waiting',
-    hint: 'All that you submitted has reached the server.',
+    hint: 'All that you submitted has reached the server. Drafts go only once you submit them.',
     tone: 'success',
     icon: 'checkmark-done',
   };

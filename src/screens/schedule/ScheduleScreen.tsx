@@ -64,9 +64,7 @@ export function ScheduleScreen(): ReactElement {
       <FlatList
         data={rows}
         keyExtractor={(row) => row.employee.id}
-        renderItem={({ item }) => (
-          <WeekCard {...item} today={today} onPressDay={(date) => setPlanning({ employee: item.employee, date })} />
-        )}
+        renderItem={({ item }) => <WeekCard {...item} today={today} onPressDay={setPlanning} />}
         initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={5}

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -14,7 +14,12 @@ import type { HoursPair, ScheduleDay, ScheduleWeek } from '../../rules/schedule'
 import { distinctNames } from '../../rules/suggestions';
 import { COLUMN_WIDTH, SPACE, themed } from '../../theme';
 
-type Props = { employee: Employee; week: ScheduleWeek; today: string; onPressDay: (date: string) => void };
+type Props = {
+  employee: Employee;
+  week: ScheduleWeek;
+  today: string;
+  onPressDay: (day: { employee: Employee; date: string }) => void;
+};
 
 function spokenHours({ plannedHours, actualHours }: HoursPair): string {
   return `planned ${formatHours(plannedHours)} hours, actual ${formatHours(actualHours)}`;
@@ -49,7 +54,7 @@ function DayCell({ name, day, isToday, onPress, share }: DayProps): ReactElement
 }
 
 /** Seven days and their total. A phone is too narrow for seven glove-sized cells in a row, so there they fold. */
-export function WeekCard({ employee, week, today, onPressDay }: Props): ReactElement {
+export const WeekCard = memo(function WeekCard({ employee, week, today, onPressDay }: Props): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const room = width / fontScale;
@@ -68,7 +73,7 @@ export function WeekCard({ employee, week, today, onPressDay }: Props): ReactEle
             name={employee.name}
             day={day}
             isToday={day.date === today}
-            onPress={() => onPressDay(day.date)}
+            onPress={() => onPressDay({ employee, date: day.date })}
             share={share}
           />
         ))}
@@ -87,7 +92,7 @@ export function WeekCard({ employee, week, today, onPressDay }: Props): ReactEle
       </View>
     </Card>
   );
-}
+});
 
 const useStyles = themed(({ field, hairline, tones }) => ({
   card: { gap: 0, overflow: 'hidden', padding: 0 },
