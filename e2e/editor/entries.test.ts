@@ -108,14 +108,16 @@ test('new rows follow the schedule, else the row above; a split shift may not ov
   await group(page, 'People: 3').waitFor();
 });
 
-test('Undo brings back a person, their times, and an issue with its photo', async ({ phone, account }) => {
+test('Undo brings back people, their times, and an issue with its photo', async ({ phone, account }) => {
   const page = await seedPhone(phone, account.user.id, { employees: manyEmployees(3) });
   await newLog(page, { site: 'East Pit' });
   await addCrew(page, 'all', DAY_SHIFT);
   await setTimesForAll(page, { start: '22', end: '6' });
   await button(page, 'Undo').click();
   await button(page, 'Remove Kofi Mensah').click();
-  await group(page, 'People: 2').waitFor();
+  await button(page, 'Remove Ana Ruiz').click();
+  await words(page, 'Removed Ana Ruiz and 1 more').waitFor();
+  await group(page, 'People: 1').waitFor();
   await button(page, 'Undo').click();
 
   await attachPhoto(page, await addIssue(page, 'Loose ground'));

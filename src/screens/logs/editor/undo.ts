@@ -1,8 +1,25 @@
-import { hideToast, showToast, useToast } from '../../../components/overlay/toasts';
+import { hideToast, showToast, useToast, type ToastContent } from '../../../components/overlay/toasts';
+import type { LogForm } from '../../../rules/logForm';
 import type { Editor } from './editorContext';
 
-export function offerUndo({ edit }: Editor, message: string, undo: Parameters<Editor['edit']>[0]): void {
+type Undo = (form: LogForm) => LogForm;
+
+/** What each toast can bring back, the latest first. */
+const removalsOf = new WeakMap<ToastContent, Undo[]>();
+
+export function offerUndo({ edit }: Editor, message: string, undo: Undo): void {
   showToast(message, { tone: 'info', action: { label: 'Undo', onPress: () => edit(undo) } });
+}
+
+/** Removals in a row share one Undo, since a double tap also removes the row that moved up under the finger. */
+export function offerUndoOfRemoval(editor: Editor, name: string, undo: Undo): void {
+  const shown = useToast.getState().current;
+  const removals = [undo, ...((shown && removalsOf.get(shown)) ?? [])];
+  const others = removals.length > 1 ? ` and ${removals.length - 1} more` : '';
+  offerUndo(editor, `Removed ${name}${others}`, (form) => removals.reduce((restored, each) => each(restored), form));
+
+  const offered = useToast.getState().current;
+  if (offered) removalsOf.set(offered, removals);
 }
 
 /** For when the user moves on: an Undo that follows them is tapped by mistake, for a change they cannot see. */

@@ -1,7 +1,7 @@
 import type { RowSection } from '../../../rules/formReview';
 import { changeRow, findRow, rowsOf, withoutRow, withRow, type RowOf } from '../../../rules/rowEditing';
 import { useEditor } from './editorContext';
-import { offerUndo } from './undo';
+import { offerUndoOfRemoval } from './undo';
 
 type RowActions<Section extends RowSection> = {
   change: (changes: Partial<RowOf<Section>>) => void;
@@ -19,7 +19,7 @@ export function useRowActions<Section extends RowSection>(section: Section, rowI
       if (!row) return;
       const position = rowsOf(before, section).indexOf(row);
       editor.edit((form) => withoutRow(form, section, rowId));
-      offerUndo(editor, `Removed ${name}`, (form) => withRow(form, section, row, position));
+      offerUndoOfRemoval(editor, name, (form) => withRow(form, section, row, position));
     },
   };
 }

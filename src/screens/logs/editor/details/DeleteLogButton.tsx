@@ -26,8 +26,8 @@ export function DeleteLogButton(): ReactElement | null {
       danger: true,
     });
     if (!confirmed) return;
+    navigation.goBack();
     await logs.remove(logId);
-    if (navigation.isFocused()) navigation.goBack();
     showToast('Log deleted');
   }
 

@@ -39,7 +39,7 @@ export function useSubmit(closeSheet: () => void): { submit: () => void; busy: b
     const emailed = result.outcome === 'queued' && (await emailIfWanted());
     closeSheet();
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Logs' }));
-    showToast(emailed ? 'Log and email are on their way' : 'Log is on its way');
+    showToast(emailed ? 'Log and email are in the outbox' : 'Log is in the outbox');
   });
   return { submit: run, busy, error };
 }
