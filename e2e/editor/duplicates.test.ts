@@ -33,7 +33,7 @@ test('the same site, date and shift prompts to open the existing log, and leaves
   await eventually(() => logRow(page, 'North').count()).toBe(1);
 });
 
-test('a site on its way to a longer name does not prompt', async ({ page }) => {
+test('a site on its way to a longer name is not interrupted', async ({ page }) => {
   await newLog(page, { site: 'North' });
   await page.clock.runFor(5000);
   await field(page, 'Site').pressSequentially(' Decline');

@@ -73,6 +73,7 @@ export function DuplicateNotice({ existing }: { existing: LogSummary }): ReactEl
   return (
     <Notice
       tone="warning"
+      title="Open existing log?"
       message={`${describe(existing)} To submit this one, change its site, date or shift, or delete the other.`}
     >
       <Button variant="secondary" label="Open existing log" onPress={() => open(existing)} />

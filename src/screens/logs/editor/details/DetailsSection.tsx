@@ -11,9 +11,10 @@ import { useLogSummary } from '../../../../state/logs';
 import { SPACE } from '../../../../theme';
 import { LogFailure } from '../../../outbox/LogFailure';
 import { DuplicateNotice, useDuplicate } from '../duplicates';
-import { useEditor, useForm, useView } from '../editorContext';
+import { useEditor, useForm } from '../editorContext';
 import { LogFigures } from '../LogFigures';
 import { StartedYesterday } from '../StartedYesterday';
+import { usePatientErrors } from '../usePatientErrors';
 import { DeleteLogButton } from './DeleteLogButton';
 import { FreeTextField, SiteField } from './DetailFields';
 import { LastShiftOffer } from './LastShiftOffer';
@@ -63,12 +64,12 @@ function DateAndShift(): ReactElement | null {
   );
 }
 
-/** Not while the site is being typed: "North" may be on its way to "North Decline". */
+/** Not mid-word: "North" may be on its way to "North Decline". */
 function StandingDuplicate(): ReactElement | null {
   const existing = useDuplicate();
-  const typingSite = useView((view) => view.typingSite);
+  const { shown } = usePatientErrors(undefined, { duplicate: existing?.id });
   const status = useLogSummary(useEditor().logId)?.status;
-  return existing && !typingSite && status === 'draft' ? <DuplicateNotice existing={existing} /> : null;
+  return existing && shown.duplicate && status === 'draft' ? <DuplicateNotice existing={existing} /> : null;
 }
 
 const styles = StyleSheet.create({ fields: { gap: SPACE.lg } });
