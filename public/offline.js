@@ -9,8 +9,10 @@ const filesNamedIn = (text) => [...text.matchAll(/"(\/(?:_expo|assets)\/[^"]+\.\
 /** Rejects for anything but our own page, since a captive portal answers too. */
 async function fetchPage(signal) {
   const page = await fetch('/', { cache: 'no-cache', signal });
-  if (!(await page.clone().text()).includes('content="mining-daily-log"')) throw new Error('Not the app');
-  return page;
+  const html = await page.text();
+  if (!html.includes('content="mining-daily-log"')) throw new Error('Not the app');
+  // A copy, whose body the timeout can no longer cut off.
+  return new Response(html, page);
 }
 
 /** The page is stored last, so a stored page always has all its files. Their names change with their content. */
