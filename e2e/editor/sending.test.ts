@@ -22,6 +22,7 @@ import { filedLog, manyEmployees, seedPhone } from '../support/seed';
 import { deliveredLogs, focusedField } from './steps';
 
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
   inbox: async ({}, provide) => {
     const inbox = await startSmtpInbox();
     await provide(inbox);

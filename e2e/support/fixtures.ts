@@ -27,6 +27,7 @@ type Fixtures = {
 /** Each test gets its own real server, account and phones, and fails if the app throws. */
 export const test = base.extend<Fixtures>({
   browser: [
+    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const browser = await launchBrowser();
       await provide(browser);

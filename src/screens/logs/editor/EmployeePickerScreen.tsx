@@ -60,7 +60,7 @@ export function EmployeePickerScreen({ navigation, route }: Props): ReactElement
     <Page
       list
       title="Add from roster"
-      subtitle={`${chosen.size} of ${active.length} selected`}
+      subtitle={active.length > 0 ? `${chosen.size} of ${active.length} selected` : undefined}
       onBack={navigation.goBack}
       pinned={
         <View style={[COLUMN, styles.search]}>

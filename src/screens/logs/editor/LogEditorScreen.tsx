@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { memo, useCallback, useEffect, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { showFailure } from '../../../components/overlay/toasts';
@@ -67,6 +67,8 @@ export function LogEditorScreen({ navigation, route }: NativeStackScreenProps<St
 function EditorPage(): ReactElement {
   const navigation = useNavigation();
   const summary = useLogSummary(useEditor().logId);
+  // As it was on opening, so that the page does not jump at the first keystroke.
+  const [wasQueued] = useState(summary?.status === 'queued');
   const when = useForm(dayAndShift);
   const section = useView((view) => view.section);
   const Section = SECTIONS[section];
@@ -77,7 +79,7 @@ function EditorPage(): ReactElement {
     <Page
       list
       title={titleOf(summary?.site ?? '')}
-      strip={summary?.status === 'queued' && <SyncStrip />}
+      strip={wasQueued && <SyncStrip />}
       subtitle={when}
       onBack={navigation.goBack}
       actions={<LogStanding status={summary?.status ?? 'draft'} revision={summary?.revision ?? 1} />}

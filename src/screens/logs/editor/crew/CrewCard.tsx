@@ -47,7 +47,9 @@ export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElemen
           <Icon name={isOpen ? 'chevron-down' : 'chevron-forward'} size={16} ink="faint" />
           <Row wrap spread gap={SPACE.xs} style={styles.words}>
             <View style={styles.who}>
-              <Text variant="strong">{row.name}</Text>
+              <Text variant="strong" style={styles.name}>
+                {row.name}
+              </Text>
               <Text variant="detail" ink={entry ? 'secondary' : 'warning'}>
                 {times}
               </Text>
@@ -82,6 +84,8 @@ const useStyles = themed(({ tones }) => ({
   summary: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACE.sm, padding: SPACE.sm, minHeight: 60 },
   words: { flex: 1 },
   who: { flexBasis: 110, flexGrow: 1, flexShrink: 1 },
+  // A name in Arabic lines up with the others.
+  name: { textAlign: 'left' },
   hours: { alignItems: 'flex-end' },
   times: { gap: SPACE.sm, paddingBottom: SPACE.md, paddingLeft: SPACE.md, paddingRight: SPACE.sm },
 }));

@@ -29,7 +29,9 @@ export const PickerRow = memo(function PickerRow({ employee, isChosen, isOnLog, 
       >
         <Icon name={isChosen ? 'checkbox' : 'square-outline'} size={26} ink={isChosen ? 'accent' : 'secondary'} />
         <View style={styles.words}>
-          <Text variant="strong">{name}</Text>
+          <Text variant="strong" style={styles.name}>
+            {name}
+          </Text>
           {details !== '' && (
             <Text variant="detail" ink={isOnLog ? 'info' : 'secondary'}>
               {details}
@@ -46,4 +48,5 @@ const useStyles = themed(({ tones }) => ({
   row: { alignItems: 'center', flexDirection: 'row', minHeight: 60, padding: SPACE.md, paddingVertical: SPACE.sm },
   chosen: { backgroundColor: tones.accent.tint, borderColor: tones.accent.ink },
   words: { flex: 1 },
+  name: { textAlign: 'left' },
 }));
