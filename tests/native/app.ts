@@ -38,6 +38,7 @@ export function serveThisFile() {
   });
 
   return {
+    login: () => ({ ...LOGIN, serverUrl: server.url }),
     async signIn() {
       await launch();
       const session = appModule('state/session');

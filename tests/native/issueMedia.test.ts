@@ -4,19 +4,12 @@ import { appModule, attachmentsIn, beginLog, serveThisFile } from './app';
 import { cacheUri, documentsUri, filesUnder } from './fakes/disk';
 import { photoAsset, videoAsset } from './fakes/imagePicker';
 import { isIos, phone, setAppState } from './fakes/phone';
+import { show } from './screen';
 
 const server = serveThisFile();
-const PATIENCE = { timeout: 30_000 };
-let account, target, library, screen;
+let account, target, screen, see, tap, eventually, close;
 
-const see = (text) => screen.findByText(text, {}, PATIENCE);
-const eventually = (check) => library.waitFor(check, PATIENCE);
 const attached = () => attachmentsIn(account, target.logId);
-
-async function tap(name) {
-  const button = await screen.findByRole('button', { name, disabled: false }, PATIENCE);
-  await library.act(async () => library.fireEvent.press(button));
-}
 
 async function record(seconds) {
   await tap('Audio');
@@ -29,30 +22,11 @@ beforeEach(async () => {
   account = await server.signIn();
   target = await beginLog(account);
   await account.logs.save(target.logId);
-
-  // Each launch has its own React.
-  const { createElement: element } = jest.requireActual('react');
-  const { SafeAreaProvider } = jest.requireActual('react-native-safe-area-context');
-  const initialMetrics = {
-    frame: { x: 0, y: 0, width: 390, height: 844 },
-    insets: { top: 0, left: 0, right: 0, bottom: 0 },
-  };
-  library = jest.requireActual('@testing-library/react-native/pure');
-  screen = library.render(
-    element(
-      SafeAreaProvider,
-      { initialMetrics },
-      element(
-        appModule('state/account').AccountContext,
-        { value: account },
-        element(appModule('screens/logs/media/IssueMedia').IssueMedia, target),
-        element(appModule('components/overlay/Overlays').Overlays),
-      ),
-    ),
-  );
+  const { IssueMedia } = appModule('screens/logs/media/IssueMedia');
+  ({ screen, see, tap, eventually, close } = show(account, IssueMedia, target));
 });
 
-afterEach(() => library.cleanup());
+afterEach(() => close());
 
 test.each([
   ['camera', 'Photo', 'Camera access is off'],
@@ -106,7 +80,8 @@ test('K5: a call at 20 s attaches those 20 s, and they play', async () => {
   await record(20);
   await see('0:20');
   // iOS pauses the recorder under a banner; Android's call screen covers the app.
-  await library.act(async () => (isIos ? (phone.recorder.live = false) : setAppState('background')));
+  if (isIos) phone.recorder.live = false;
+  else setAppState('background');
 
   await see(/The recording was interrupted/);
   expect(await attached()).toMatchObject([{ kind: 'audio', mimeType: 'audio/mp4', durationSec: 20 }]);
@@ -117,7 +92,7 @@ test('K5: a call at 20 s attaches those 20 s, and they play', async () => {
 });
 
 test.each([
-  ['going to the background', () => library.act(async () => setAppState('background'))],
+  ['going to the background', () => setAppState('background')],
   ['closing the recorder', () => tap('Close')],
   ['leaving the screen', () => screen.unmount()],
 ])('K5: %s keeps the recording and frees the microphone', async (_event, happen) => {

@@ -8,6 +8,7 @@ jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual(
 jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', () =>
   jest.requireActual('./fakes/netInfo'),
 );
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-av', () => jest.requireActual('./fakes/av'));
 jest.mock('expo-background-task', () => jest.requireActual('./fakes/backgroundTask'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
@@ -21,7 +22,11 @@ jest.mock('expo-sharing', () => jest.requireActual('./fakes/sharing'));
 jest.mock('expo-secure-store', () => jest.requireActual('./fakes/secureStore'));
 jest.mock('expo-task-manager', () => jest.requireActual('./fakes/backgroundTask'));
 jest.mock('react-native/Libraries/AppState/AppState', () => jest.requireActual('./fakes/appState'));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.requireActual('react-native-gesture-handler/jestSetup');
 
+// Screens follow the store and the outbox, which change on their own time. Tests wait for what they expect.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 globalThis.XMLHttpRequest = FakeXMLHttpRequest;
 globalThis.fetch = async (url) => {
   phone.strayRequests.push(String(url));
