@@ -38,6 +38,7 @@ export class StandIn {
     subscription: 'none',
     subscriptionExpiresAt: null,
   };
+  private readonly deleteRequests = new Set<string | null>();
   private changes = 0;
 
   readonly backend: Backend = async (request) => {
@@ -61,7 +62,7 @@ export class StandIn {
     if (resource === 'email') return this.email(json);
     if (resource === 'media') return upload ? this.upload(upload) : this.download(id);
     if (method === 'PUT') return this.write(json, Object.fromEntries(searchParams));
-    if (method === 'DELETE') return this.remove(id);
+    if (method === 'DELETE') return this.remove(id, searchParams.get('request'));
     return id ? this.read(id) : this.changesSince(Number(searchParams.get('cursor')));
   }
 
@@ -138,9 +139,12 @@ export class StandIn {
     this.histories.set(id, { revisions: [], revision, deleted: true, change: ++this.changes });
   }
 
-  private remove(id: string): ServerReply {
-    this.markDeleted(id);
-    for (const [key, { logId }] of this.media) if (logId === id) this.media.delete(key);
+  private remove(id: string, requestId: string | null): ServerReply {
+    if (!requestId || !this.deleteRequests.has(requestId)) {
+      this.markDeleted(id);
+      for (const [key, { logId }] of this.media) if (logId === id) this.media.delete(key);
+    }
+    this.deleteRequests.add(requestId);
     return jsonReply(200, { id, deleted: true });
   }
 

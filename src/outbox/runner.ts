@@ -53,8 +53,8 @@ export class OutboxRunner {
 
   setConnected(connected: boolean): void {
     this.status.setState({ connected });
-    if (connected) void this.wake();
-    else this.courier.abortAll();
+    if (!connected) this.courier.abortAll();
+    void (connected ? this.wake() : this.run());
   }
 
   /** Call once the API has a fresh token. */
@@ -131,6 +131,7 @@ export class OutboxRunner {
     if (!this.status.getState().connected) {
       if (!(await this.tryWithoutItem((options) => api.ping(options)))) return false;
       this.status.setState({ connected: true });
+      this.woken = true;
       return true;
     }
 

@@ -102,7 +102,7 @@ export class ServerApi implements OutboxApi {
         return { at: this.timeOf(reply), delivery: sent.delivery, rejected: sent.rejected };
       }
       case 'delete': {
-        const reply = await this.send('DELETE', `/logs/${delivery.logId}`, options);
+        const reply = await this.send('DELETE', `/logs/${delivery.logId}?request=${delivery.requestId}`, options);
         readReply(reply, wire.deleteReplySchema, (body) => body.id === delivery.logId);
         return { at: this.timeOf(reply) };
       }

@@ -1,0 +1,118 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { isDeepStrictEqual } from 'node:util';
+
+import { mediaPath } from '../../server/services/mediaFiles';
+import { sweep } from '../../server/services/sweep';
+import type { DailyLog } from '../../src/rules/log';
+import type { LogForm } from '../../src/rules/logForm';
+import type { Report } from './findings';
+import { grewFrom, type Submission } from './witness';
+import type { World } from './world';
+
+// The checks on the server and the mail, once the phones have nothing left to send.
+
+export type HeldRevision = { ownerId: string; log: DailyLog & { notes: string } };
+
+export async function revisionsHeld({ server }: World): Promise<HeldRevision[]> {
+  const rows = await server.context.db.selectFrom('revisions').selectAll().orderBy('revision').execute();
+  return rows.map((row) => ({ ownerId: row.account_id, log: JSON.parse(row.content) as HeldRevision['log'] }));
+}
+
+/** Written without the app's own conversion, so that a fault in that shows too. */
+function contentOf(log: DailyLog | LogForm): unknown {
+  return [
+    [log.date, log.site, log.shift, log.notes],
+    log.crew.map((row) => [row.id, row.employeeId, row.name, row.start, row.end, Number(row.breakMinutes)]),
+    log.minerals.map((row) => [row.id, row.mineral, Number(row.quantity), row.unit]),
+    log.issues.map((row) => [row.id, row.title, row.type, row.attachments.map(({ id, kind }) => [id, kind])]),
+  ];
+}
+
+async function checkMedia(world: World, { ownerId, log }: HeldRevision, report: Report): Promise<void> {
+  const { witness, server } = world;
+  for (const { id, omitted } of log.issues.flatMap((issue) => issue.attachments)) {
+    if (omitted && witness.sentWithout.has(id)) continue;
+    const media = server.context.db.selectFrom('media').selectAll().where('account_id', '=', ownerId);
+    const row = await media.where('attachment_id', '=', id).executeTakeFirst();
+    const bytes = row && !omitted && readFileSync(mediaPath(server.settings.dataDir, row));
+    if (!bytes || !witness.mediaBytes.get(id)?.equals(bytes)) report('lost', `attachment ${id} of "${log.notes}"`);
+  }
+}
+
+/** Deleted on purpose after the server had taken it. */
+export function wasDeletedLater({ witness }: World, logId: string, notes: string): boolean {
+  const deletedAt = witness.deletedAt.get(logId) ?? 0;
+  return [...witness.takenAt].some(([taken, at]) => grewFrom(taken, notes) && at < deletedAt);
+}
+
+function isExcused(world: World, submission: Submission): boolean {
+  const { witness } = world;
+  const { logId, form, told, withdrawn } = submission;
+  const deletedAt = witness.deletedAt.get(logId) ?? 0;
+  if (!told || withdrawn || (witness.takenAt.get(form.notes) ?? Infinity) < deletedAt) return true;
+
+  return witness.wasRefused(submission) && witness.typedOver.has(form.notes);
+}
+
+export async function auditLogs(world: World, report: Report): Promise<void> {
+  const { witness } = world;
+  const held = await revisionsHeld(world);
+
+  for (const submission of witness.submissions) {
+    const { notes } = submission.form;
+    const copies = held.filter(({ log }) => log.notes === notes);
+    if (copies.length === 0 && !isExcused(world, submission)) report('lost', `submission "${notes}"`);
+    if (copies.length > witness.submissions.filter(({ form }) => form.notes === notes).length) {
+      report('duplicated', `submission "${notes}"`);
+    }
+  }
+
+  for (const [position, revision] of held.entries()) {
+    const { ownerId, log } = revision;
+    const submitted = witness.submissions.filter(({ logId }) => logId === log.id);
+    if (!submitted.some(({ form }) => isDeepStrictEqual(contentOf(form), contentOf(log)))) {
+      report('lost', `"${log.notes}" is not what was on screen at any Submit`);
+    }
+    if (witness.ownerOfLog.get(log.id) !== ownerId) report('leaked', `"${log.notes}" is in another account`);
+    if ((witness.takenAt.get(log.notes) ?? 0) < (witness.deletedAt.get(log.id) ?? 0) && !witness.keptMine.has(log.id)) {
+      report('leaked', `"${log.notes}" outlived its deletion`);
+    }
+    await checkMedia(world, revision, report);
+
+    const before = held.slice(0, position).findLast((other) => other.log.id === log.id)?.log;
+    if (before && !grewFrom(log.notes, before.notes) && !witness.keptMine.has(log.id)) {
+      report('lost', `"${log.notes}" overwrote "${before.notes}" unasked, or passed it`);
+    }
+  }
+
+  for (const { logId } of witness.toldDeleted) {
+    const isHeld = held.some(({ log }) => log.id === logId);
+    if (isHeld && !witness.keptMine.has(logId)) report('stuck', `deleted log ${logId} is still on the server`);
+  }
+}
+
+export function auditMail({ witness, mail, accounts }: World, report: Report): void {
+  for (const email of witness.emails) {
+    const messages = mail.filter(({ subject }) => subject.includes(email.subject));
+    const sender = accounts.find(({ user }) => user.id === email.ownerId)?.email;
+    if (messages.length === 0 && email.told && !email.withdrawn) report('lost', `email "${email.subject}"`);
+    if (messages.length > 1) report('duplicated', `email "${email.subject}"`);
+    if (messages.some(({ replyTo }) => replyTo !== sender)) report('leaked', `email "${email.subject}"`);
+  }
+  const unasked = mail.filter(({ subject }) => !witness.emails.some((email) => subject.includes(email.subject)));
+  for (const { subject } of unasked) report('duplicated', `email "${subject}" went though the user was told it failed`);
+}
+
+export async function auditServerFiles(world: World, report: Report): Promise<void> {
+  const { context, settings } = world.server;
+  world.serverAheadMs = 120 * 86_400_000;
+  await sweep(context);
+
+  const named = (await revisionsHeld(world)).flatMap(({ log }) => log.issues.flatMap((issue) => issue.attachments));
+  const rows = await context.db.selectFrom('media').selectAll().execute();
+  const wanted = rows.filter((row) => named.some(({ id }) => id === row.attachment_id)).map((row) => row.file_name);
+  for (const entry of readdirSync(settings.dataDir, { recursive: true, withFileTypes: true })) {
+    if (entry.isFile() && entry.parentPath !== settings.dataDir && !wanted.includes(entry.name))
+      report('leaked', `stray file on the server: ${entry.name}`);
+  }
+}

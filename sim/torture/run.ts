@@ -1,0 +1,168 @@
+import type { SimulatedPhone } from '../phone';
+import { auditLogs, auditMail, auditServerFiles } from './audit';
+import { auditFailures, auditPhone } from './auditPhone';
+import { endFaults, MISHAPS, startFaults } from './faults';
+import type { Finding, Report } from './findings';
+import { deleteLog, editLog, emailLog, writeNewLog } from './logActions';
+import { choose, chooseSomething, entriesOf, signInAs, switchAccount } from './outboxActions';
+import { World } from './world';
+
+const PAUSES_MS = [0, 2, 30, 300, 2_000, 15_000, 45_000, 200_000];
+const HOUR_MS = 3_600_000;
+const MOST_CHOICES = 60;
+
+const ACTIONS = {
+  writeNewLog,
+  editLog: (world: World, phone: SimulatedPhone) => editLog(world, phone),
+  emailLog,
+  deleteLog,
+  chooseSomething,
+  switchAccount,
+  freeSpace: (world: World, phone: SimulatedPhone) => world.attempt(phone, phone.account.files.freeDelivered()),
+  sweep: (world: World, phone: SimulatedPhone) => world.attempt(phone, phone.account.files.sweep()),
+  sendNow: (_world: World, phone: SimulatedPhone) => void phone.keeper.wake(),
+  reconnect(_world: World, phone: SimulatedPhone) {
+    phone.setOnline(true);
+    phone.setOnline(true);
+  },
+};
+
+const ACTION_WEIGHTS = {
+  writeNewLog: 12,
+  editLog: 14,
+  emailLog: 3,
+  deleteLog: 3,
+  chooseSomething: 8,
+  switchAccount: 2,
+  freeSpace: 1,
+  sweep: 1,
+  sendNow: 6,
+  reconnect: 10,
+};
+
+const MISHAP_WEIGHTS = {
+  kill: 5,
+  loseSignal: 6,
+  loseSignalUnnoticed: 2,
+  jumpClock: 2,
+  toggleMail: 1,
+  expireSessions: 1,
+  loseFile: 2,
+};
+
+async function takeStep(world: World): Promise<void> {
+  const { random, phones, accounts } = world;
+  const phone = random.pick(phones);
+
+  if (random.chance(0.25)) {
+    const mishap = random.weighted(MISHAP_WEIGHTS);
+    world.faults += 1;
+    world.trace(`${world.nameOf(phone)}: ${mishap}`);
+    return MISHAPS[mishap](world, phone);
+  }
+  if (!(await world.ensureRunning(phone))) return;
+
+  const account = phone.keeper.account();
+  if (!account || (account.runner.status.getState().needsSignIn && random.chance(0.5))) {
+    phone.setOnline(true);
+    const last = accounts.find(({ user }) => user.id === account?.profile.user().id);
+    return signInAs(world, phone, last ?? random.pick(accounts));
+  }
+  const action = random.weighted(ACTION_WEIGHTS);
+  world.trace(`${world.nameOf(phone)}: ${action}`);
+  await ACTIONS[action](world, phone);
+}
+
+/** Leaves the app to its own timers: a wake here would hide a runner that had stopped. */
+async function drain(world: World, phone: SimulatedPhone): Promise<void> {
+  const { runner } = phone.account;
+  const hasWork = (): boolean => runner.order().line.length + runner.order().aside.length > 0;
+  await world.clock.advanceUntil(() => !hasWork() || runner.status.getState().needsSignIn, 6 * HOUR_MS);
+}
+
+/** Visits each account on each phone, starting with whoever is signed in there now. */
+async function everywhere(world: World, visit: (phone: SimulatedPhone) => Promise<void>): Promise<void> {
+  for (const phone of world.phones) {
+    await world.ensureRunning(phone);
+    const currentId = phone.keeper.account()?.profile.user().id;
+    const accounts = world.accounts[1]?.user.id === currentId ? [...world.accounts].reverse() : world.accounts;
+    for (const account of accounts) {
+      if (account.user.id === currentId) await drain(world, phone);
+      if (account.user.id !== currentId || phone.account.runner.status.getState().needsSignIn) {
+        await signInAs(world, phone, account);
+        await drain(world, phone);
+      }
+      await visit(phone);
+    }
+  }
+}
+
+/** Answers whatever the outbox asks, until nothing is left or nothing more moves. */
+async function settle(world: World, phone: SimulatedPhone, report: Report): Promise<void> {
+  for (let round = 0; round < MOST_CHOICES; round++) {
+    auditFailures(world, phone, report);
+    const entries = entriesOf(world, phone);
+    const isHeldEmail = (entry: (typeof entries)[number]): boolean =>
+      entry.item.kind === 'email' && phone.account.catalog.summary(entry.item.logId)?.status === 'draft';
+    const entry = entries.find(({ state }) => state === 'failed') ?? entries.find(isHeldEmail);
+    if (!entry) return;
+
+    const choices = entry.choices.filter(
+      (choice) => choice !== 'edit' && (choice !== 'cancel' || entry.item.kind === 'email'),
+    );
+    await choose(world, phone, entry, world.random.pick(choices));
+    await drain(world, phone);
+  }
+}
+
+async function healAndAudit(world: World, report: Report): Promise<void> {
+  world.trace('The network heals');
+  for (const phone of world.phones) {
+    endFaults(world, phone);
+    if (world.random.chance(0.5)) phone.setOnline(true);
+    else phone.network.setUp(true);
+  }
+  await everywhere(world, (phone) => settle(world, phone, report));
+  // Delayed repeats are still on their way.
+  await world.clock.advance(11 * 60_000);
+
+  for (const phone of world.phones) {
+    phone.kill();
+    phone.setOnline(true);
+  }
+  await everywhere(world, async (phone) => {
+    await world.clock.waitFor(phone.keeper.wake());
+    await auditPhone(world, phone, report);
+  });
+  await auditLogs(world, report);
+  auditMail(world, report);
+  await auditServerFiles(world, report);
+}
+
+/** One seeded run: a stretch of work under faults, then calm, then the checks. */
+export async function runOnce(
+  seed: number,
+  trace: (line: string) => void = () => {},
+): Promise<{ faults: number; findings: Finding[] }> {
+  const world = await World.create(seed, trace);
+  const { random, clock, phones, accounts } = world;
+  const findings: Finding[] = [];
+  try {
+    for (const phone of phones) {
+      await world.ensureRunning(phone);
+      await signInAs(world, phone, accounts[0]!);
+      startFaults(world, phone);
+    }
+    for (let steps = random.between(10, 45); steps > 0; steps--) {
+      await takeStep(world);
+      await clock.advance(random.pick(PAUSES_MS));
+    }
+    await healAndAudit(world, (kind, what) => findings.push({ kind, what }));
+  } catch (error) {
+    findings.push({ kind: 'stuck', what: error instanceof Error ? String(error.stack) : String(error) });
+  } finally {
+    for (const phone of phones) phone.kill();
+    await world.server.close();
+  }
+  return { faults: world.faults, findings };
+}

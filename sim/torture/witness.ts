@@ -1,0 +1,69 @@
+import type { LogForm } from '../../src/rules/logForm';
+import type { ServerReply, ServerRequest } from '../backend';
+import type { SimulatedPhone } from '../phone';
+
+/** Where something was done. Every edit adds a word to the notes, so they name a version and all that it grew from. */
+export type Place = { phone: SimulatedPhone; ownerId: string; logId: string };
+
+/** `told` is false when the app died before answering, so that either outcome is right. */
+type Accepted = Place & { told: boolean; itemId?: string; withdrawn?: boolean; form: LogForm };
+
+export type Submission = Accepted;
+export type Email = Accepted & { subject: string };
+export type SavedDraft = Place & { notes: string; withdrawn?: boolean };
+
+/** What the user did and was told, and what the server was asked: kept apart from anything that the app stores. */
+export class Witness {
+  readonly submissions: Submission[] = [];
+  readonly emails: Email[] = [];
+  readonly drafts: SavedDraft[] = [];
+  readonly toldDeleted: Place[] = [];
+  readonly ownerOfLog = new Map<string, string>();
+  readonly mediaBytes = new Map<string, Buffer>();
+  /** Versions that the user went on to change. */
+  readonly typedOver = new Set<string>();
+  readonly keptMine = new Set<string>();
+  readonly sentWithout = new Set<string>();
+  /** Attachments that were lost from the phone or refused; notes and subjects that were refused. */
+  readonly refused = new Set<string>();
+  /** When the server first took each version, and last took a new deletion of each log, counted in requests. */
+  readonly takenAt = new Map<string, number>();
+  readonly deletedAt = new Map<string, number>();
+  private readonly deleteRequests = new Set<string>();
+  private requests = 0;
+
+  /** The user threw away what this phone had not yet sent of that log. */
+  withdraw({ phone, logId }: Place, itemIds: readonly string[]): void {
+    for (const sent of [...this.submissions, ...this.emails]) {
+      if (sent.itemId && itemIds.includes(sent.itemId)) sent.withdrawn = true;
+    }
+    for (const draft of this.drafts) if (draft.phone === phone && draft.logId === logId) draft.withdrawn = true;
+  }
+
+  wasRefused({ form }: Accepted, name = form.notes): boolean {
+    const attachmentIds = form.issues.flatMap((issue) => issue.attachments.map(({ id }) => id));
+    return [name, ...attachmentIds].some((id) => this.refused.has(id));
+  }
+
+  overhear({ method, path, body, upload }: ServerRequest, { status, bytes }: ServerReply): void {
+    const { notes, subject } = JSON.parse(body ?? '{}') as { notes?: string; subject?: string };
+    const name = upload?.fields.attachmentId ?? notes ?? subject ?? '';
+    this.requests += 1;
+
+    if ([404, 409, 413, 422].includes(status)) this.refused.add(name);
+    if (status === 422) {
+      const { error } = JSON.parse(bytes.toString()) as { error: { attachmentIds?: string[] } };
+      for (const id of error.attachmentIds ?? []) this.refused.add(id);
+    }
+    if (status !== 200) return;
+    if (method === 'PUT' && !this.takenAt.has(name)) this.takenAt.set(name, this.requests);
+    if (method === 'DELETE' && !this.deleteRequests.has(path)) {
+      this.deleteRequests.add(path);
+      this.deletedAt.set(path.split(/[/?]/)[2] ?? '', this.requests);
+    }
+  }
+}
+
+export function grewFrom(later: string, earlier: string): boolean {
+  return `${later} `.startsWith(`${earlier} `);
+}
