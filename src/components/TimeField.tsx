@@ -6,7 +6,7 @@ import { TextField, type TextFieldProps } from './TextField';
 type Props = TextFieldProps & { value: string; onChangeText: (text: string) => void };
 
 /** Takes a time as people type it ("630", "10pm"). On leaving, it shows HH:MM, or why that is no time. */
-export function TimeField({ error, onFocus, onBlur, ...field }: Props): ReactElement {
+export function TimeField({ error, onBlur, ...field }: Props): ReactElement {
   const [typing, setTyping] = useState(false);
   const time = parseTime(field.value);
   const ownError = typing || field.value === '' ? undefined : time.error;
@@ -21,9 +21,10 @@ export function TimeField({ error, onFocus, onBlur, ...field }: Props): ReactEle
       // Shown, not written back, so that merely visiting the field changes nothing.
       value={typing ? field.value : (time.value ?? field.value)}
       error={error ?? ownError}
-      onFocus={(event) => {
+      // Not on focus: swapping the text then would undo its selection, and typing would add to it.
+      onChangeText={(text) => {
         setTyping(true);
-        onFocus?.(event);
+        field.onChangeText(text);
       }}
       onBlur={(event) => {
         setTyping(false);
