@@ -16,7 +16,7 @@ export type NetworkFault =
   /** Something answers in the server's place. */
   | { kind: 'answer'; reply: ServerReply };
 
-export type Traffic = { at: number; request: ServerRequest; reply?: ServerReply };
+export type Traffic = { at: number; endedAt?: number; request: ServerRequest; reply?: ServerReply };
 
 type Watch = Pick<JsonExchange, 'signal' | 'onProgress'>;
 
@@ -72,7 +72,7 @@ export class Network {
     const fault = this.up ? this.interfere(request) : { kind: 'lose_request' as const };
     const oneWayMs = link.speed.roundTripMs / 2;
 
-    return new Promise((resolve, reject) => {
+    return new Promise<ServerReply>((resolve, reject) => {
       let stopSending: (() => void) | undefined;
       const stall = (): boolean => {
         stopSending?.();
@@ -109,6 +109,6 @@ export class Network {
         (sent) => onProgress(sent * share),
         () => clock.after(oneWayMs, arrive),
       );
-    });
+    }).finally(() => (traffic.endedAt = clock.elapsed()));
   }
 }

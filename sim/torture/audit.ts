@@ -62,7 +62,8 @@ export async function auditLogs(world: World, report: Report): Promise<void> {
     const { notes } = submission.form;
     const copies = held.filter(({ log }) => log.notes === notes);
     if (copies.length === 0 && !isExcused(world, submission)) report('lost', `submission "${notes}"`);
-    if (copies.length > witness.submissions.filter(({ form }) => form.notes === notes).length) {
+    const taps = witness.submissions.filter(({ form }) => form.notes === notes);
+    if (copies.length > taps.length && !witness.keptMine.has(submission.logId)) {
       report('duplicated', `submission "${notes}"`);
     }
   }
@@ -101,6 +102,17 @@ export function auditMail({ witness, mail, accounts }: World, report: Report): v
   }
   const unasked = mail.filter(({ subject }) => !witness.emails.some((email) => subject.includes(email.subject)));
   for (const { subject } of unasked) report('duplicated', `email "${subject}" went though the user was told it failed`);
+}
+
+/** The server would absorb a second runner's repeats, so that has to be seen on the wire. */
+export function auditTraffic({ phones }: World, report: Report): void {
+  for (const { network } of phones) {
+    const writes = network.traffic.filter(({ request }) => request.method === 'PUT' || request.path === '/email');
+    const overlapping = writes.find(
+      ({ at }, position) => position > 0 && at < (writes[position - 1]?.endedAt ?? Infinity),
+    );
+    if (overlapping) report('duplicated', `${overlapping.request.path} began while another write was under way`);
+  }
 }
 
 export async function auditServerFiles(world: World, report: Report): Promise<void> {

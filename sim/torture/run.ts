@@ -1,5 +1,5 @@
 import type { SimulatedPhone } from '../phone';
-import { auditLogs, auditMail, auditServerFiles } from './audit';
+import { auditLogs, auditMail, auditServerFiles, auditTraffic } from './audit';
 import { auditFailures, auditPhone } from './auditPhone';
 import { endFaults, MISHAPS, startFaults } from './faults';
 import type { Finding, Report } from './findings';
@@ -73,11 +73,19 @@ async function takeStep(world: World): Promise<void> {
   await ACTIONS[action](world, phone);
 }
 
-/** Leaves the app to its own timers: a wake here would hide a runner that had stopped. */
+/** Leaves the app to its own timers, as a wake would hide a runner that had stopped. Signs in again if it asks. */
 async function drain(world: World, phone: SimulatedPhone): Promise<void> {
-  const { runner } = phone.account;
+  const { runner, profile } = phone.account;
+  const isAsking = (): boolean => runner.status.getState().needsSignIn;
   const hasWork = (): boolean => runner.order().line.length + runner.order().aside.length > 0;
-  await world.clock.advanceUntil(() => !hasWork() || runner.status.getState().needsSignIn, 6 * HOUR_MS);
+  await world.clock.advanceUntil(() => !hasWork() || isAsking(), 6 * HOUR_MS);
+  if (!isAsking()) return;
+  await signInAs(
+    world,
+    phone,
+    world.accounts.find(({ user }) => user.id === profile.user().id)!,
+  );
+  await world.clock.advanceUntil(() => !hasWork(), 6 * HOUR_MS);
 }
 
 /** Visits each account on each phone, starting with whoever is signed in there now. */
@@ -87,11 +95,8 @@ async function everywhere(world: World, visit: (phone: SimulatedPhone) => Promis
     const currentId = phone.keeper.account()?.profile.user().id;
     const accounts = world.accounts[1]?.user.id === currentId ? [...world.accounts].reverse() : world.accounts;
     for (const account of accounts) {
-      if (account.user.id === currentId) await drain(world, phone);
-      if (account.user.id !== currentId || phone.account.runner.status.getState().needsSignIn) {
-        await signInAs(world, phone, account);
-        await drain(world, phone);
-      }
+      if (account.user.id !== currentId) await signInAs(world, phone, account);
+      await drain(world, phone);
       await visit(phone);
     }
   }
@@ -132,10 +137,13 @@ async function healAndAudit(world: World, report: Report): Promise<void> {
   }
   await everywhere(world, async (phone) => {
     await world.clock.waitFor(phone.keeper.wake());
+    await drain(world, phone);
+    await world.clock.waitFor(phone.keeper.wake());
     await auditPhone(world, phone, report);
   });
   await auditLogs(world, report);
   auditMail(world, report);
+  auditTraffic(world, report);
   await auditServerFiles(world, report);
 }
 

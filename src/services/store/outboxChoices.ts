@@ -61,7 +61,7 @@ export class OutboxChoices {
     const nothingToFallBackOn = failure.cause === 'deleted' || (other?.id !== logId && !filed.outline(logId));
     if (nothingToFallBackOn) await this.logbook.remove(logId);
     else await this.deciding(itemId, () => this.revert(logId, other));
-    if (other && other.id !== logId) await this.serverChanges.apply({ logs: [other], deleted: [] });
+    if (other && other.id !== logId) await this.serverChanges.adopt(other);
   }
 
   private async revert(logId: string, other: StoredLog | undefined): Promise<void> {

@@ -38,28 +38,38 @@ export class ServerChanges {
     return [...this.position.behind, ...damaged].find((logId) => !this.isBusy(logId));
   }
 
-  apply({ logs, deleted, cursor = this.position.cursor, caughtUp = [] }: Changes): Promise<void> {
-    const { inTurn, filed, housekeeping } = this.parts;
-    return inTurn(async () => {
-      const newer = logs.filter((log) => filed.wants(log));
-      const changedIds = [...newer.map((log) => log.id), ...deleted];
-      const busy = new Set(changedIds.filter((logId) => this.isBusy(logId)));
+  apply(changes: Changes): Promise<void> {
+    return this.parts.inTurn(() => this.takeIn(changes));
+  }
 
-      await this.roster.rebuildFrom(logs);
-      await housekeeping.changing(changedIds, async () => {
-        await filed.put(newer.filter((log) => !busy.has(log.id)));
-        for (const logId of deleted) if (!busy.has(logId)) await filed.remove(logId);
-      });
-
-      for (const logId of caughtUp) this.refetched.add(logId);
-      const stillBehind = this.position.behind.filter((logId) => !caughtUp.includes(logId));
-      await this.moveTo({ cursor, behind: [...new Set([...stillBehind, ...busy])] });
+  /** Shows a copy that came with a conflict. It may have changed since, so it is fetched again too. */
+  adopt(log: StoredLog): Promise<void> {
+    return this.parts.inTurn(async () => {
+      await this.markBehind(log.id);
+      await this.takeIn({ logs: [log], deleted: [] });
     });
   }
 
   /** The caller takes a turn. */
   markBehind(logId: string): Promise<void> {
     return this.moveTo({ ...this.position, behind: [...new Set([...this.position.behind, logId])] });
+  }
+
+  private async takeIn({ logs, deleted, cursor = this.position.cursor, caughtUp = [] }: Changes): Promise<void> {
+    const { filed, housekeeping } = this.parts;
+    const newer = logs.filter((log) => filed.wants(log));
+    const changedIds = [...newer.map((log) => log.id), ...deleted];
+    const busy = new Set(changedIds.filter((logId) => this.isBusy(logId)));
+
+    await this.roster.rebuildFrom(logs);
+    await housekeeping.changing(changedIds, async () => {
+      await filed.put(newer.filter((log) => !busy.has(log.id)));
+      for (const logId of deleted) if (!busy.has(logId)) await filed.remove(logId);
+    });
+
+    for (const logId of caughtUp) this.refetched.add(logId);
+    const stillBehind = this.position.behind.filter((logId) => !caughtUp.includes(logId));
+    await this.moveTo({ cursor, behind: [...new Set([...stillBehind, ...busy])] });
   }
 
   private isBusy(logId: string): boolean {
