@@ -62,7 +62,8 @@ export class StandIn {
     if (resource === 'email') return this.email(json);
     if (resource === 'media') return upload ? this.upload(upload) : this.download(id);
     if (method === 'PUT') return this.write(json, Object.fromEntries(searchParams));
-    if (method === 'DELETE') return this.remove(id, searchParams.get('request'));
+    if (method === 'DELETE')
+      return this.remove(id, searchParams.get('request'), Number(searchParams.get('base') ?? Infinity));
     return id ? this.read(id) : this.changesSince(Number(searchParams.get('cursor')));
   }
 
@@ -139,8 +140,10 @@ export class StandIn {
     this.histories.set(id, { revisions: [], revision, deleted: true, change: ++this.changes });
   }
 
-  private remove(id: string, requestId: string | null): ServerReply {
+  private remove(id: string, requestId: string | null, base: number): ServerReply {
     if (!requestId || !this.deleteRequests.has(requestId)) {
+      const current = this.current(id);
+      if (current && current.revision > base) return errorReply('revision_conflict', { current });
       this.markDeleted(id);
       for (const [key, { logId }] of this.media) if (logId === id) this.media.delete(key);
     }

@@ -30,7 +30,7 @@ test('the outbox shows what waits and why, sends on request, and keeps receipts'
   await emailLog(page, 'office@mine.example');
   await goBack(page);
 
-  await button(page, 'Offline — 2 submissions waiting').click();
+  await button(page, 'Offline — 1 submission waiting').click();
   await button(page, 'Send now').click();
   const log = group(page, /^Log, North Pit/);
   await textOf(log).toMatch(/The server did not answer[^]*Next try in \d+ (s|min)[^]*0 of 2 files uploaded/i);

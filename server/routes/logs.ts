@@ -14,7 +14,7 @@ import { readLog } from '../services/storedLogs';
 import { writeLog } from '../services/writeLog';
 
 const addressSchema = z.object({ id: idSchema });
-const deleteQuerySchema = z.object({ request: idSchema.optional() });
+const deleteQuerySchema = writeTermsSchema.pick({ base: true }).extend({ request: idSchema.optional() });
 const feedQuerySchema = z.object({ cursor: z.string().catch('') });
 
 export async function logRoutes(app: FastifyInstance, context: ServerContext): Promise<void> {
@@ -38,7 +38,7 @@ export async function logRoutes(app: FastifyInstance, context: ServerContext): P
 
   app.delete('/logs/:id', async ({ accountId, params, query }): Promise<DeleteReply> => {
     const { id } = parseInput(addressSchema, params);
-    await deleteLog(context, accountId, id, parseInput(deleteQuerySchema, query).request);
+    await deleteLog(context, accountId, id, parseInput(deleteQuerySchema, query));
     return { id, deleted: true };
   });
 }

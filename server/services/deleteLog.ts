@@ -3,19 +3,20 @@ import { withAccountLock } from '../db/accountLock';
 import type { Database, Tables } from '../db/tables';
 import { isInUse } from './media';
 import { removeMediaFiles, type StoredFile } from './mediaFiles';
-import { recordChange } from './storedLogs';
+import { conflictRefusal, recordChange } from './storedLogs';
 
 /** The tables whose rows go with their log. */
 const PARTS_OF_A_LOG = ['revisions', 'media_uses', 'links'] as const;
 
 /** Gives the files that no other log needs. */
-async function eraseLog(db: Database, accountId: string, logId: string): Promise<StoredFile[]> {
+async function eraseLog(db: Database, accountId: string, logId: string, base = Infinity): Promise<StoredFile[]> {
   const stored = await db
     .selectFrom('logs')
     .select(['revision', 'slot'])
     .where('account_id', '=', accountId)
     .where('id', '=', logId)
     .executeTakeFirst();
+  if (stored?.slot && stored.revision > base) throw await conflictRefusal(db, accountId, logId);
   if (stored?.slot !== null) {
     await recordChange(db, { account_id: accountId, id: logId, revision: stored?.revision ?? 0, slot: null });
   }
@@ -59,12 +60,12 @@ export async function deleteLog(
   { db, settings }: ServerContext,
   accountId: string,
   logId: string,
-  requestId?: string,
+  { request: requestId, base }: { request?: string; base?: number } = {},
 ): Promise<void> {
   const files = await withAccountLock(db, accountId, async (transaction) => {
     const isRepeat =
       requestId && !(await isFirstAsking(transaction, { account_id: accountId, log_id: logId, id: requestId }));
-    return isRepeat ? [] : eraseLog(transaction, accountId, logId);
+    return isRepeat ? [] : eraseLog(transaction, accountId, logId, base);
   });
   await removeMediaFiles(settings.dataDir, files);
 }

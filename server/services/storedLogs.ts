@@ -71,3 +71,8 @@ export async function recordChange(transaction: Database, log: Omit<LogRow, 'cha
     .onConflict((conflict) => conflict.columns(['account_id', 'id']).doUpdateSet(state))
     .execute();
 }
+
+export async function conflictRefusal(db: Database, accountId: string, logId: string): Promise<Refusal> {
+  const current = await readLog(db, accountId, logId);
+  return new Refusal('revision_conflict', 'This log was also changed on another phone.', { current });
+}

@@ -9,7 +9,7 @@ import type { Database, LogRow } from '../db/tables';
 import { Refusal } from '../errors';
 import { requireMedia } from './media';
 import { digestOf } from './secrets';
-import { deletedRefusal, readLog, recordChange } from './storedLogs';
+import { conflictRefusal, deletedRefusal, readLog, recordChange } from './storedLogs';
 
 type Write = { accountId: string; log: DailyLog; content: string; slot: string; terms: WriteTerms };
 
@@ -38,8 +38,7 @@ async function checkRevision(db: Database, write: Write, stored: LogRow): Promis
 
   const receivedAt = await earlierReceipt(db, write);
   if (receivedAt !== undefined) return receivedAt;
-  const current = await readLog(db, accountId, log.id);
-  throw new Refusal('revision_conflict', 'This log was also changed on another phone.', { current });
+  throw await conflictRefusal(db, accountId, log.id);
 }
 
 /** Takes site, date and shift from another log if the user chose that. Its revisions and media are kept. */

@@ -15,7 +15,7 @@ export function auditFailures(world: World, phone: SimulatedPhone, report: Repor
     const submission = witness.submissions.find(({ itemId }) => itemId === item.id);
     const email = witness.emails.find(({ itemId }) => itemId === item.id);
     const isReal = submission ? witness.wasRefused(submission) : !email || witness.wasRefused(email, email.subject);
-    if (state === 'failed' && (!isReal || item.kind === 'delete'))
+    if (state === 'failed' && !witness.refused.has(item.id) && (!isReal || item.kind === 'delete'))
       report('stuck', `failed without a refusal: ${reason}`);
   }
 }

@@ -120,6 +120,7 @@ export async function deleteLog(world: World, phone: SimulatedPhone): Promise<vo
   const logId = anyLog(world, phone);
   if (!logId) return;
   const place = placeOf(phone, logId);
+  world.witness.meantDeleted.add(logId);
   world.witness.withdraw(place, itemIdsOf(phone, logId));
   const { ended } = await world.attempt(phone, phone.account.logs.remove(logId));
   world.trace(`${world.nameOf(phone)}: delete ${logId} ${ended}`);

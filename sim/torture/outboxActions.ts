@@ -21,8 +21,9 @@ export async function choose(
   world.trace(`${world.nameOf(phone)}: ${choice} on ${item.kind} of ${logId} (${failure?.cause ?? 'waiting'})`);
   if (choice === 'edit') return editLog(world, phone, logId);
 
-  if (choice === 'keepMine') witness.keptMine.add(logId);
+  if (choice === 'keepMine' || (choice === 'cancel' && item.kind === 'delete')) witness.keptMine.add(logId);
   if (choice === 'sendWithout' && failure?.cause === 'file') witness.sentWithout.add(failure.attachmentId);
+  if (choice === 'takeOther') for (const id of itemIdsOf(phone, logId)) witness.refused.add(id);
   if (choice === 'takeOther') witness.withdraw({ phone, logId, ownerId: '' }, itemIdsOf(phone, logId));
   if (choice === 'cancel') witness.withdraw({ phone, logId: '', ownerId: '' }, [item.id]);
   await world.attempt(phone, phone.account.outbox[choice](item.id));

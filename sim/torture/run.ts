@@ -113,7 +113,7 @@ async function settle(world: World, phone: SimulatedPhone, report: Report): Prom
     if (!entry) return;
 
     const choices = entry.choices.filter(
-      (choice) => choice !== 'edit' && (choice !== 'cancel' || entry.item.kind === 'email'),
+      (choice) => choice !== 'edit' && (choice !== 'cancel' || entry.item.kind !== 'submit'),
     );
     await choose(world, phone, entry, world.random.pick(choices));
     await drain(world, phone);

@@ -22,6 +22,8 @@ export class Witness {
   readonly mediaBytes = new Map<string, Buffer>();
   /** Versions that the user went on to change. */
   readonly typedOver = new Set<string>();
+  /** Logs that a user deleted, or began to. */
+  readonly meantDeleted = new Set<string>();
   readonly keptMine = new Set<string>();
   readonly sentWithout = new Set<string>();
   /** Attachments that were lost from the phone or refused; notes and subjects that were refused. */
@@ -47,7 +49,7 @@ export class Witness {
 
   overhear({ method, path, body, upload }: ServerRequest, { status, bytes }: ServerReply): void {
     const { notes, subject } = JSON.parse(body ?? '{}') as { notes?: string; subject?: string };
-    const name = upload?.fields.attachmentId ?? notes ?? subject ?? '';
+    const name = upload?.fields.attachmentId ?? notes ?? subject ?? /request=([^&]*)/.exec(path)?.[1] ?? '';
     this.requests += 1;
 
     if ([404, 409, 413, 422].includes(status)) this.refused.add(name);
@@ -57,9 +59,10 @@ export class Witness {
     }
     if (status !== 200) return;
     if (method === 'PUT' && !this.takenAt.has(name)) this.takenAt.set(name, this.requests);
-    if (method === 'DELETE' && !this.deleteRequests.has(path)) {
-      this.deleteRequests.add(path);
-      this.deletedAt.set(path.split(/[/?]/)[2] ?? '', this.requests);
+    if (method === 'DELETE' && !this.deleteRequests.has(name)) {
+      this.deleteRequests.add(name);
+      const logId = path.split(/[/?]/)[2] ?? '';
+      if (this.meantDeleted.has(logId)) this.deletedAt.set(logId, this.requests);
     }
   }
 }

@@ -10,6 +10,8 @@ import { steppedAside } from './verdict';
 
 /** Shorter than any stall limit, longer than a healthy link is ever quiet. */
 const SUSPECT_SILENCE_MS = 10_000;
+/** The system counts a file as sent once it is buffered, and a weak link then takes this long to carry it. */
+const SUSPECT_UPLOAD_SILENCE_MS = 30_000;
 
 type Call = { itemId?: string; controller: AbortController };
 
@@ -67,7 +69,8 @@ export class Courier {
 
   /** A request that hangs from the last window would use up this one. */
   abortIfSilent(): void {
-    if (this.clock.elapsed() - this.lastMovement > SUSPECT_SILENCE_MS) this.abortAll();
+    const patienceMs = this.uploader.isBusy() ? SUSPECT_UPLOAD_SILENCE_MS : SUSPECT_SILENCE_MS;
+    if (this.clock.elapsed() - this.lastMovement > patienceMs) this.abortAll();
   }
 
   abortRequestWithoutItem(): void {

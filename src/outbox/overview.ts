@@ -29,7 +29,7 @@ const DELAY_REASONS: Record<Delay, string> = {
   foreign_answer: 'Something other than the server answered. This Wi-Fi may want you to log in.',
   server_error: 'The server has a problem just now.',
   rate_limited: 'The server asked us to wait.',
-  storage: 'This phone could not save its progress. Free some space.',
+  storage: 'This phone had trouble with its own storage. It may be out of space.',
 };
 
 /** A submission that may already be on the server cannot be taken back, only edited or deleted. */
@@ -107,9 +107,16 @@ export function outboxEntries(storage: OutboxStorage, runner: OutboxRunner, now:
   });
 }
 
+/** To the user, a log and the email that goes with it are one thing sent. */
+function countSubmissions(items: readonly OutboxItem[]): number {
+  const submits = items.filter((item) => item.kind === 'submit');
+  const submittedIds = new Set(submits.map((item) => item.logId));
+  return submits.length + items.filter((item) => !submittedIds.has(item.logId)).length;
+}
+
 export function syncBanner(items: readonly OutboxItem[], status: RunnerStatus): SyncBanner | undefined {
-  const failed = items.filter((item) => item.failure).length;
-  const waiting = items.length - failed;
+  const failed = countSubmissions(items.filter((item) => item.failure));
+  const waiting = countSubmissions(items.filter((item) => !item.failure));
   const submissions = plural(waiting, 'submission');
 
   if (isOffline(status) && (waiting > 0 || failed === 0))

@@ -11,12 +11,12 @@ export type CallOptions = { signal?: AbortSignal; onProgress?: (sentShare: numbe
 export type Delivery =
   | { kind: 'submit'; log: DailyLog; terms: WriteTerms }
   | { kind: 'email'; request: EmailRequest }
-  | { kind: 'delete'; logId: string; requestId: string };
+  | { kind: 'delete'; logId: string; requestId: string; base?: number };
 
 /** The server's word that it has an item, with the time by its own clock. */
 export type Acknowledgement = { at: string } & Partial<Pick<EmailReply, 'delivery' | 'rejected'>>;
 
-/** Every call rejects with a `SendError`, and can be repeated with one effect. */
+/** Every call rejects with a `SendError`, unless the phone itself fails, and can be repeated with one effect. */
 export type OutboxApi = {
   ping(options: CallOptions): Promise<void>;
   /** Resolves to the file's remote key. */

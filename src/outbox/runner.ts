@@ -31,6 +31,8 @@ export class OutboxRunner {
   private sendableIds: ReadonlySet<string>;
   private pass?: Promise<void>;
   private cancelTimer?: () => void;
+  /** The item being sent had stepped aside, so its uploads give way to a newcomer. */
+  private sendingAside = false;
   private woken = false;
   private refreshDue = false;
   private stopped = false;
@@ -46,8 +48,13 @@ export class OutboxRunner {
 
   /** Tries at once, whatever the backoff. Resolves when nothing more can be done for now; never rejects. */
   wake(): Promise<void> {
-    this.woken = true;
     this.courier.abortIfSilent();
+    return this.nudge();
+  }
+
+  /** Like `wake`, for when there is news to send but no reason to think that the link has changed. */
+  nudge(): Promise<void> {
+    this.woken = true;
     return this.run();
   }
 
@@ -93,7 +100,8 @@ export class OutboxRunner {
     this.courier.keepOnly(this.sendableIds);
     if ([...this.sendableIds].some((id) => !before.has(id))) {
       this.courier.abortRequestWithoutItem();
-      void this.wake();
+      if (this.sendingAside && this.courier.uploader.isBusy() && this.order().line.length > 0) this.courier.abortAll();
+      void this.nudge();
     } else if (!this.pass) {
       // An item that left may have been holding others back.
       void this.run();
@@ -138,6 +146,7 @@ export class OutboxRunner {
     const { line, aside } = this.order();
     const due = this.candidates({ line, aside }).find((item) => this.waits.remainingMs(item.id) === 0);
     if (due) {
+      this.sendingAside = line.length === 0;
       await this.send(due, line.slice(1));
       return true;
     }
@@ -169,9 +178,12 @@ export class OutboxRunner {
     this.learnFrom(underlying(error));
 
     const verdict = judge(item, error);
-    if (verdict.outcome === 'fail') {
-      await storage.recordProgress(item.id, { failure: verdict.failure, delay: undefined, nextAttemptAt: undefined });
-    } else if (verdict.outcome === 'wait') {
+    if (verdict.outcome === 'pause') {
+      await storage.recordProgress(item.id, { setbacks: item.setbacks });
+    } else if (verdict.outcome === 'fail') {
+      const { failure, terms = item.terms } = verdict;
+      await storage.recordProgress(item.id, { failure, terms, delay: undefined, nextAttemptAt: undefined });
+    } else {
       const { delay, setbacks, retryAfterMs } = verdict;
       const attempts = item.attempts + 1;
       const nextAttemptAt = new Date(clock.now() + this.waits.begin(item.id, attempts, retryAfterMs)).toISOString();
@@ -185,13 +197,15 @@ export class OutboxRunner {
       this.status.setState({ reachable: true });
       return true;
     } catch (error) {
-      if (!this.woken) this.learnFrom(error);
+      this.learnFrom(error);
       return false;
     }
   }
 
   private learnFrom(error: unknown): void {
     if (error instanceof SendError) {
+      // Quite likely we cut it off ourselves, and the next try is about to tell.
+      if (error.kind === 'no_answer' && this.woken) return;
       const reachable = error.details !== undefined || error.kind === 'refused';
       this.status.setState(error.kind === 'unauthorized' ? { reachable, needsSignIn: true } : { reachable });
     } else if (error !== undefined) {

@@ -44,17 +44,17 @@ export class Uploader {
     this.budget = new LinkBudget(clock);
   }
 
-  /** Resolves once the item's files are all up, or it has left the queue. Files behind it go on until `rest`. */
+  /** Resolves once the item's files are all up, or it was called off. Files behind it go on until `rest`. */
   async uploadFilesOf(item: OutboxItem, behind: readonly OutboxItem[]): Promise<void> {
     this.line = [item, ...behind.slice(0, ITEMS_TO_LOOK_AHEAD)];
     for (const { attachment } of this.pendingOf(item)) this.errors.delete(attachment.id);
 
     for (;;) {
-      const pending = this.line[0] === item ? this.pendingOf(item) : [];
+      const pending = this.pendingOf(item);
       const error = pending.map((file) => this.errors.get(file.attachment.id)).find(Boolean);
       if (error) throw error;
       this.startWhatFits();
-      if (pending.length === 0) return;
+      if (pending.length === 0 || this.line[0] !== item) return;
       await Promise.race([...this.running.values()].map((upload) => upload.ended));
     }
   }
@@ -68,7 +68,7 @@ export class Uploader {
 
   /** Cuts off the uploads under way, and starts no more until the next item. */
   abortAll(): void {
-    this.line = this.line.slice(0, 1);
+    this.line = [];
     for (const upload of this.running.values()) upload.controller.abort();
   }
 
@@ -77,6 +77,10 @@ export class Uploader {
     if (this.line[0] && !itemIds.has(this.line[0].id)) this.line = [];
     this.line = this.line.filter((item) => itemIds.has(item.id));
     for (const upload of this.running.values()) if (!itemIds.has(upload.itemId)) upload.controller.abort();
+  }
+
+  isBusy(): boolean {
+    return this.running.size > 0;
   }
 
   async allEnded(): Promise<void> {

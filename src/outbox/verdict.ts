@@ -1,3 +1,4 @@
+import type { WriteTerms } from '../rules/wire';
 import type { Delay, Failure, OutboxItem } from './items';
 import { SendError } from './sendError';
 import { SETBACKS_TO_STEP_ASIDE } from './sendingOrder';
@@ -6,8 +7,11 @@ import { isLarge, UploadError } from './uploader';
 /** What becomes of an item after a try that did not deliver it. */
 export type Verdict =
   | { outcome: 'pause' }
-  | { outcome: 'fail'; failure: Failure }
+  | { outcome: 'fail'; failure: Failure; terms?: WriteTerms }
   | { outcome: 'wait'; delay: Delay; setbacks: number; retryAfterMs?: number };
+
+const CHANGED_BEFORE_DELETE =
+  'Another phone has changed this log, so it is still on the server. Retry deletes it anyway. Cancel brings it back.';
 
 export function steppedAside(item: OutboxItem): number {
   return Math.max(item.setbacks + 1, SETBACKS_TO_STEP_ASIDE);
@@ -48,6 +52,10 @@ export function judge(item: OutboxItem, thrown: unknown): Verdict {
   if (upload && error === undefined) return fileFailure(upload, 'is no longer on this phone.');
   if (!(error instanceof SendError)) return { outcome: 'wait', delay: 'storage', setbacks: steppedAside(item) };
   if (error.kind === 'unauthorized') return { outcome: 'pause' };
+  if (item.kind === 'delete' && error.details?.current) {
+    const failure = { cause: 'refused', message: CHANGED_BEFORE_DELETE } as const;
+    return { outcome: 'fail', failure, terms: { base: error.details.current.revision } };
+  }
   if (error.kind === 'refused') {
     return upload
       ? fileFailure(upload, `was refused: ${error.message}`)

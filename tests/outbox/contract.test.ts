@@ -114,6 +114,9 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, start) => {
     const [log, requestId] = [newLog(), random.uuid()];
     expect(await run(api.log(log.id))).toBe('not_found');
     await put(log);
+    await expect(run(api.deliver({ kind: 'delete', logId: log.id, requestId, base: 0 }))).rejects.toMatchObject(
+      refusal('revision_conflict'),
+    );
     await remove(log.id, requestId);
     await expect(put({ ...log, revision: 2 })).rejects.toMatchObject(refusal('deleted', { revision: 1 }));
 

@@ -130,7 +130,7 @@ test('S7: an upload is abandoned after 60 s without progress, or sooner on Send 
   await clock.advance(2 * SECOND);
   expect(phone.entries()).toMatchObject([{ state: 'waiting', files: [{ state: 'pending' }] }]);
 
-  await clock.advance(45 * SECOND);
+  await clock.advance(62 * SECOND);
   void phone.keeper.wake();
   await clock.advance(2 * SECOND);
   expect(phone.status(logId)).toBe('submitted');
@@ -189,6 +189,19 @@ test.each(['loses signal', 'is killed'])(
     expect(await receivedIds()).toEqual([...others, withVideo, withVideo]);
   },
 );
+
+test('S10: a video on its second try gives way to a new Submit', async () => {
+  const { phone, clock, receivedIds } = await startRig();
+  phone.network.link.speed = WEAK_LINK;
+  phone.strike(isUpload, { kind: 'cut', at: 0.1 });
+  const withVideo = await phone.file([VIDEO]);
+  await clock.advance(MINUTE);
+  const newcomer = await phone.file();
+  await clock.advance(2 * SECOND);
+  expect([await receivedIds(), phone.banner()]).toEqual([[newcomer], 'Sending — 1 submission to go']);
+  await clock.advance(3 * MINUTE);
+  expect(await receivedIds()).toEqual([newcomer, withVideo]);
+});
 
 test('a waiting item holds back the rest, until it has drawn a 5xx three times running', async () => {
   const { phone, clock, receivedIds } = await startRig();

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { HOUR, isWrite, MINUTE, PHOTO, SECOND, startRig, WEAK_LINK } from './rig';
+import { HOUR, isUpload, isWrite, MINUTE, PHOTO, SECOND, startRig, VIDEO, WEAK_LINK } from './rig';
 
 test('S4: a 401 midway through three logs fails none and spends no attempt; all arrive after sign-in', async () => {
   const { phone, clock, owner, receivedIds, expireSessions } = await startRig();
@@ -72,4 +72,17 @@ test("S17: a kill midway through a change of account never sends one account's l
   await phone.restart();
   await clock.advance(HOUR);
   expect([await receivedIds(), phone.banner()]).toEqual([[], 'Sign in to send — 1 submission waiting']);
+});
+
+test('S17: signing out between two files starts no further upload', async () => {
+  const { phone, clock } = await startRig();
+  phone.network.link.speed = WEAK_LINK;
+  phone.storageMs = () => 5;
+  phone.setOnline(false);
+  await phone.file([PHOTO, VIDEO]);
+  phone.flash.interfere = (key) => void (key.includes('/upload/') && phone.account.runner.stop());
+  phone.setOnline(true);
+  await clock.advance(MINUTE);
+  await clock.waitFor(phone.keeper.signOut(), SECOND);
+  expect(phone.sent(isUpload)).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { HOUR, MINUTE, PHOTO, SECOND, startRig } from './rig';
+import { HOUR, MINUTE, PHOTO, SECOND, startRig, TO_OFFICE } from './rig';
 
 /** One log on two phones, the second of which has gone offline. */
 async function sharedLog() {
@@ -113,6 +113,58 @@ test('a log restored with "Keep mine" survives a repeat of the delete whose repl
   await clock.advance(MINUTE);
   expect(await received()).toMatchObject([{ notes: 'Still needed' }]);
   expect(phone.status(logId)).toBe('submitted');
+});
+
+test.each(['retry', 'cancel'] as const)(
+  'S16: deleting a log that has since been changed asks first, then %s',
+  async (choice) => {
+    const { phone, other, logId, clock, received } = await sharedLog();
+    await other.run(other.account.logs.remove(logId));
+    await phone.edit(logId, { notes: 'Newer' });
+    await phone.submit(logId);
+    await phone.sync();
+    other.setOnline(true);
+    await clock.advance(HOUR);
+    expect([(await received()).length, other.entries()[0]?.reason]).toEqual([
+      2,
+      expect.stringContaining('still on the server'),
+    ]);
+
+    await other.run(other.account.outbox[choice](other.entries()[0]!.item.id));
+    await clock.advance(6 * MINUTE);
+    const expected = choice === 'retry' ? [0, undefined] : [2, 'Newer'];
+    expect([(await received()).length, (await other.form(logId))?.notes]).toEqual(expected);
+  },
+);
+
+test('S16: "Use the other" on a deleted log does not delete what a third phone has restored', async () => {
+  const { phone, other, addPhone, logId, clock } = await sharedLog();
+  const third = await addPhone();
+  third.setOnline(false);
+  await phone.run(phone.account.logs.remove(logId));
+  await phone.sync();
+  for (const late of [other, third]) {
+    await late.edit(logId, { notes: 'Still needed', issues: [] });
+    await late.submit(logId);
+    late.setOnline(true);
+    await late.sync();
+  }
+  await other.run(other.account.outbox.keepMine(other.entries()[0]!.item.id));
+  await other.sync();
+  await third.run(third.account.outbox.takeOther(third.entries()[0]!.item.id));
+  await clock.advance(6 * MINUTE);
+  expect([phone, other, third].map((each) => each.status(logId))).toEqual(['submitted', 'submitted', 'submitted']);
+});
+
+test('S16: after "Use the other", the email that waited for my version asks before sending theirs', async () => {
+  const { other, logId, clock, mailer } = await editedOnBoth();
+  await other.run(other.account.logs.email(logId, TO_OFFICE));
+  expect(other.banner()).toBe('Offline — 1 submission waiting');
+  other.setOnline(true);
+  await other.sync();
+  await other.run(other.account.outbox.takeOther(other.entries()[0]!.item.id));
+  await clock.advance(HOUR);
+  expect([mailer.sent, other.entries()]).toMatchObject([[], [{ state: 'failed', choices: ['retry', 'cancel'] }]]);
 });
 
 test('a pull leaves a draft and an open log alone, and catches up afterwards', async () => {

@@ -42,7 +42,7 @@ export async function openAccount(device: Device, credentials: Credentials): Pro
   const refresh = refreshing(api, store);
   const runner = new OutboxRunner({ clock, api, storage: store.ledger, refresh, needsSignIn: !token, warn });
   const stopWatchingProfile = store.profile.state.subscribe(({ unsent }, before) => {
-    if (unsent !== before.unsent && Object.keys(unsent).length > 0) void runner.wake();
+    if (unsent !== before.unsent && Object.keys(unsent).length > 0) void runner.nudge();
   });
 
   return {

@@ -19,6 +19,12 @@ export type ApiInputs = { transport: Transport; clock: Clock; serverUrl: string;
 
 type Call = CallOptions & { body?: object; patienceMs?: number };
 
+function queryOf(fields: Record<string, string | number | undefined>): string {
+  return Object.entries(fields)
+    .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${value}`))
+    .join('&');
+}
+
 /** The server's HTTP calls. Each rejects with a `SendError`. */
 export class ServerApi implements OutboxApi {
   constructor(private readonly inputs: ApiInputs) {}
@@ -90,8 +96,7 @@ export class ServerApi implements OutboxApi {
     switch (delivery.kind) {
       case 'submit': {
         const { log, terms } = delivery;
-        const query = Object.entries(terms).flatMap(([name, value]) => (value === undefined ? [] : `${name}=${value}`));
-        const reply = await this.send('PUT', `/logs/${log.id}?${query.join('&')}`, { ...options, body: log });
+        const reply = await this.send('PUT', `/logs/${log.id}?${queryOf(terms)}`, { ...options, body: log });
         const echoes = (body: wire.WriteReply): boolean => body.id === log.id && body.revision === log.revision;
         return { at: readReply(reply, wire.writeReplySchema, echoes).receivedAt };
       }
@@ -102,8 +107,9 @@ export class ServerApi implements OutboxApi {
         return { at: this.timeOf(reply), delivery: sent.delivery, rejected: sent.rejected };
       }
       case 'delete': {
-        const reply = await this.send('DELETE', `/logs/${delivery.logId}?request=${delivery.requestId}`, options);
-        readReply(reply, wire.deleteReplySchema, (body) => body.id === delivery.logId);
+        const { logId, requestId, base } = delivery;
+        const reply = await this.send('DELETE', `/logs/${logId}?${queryOf({ request: requestId, base })}`, options);
+        readReply(reply, wire.deleteReplySchema, (body) => body.id === logId);
         return { at: this.timeOf(reply) };
       }
     }

@@ -2,6 +2,7 @@ import type { CallOptions } from '../../outbox/ports';
 import { SendError } from '../../outbox/sendError';
 import type { Clock } from '../../types/clock';
 import type { HttpReply } from '../../types/transport';
+import { NoRoomError } from '../../utils/noRoomError';
 
 /** Runs an exchange, and abandons it after `patienceMs` without movement. Total time is never limited. */
 export function untilStalled(
@@ -24,6 +25,7 @@ export function untilStalled(
     function abandon(cause?: unknown): void {
       end();
       controller.abort();
+      if (cause instanceof NoRoomError) return reject(cause);
       reject(new SendError('no_answer', 'The server could not be reached. Check your connection.', { cause }));
     }
 

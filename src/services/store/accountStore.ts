@@ -67,7 +67,7 @@ export async function openAccountStore(
     media: context.media,
     newId: context.newId,
     logs,
-    outbox: new OutboxChoices(parts, logs, serverChanges),
+    outbox: new OutboxChoices(parts, serverChanges),
     ledger: new OutboxLedger(parts, receipts),
     receipts,
     roster,

@@ -5,6 +5,7 @@ import type { LogStatus, Shift } from '../../rules/vocabulary';
 import type { LogOutline } from './formats';
 import type { LogShelves } from './logShelves';
 import { outlineOf } from './outline';
+import { numbersOf } from './revisionNumbers';
 
 /** `lastError` is set while any revision of the log stands refused. */
 export type LogSummary = LogOutline & { status: LogStatus; lastError?: string };
@@ -19,6 +20,16 @@ function newestFirst(a: LogSummary, b: LogSummary): number {
   return (
     descending(a.date, b.date) || SHIFT_RANKS[b.shift] - SHIFT_RANKS[a.shift] || descending(a.updatedAt, b.updatedAt)
   );
+}
+
+/** An autosave changes one log, and must not sort five years of them. */
+function withInserted(sorted: LogSummary[], fresh: LogSummary[]): LogSummary[] {
+  const [only] = fresh;
+  if (!only) return sorted;
+  if (fresh.length > 1) return [...sorted, ...fresh].sort(newestFirst);
+  const position = sorted.findIndex((other) => newestFirst(only, other) <= 0);
+  sorted.splice(position < 0 ? sorted.length : position, 0, only);
+  return sorted;
 }
 
 /** The list of logs with their status. It is never stored: it follows from the shelves. */
@@ -45,16 +56,20 @@ export class Catalog {
   }
 
   refresh(logIds: readonly string[]): void {
-    let changed = false;
+    const changed = new Map<string, LogSummary | undefined>();
     for (const logId of logIds) {
       const before = this.byId.get(logId);
       const summary = this.summarise(logId);
       if (before ? JSON.stringify(before) === JSON.stringify(summary) : !summary) continue;
       if (summary) this.byId.set(logId, summary);
       else this.byId.delete(logId);
-      changed = true;
+      changed.set(logId, summary);
     }
-    if (changed) this.state.setState([...this.byId.values()].sort(newestFirst), true);
+    if (changed.size === 0) return;
+
+    const kept = this.state.getState().filter(({ id }) => !changed.has(id));
+    const fresh = [...changed.values()].filter((summary) => summary !== undefined);
+    this.state.setState(withInserted(kept, fresh), true);
   }
 
   private summarise(id: string): LogSummary | undefined {
@@ -69,7 +84,7 @@ export class Catalog {
 
     const submit = queue.submitOf(copy);
     const lastError = queue.submitsOf(id).find((item) => item.failure)?.failure?.message;
-    const revision = Math.max(copy.revision, (submit?.terms?.base ?? filed.revision(id)) + 1);
+    const revision = numbersOf(this.shelves, copy).revision;
     const status = !submit ? 'draft' : lastError === undefined ? 'queued' : 'failed';
     return { ...outlineOf(copy.form, { id, revision, updatedAt: copy.updatedAt }), status, lastError };
   }

@@ -11,6 +11,7 @@ import { countsAsDraft } from '../../rules/report/source';
 import type { LogSummary } from './catalog';
 import type { LogParts } from './logParts';
 import type { Profile } from './profile';
+import { newestKnownRevision } from './revisionNumbers';
 import { instantNow } from './storeContext';
 import { dropUndoneDraft } from './undoneDrafts';
 import type { WorkingCopy } from './workingCopies';
@@ -188,7 +189,7 @@ export class Logbook {
           !copies.latest(logId)?.emailed &&
           !files.hasUploads(logId);
         if (neverLeft || !label) return housekeeping.purge(logId);
-        await queue.add({ kind: 'delete', logId, label });
+        await queue.add({ kind: 'delete', logId, label, terms: { base: newestKnownRevision(this.parts, logId) } });
         await housekeeping.purge(logId).catch(warn);
       }),
     );

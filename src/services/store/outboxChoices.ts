@@ -1,15 +1,14 @@
-import type { OutboxItem } from '../../outbox/items';
+import { isConflict, type Failure, type OutboxItem } from '../../outbox/items';
 import { isCancellable } from '../../outbox/overview';
-import type { StoredLog } from '../../rules/log';
-import type { Logbook } from './logbook';
 import type { LogParts } from './logParts';
 import type { ServerChanges } from './serverChanges';
+
+const EMAIL_OUTLIVED_ITS_LOG = 'You discarded the version that this email was for. Retry sends the one on the server.';
 
 /** What the user can decide about an outbox item. A choice that no longer applies, as on a second tap, does nothing. */
 export class OutboxChoices {
   constructor(
     private readonly parts: LogParts,
-    private readonly logbook: Logbook,
     private readonly serverChanges: ServerChanges,
   ) {}
 
@@ -23,6 +22,7 @@ export class OutboxChoices {
   cancel(itemId: string): Promise<void> {
     return this.deciding(itemId, async (item) => {
       if (!isCancellable(item)) throw new Error('It may already be on the server, so it cannot be cancelled.');
+      if (item.kind === 'delete') await this.serverChanges.markBehind(item.logId);
       await this.parts.queue.remove(item);
       await this.parts.housekeeping.dropSpentCopies(item.logId).catch(this.parts.warn);
     });
@@ -51,28 +51,32 @@ export class OutboxChoices {
     });
   }
 
-  /** Throws away all of this phone's unsent revisions of the log, later drafts included. */
+  /** Throws away all of this phone's unsent revisions of the log, later drafts included. The server is not told. */
   async takeOther(itemId: string): Promise<void> {
-    const { queue, filed } = this.parts;
-    const { logId, failure } = queue.find(itemId) ?? {};
-    if (!logId || !failure || failure.cause === 'refused' || failure.cause === 'file') return;
-
-    const other = failure.cause === 'deleted' ? undefined : failure.current;
-    const nothingToFallBackOn = failure.cause === 'deleted' || (other?.id !== logId && !filed.outline(logId));
-    if (nothingToFallBackOn) await this.logbook.remove(logId);
-    else await this.deciding(itemId, () => this.revert(logId, other));
-    if (other && other.id !== logId) await this.serverChanges.adopt(other);
+    const failure = this.parts.queue.find(itemId)?.failure;
+    if (!failure || !isConflict(failure)) return;
+    await this.deciding(itemId, ({ logId }) => this.parts.desk.replacing(logId, () => this.revert(logId, failure)));
+    if (failure.cause === 'duplicate_log') await this.serverChanges.adopt(failure.current);
   }
 
-  private async revert(logId: string, other: StoredLog | undefined): Promise<void> {
-    const { desk, copies, filed, housekeeping } = this.parts;
-    await desk.replacing(logId, async () => {
-      await this.serverChanges.markBehind(logId);
-      await housekeeping.dropSpentCopies(logId);
-      // Newest first, so that a kill midway leaves the conflict standing rather than a later revision free to go.
-      for (const copy of [...copies.of(logId)].reverse()) await housekeeping.discard(copy);
-      if (other?.id === logId) await filed.put([other]);
-    });
+  private async revert(logId: string, conflict: Failure): Promise<void> {
+    const { copies, queue, filed, housekeeping } = this.parts;
+    await this.serverChanges.markBehind(logId);
+
+    // These would now send another version than the one that the user meant.
+    const logRemains =
+      conflict.cause === 'revision_conflict' || (conflict.cause === 'duplicate_log' && filed.revision(logId) > 0);
+    for (const item of queue.of(logId)) {
+      if (item.kind !== 'email' || item.draft || item.revision <= filed.revision(logId)) continue;
+      if (logRemains) await queue.update(item, { failure: { cause: 'refused', message: EMAIL_OUTLIVED_ITS_LOG } });
+      else await queue.remove(item);
+    }
+
+    await housekeeping.dropSpentCopies(logId);
+    // Newest first, so that a kill midway leaves the conflict standing rather than a later revision free to go.
+    for (const copy of [...copies.of(logId)].reverse()) await housekeeping.discard(copy);
+    if (conflict.cause === 'revision_conflict') await filed.put([conflict.current]);
+    if (conflict.cause === 'deleted') await filed.remove(logId);
   }
 
   private deciding(itemId: string, decide: (item: OutboxItem) => Promise<void>): Promise<void> {

@@ -8,6 +8,7 @@ import { tidyName } from '../../rules/names';
 import { MEDIA_KIND_NAMES } from '../../rules/vocabulary';
 import type { LogParts } from './logParts';
 import type { Receipts } from './receipts';
+import { numbersOf } from './revisionNumbers';
 
 const UNREADABLE = 'This log cannot be read from the phone. It is kept: restart the app, then tap Retry.';
 
@@ -138,7 +139,7 @@ export class OutboxLedger implements OutboxStorage {
 
   private deliveryOf(item: OutboxItem): Delivery | undefined {
     const { logId } = item;
-    if (item.kind === 'delete') return { kind: 'delete', logId, requestId: item.id };
+    if (item.kind === 'delete') return { kind: 'delete', logId, requestId: item.id, base: item.terms?.base };
 
     const form = this.formOf(item);
     if (item.kind === 'email') {
@@ -149,9 +150,7 @@ export class OutboxLedger implements OutboxStorage {
     const copy = this.parts.copies.find(logId, item.copyId);
     const review = form && reviewForm(form);
     if (!copy || !review || review.problems.length > 0) return undefined;
-    // A pull leaves a log with unsent work alone, so the filed revision is the one that this work grew from.
-    const base = item.terms?.base ?? this.parts.filed.revision(logId);
-    const revision = Math.max(copy.revision, base + 1);
+    const { base, revision } = numbersOf(this.parts, copy);
     const log: DailyLog = { id: logId, revision, submittedAt: item.createdAt, ...review.content };
     return { kind: 'submit', log, terms: { ...item.terms, base } };
   }

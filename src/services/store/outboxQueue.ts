@@ -5,7 +5,7 @@ import { itemRecord } from './formats';
 import { instantNow, type StoreContext } from './storeContext';
 import { Usage } from './usage';
 
-type Unnumbered<Item> = Omit<Item, 'id' | 'order' | 'createdAt' | keyof ItemProgress>;
+type Unnumbered<Item> = Omit<Item, 'id' | 'order' | 'createdAt' | keyof ItemProgress> & Pick<ItemProgress, 'terms'>;
 type NewItem = Unnumbered<SubmitItem> | Unnumbered<EmailItem> | Unnumbered<DeleteItem>;
 
 const nameOf = (itemId: string): string => `outbox/${itemId}`;

@@ -2,16 +2,11 @@ import type * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { KeyValue } from '../../types/keyValue';
+import { NoRoomError } from '../../utils/noRoomError';
 import { parseJson } from '../../utils/parseJson';
 
 /** Appended to the key of a record that takes over from a damaged one, which stays where it is. */
 const SUCCESSOR_MARK = '~';
-
-export class SaveError extends Error {
-  constructor(cause: unknown) {
-    super('Could not save. The phone may be out of space: free some and try again.', { cause });
-  }
-}
 
 /** JSON records under one prefix, one per key. A record that cannot be read is reported and never overwritten. */
 export class Records {
@@ -80,7 +75,7 @@ export class Records {
     } catch (error) {
       // iOS keeps a failed write in memory, and would store it along with the next one that succeeds.
       if (!this.has(name)) await Promise.allSettled([this.storage.removeItem(key)]);
-      throw new SaveError(error);
+      throw new NoRoomError(error);
     }
     this.keyByName.set(name, key);
   }
@@ -95,7 +90,7 @@ export class Records {
       await Promise.allSettled(
         entries.map(([name]) => this.has(name) || this.storage.removeItem(this.keyToWrite(name))),
       );
-      throw new SaveError(error);
+      throw new NoRoomError(error);
     }
     for (const [name] of entries) this.keyByName.set(name, this.keyToWrite(name));
   }
@@ -104,7 +99,7 @@ export class Records {
     const key = this.keyByName.get(name);
     if (key === undefined || this.damagedKeys.has(key)) return;
     await this.storage.removeItem(key).catch((error: unknown) => {
-      throw new SaveError(error);
+      throw new NoRoomError(error);
     });
     this.keyByName.delete(name);
   }

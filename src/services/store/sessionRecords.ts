@@ -1,7 +1,7 @@
 import type { KeyValue } from '../../types/keyValue';
+import { NoRoomError } from '../../utils/noRoomError';
 import { parseJson } from '../../utils/parseJson';
 import { sessionRecord, STORE_FORMAT, type SessionRecord } from './formats';
-import { SaveError } from './records';
 
 // The two keys that belong to no account.
 const FORMAT_KEY = 'format';
@@ -23,6 +23,6 @@ export async function writeSession(storage: KeyValue, session: SessionRecord): P
     await storage.setItem(FORMAT_KEY, String(STORE_FORMAT));
     await storage.setItem(SESSION_KEY, JSON.stringify(session));
   } catch (error) {
-    throw new SaveError(error);
+    throw new NoRoomError(error);
   }
 }

@@ -10,6 +10,7 @@ import { Platform } from 'react-native';
 
 import type { MediaFolder } from '../../types/mediaFolder';
 import type { DownloadExchange, HttpReply, Transport, UploadExchange } from '../../types/transport';
+import { NoRoomError } from '../../utils/noRoomError';
 import { fileSize } from '../media/localFiles';
 import { requireWholeDownload, uriToUpload } from './fileChecks';
 import { replyOf, sendJson } from './httpExchange';
@@ -36,7 +37,9 @@ function upload(exchange: UploadExchange, fileUri: string): Promise<HttpReply> {
   }
   // iOS would build a multipart body in memory. It streams only a plain file.
   return withScratchFile(async (bodyUri) => {
-    const contentType = await writeMultipartFile(exchange, fileUri, bodyUri);
+    const contentType = await writeMultipartFile(exchange, fileUri, bodyUri).catch((error: unknown) => {
+      throw new NoRoomError(error);
+    });
     const uploadType = FileSystemUploadType.BINARY_CONTENT;
     return postFile(exchange, bodyUri, { uploadType, headers: { ...headers, 'content-type': contentType } });
   });
