@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 
 import { accessibilityFaults } from '../support/accessibility';
 import { eventually, test, textOf } from '../support/fixtures';
-import { button, field, fillTimes, goBack, group, openLog, tab } from '../support/screens';
+import { addCrew, button, field, fillTimes, goBack, group, newLog, openLog, tab } from '../support/screens';
 import { filedLog, manyEmployees, seedPhone } from '../support/seed';
 import { NOW } from './steps';
 
@@ -73,4 +73,20 @@ test('actual hours sit beside the plan, and a corrected log counts once', async 
   await tab(page, 'Schedule').click();
   await spoken(cell(page, 'Tue 5')).toContain('8.50/10.00');
   await weekTotal(page).toContain('actual 18.00');
+});
+
+test('a draft that duplicates a filed log does not double its hours', async ({ newPhone, account }) => {
+  const phone = await newPhone({ time: NOW });
+  const employees = manyEmployees(2);
+  const logs = [filedLog('2027-01-04', employees.slice(0, 1))];
+  const page = await seedPhone(phone, account.user.id, { employees, logs });
+  await newLog(page, { date: '2027-01-04', site: 'north decline' });
+  await field(page, 'Notes').focus();
+  await button(page, 'Keep editing').click();
+  await addCrew(page, 'all', { start: '06:00', end: '12:00' });
+  await goBack(page);
+
+  await tab(page, 'Schedule').click();
+  await spoken(group(page, /^Kofi Mensah, week/)).toContain('actual 6.00');
+  await weekTotal(page).toContain('actual 8.00');
 });

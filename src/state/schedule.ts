@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { daysAfter } from '../rules/calendar';
 import { reviewForm } from '../rules/formReview';
-import { daysOfWeek, weekLookup, type LoggedShift, type ScheduleWeek } from '../rules/schedule';
+import { daysOfWeek, weekLookup, withoutRepeatedCrew, type LoggedShift, type ScheduleWeek } from '../rules/schedule';
 import { useAccount } from './account';
 import { useLogSummaries } from './logs';
 
@@ -27,7 +27,8 @@ export function useScheduleWeek(
     if (!shown) return;
     let wanted = true;
     Promise.all([logs.between(monday, daysAfter(monday, 6)), schedule.load(daysOfWeek(monday))]).then(([forms]) => {
-      if (wanted) setLogged({ monday, shifts: forms.map((form) => reviewForm(form).content) });
+      // Drafts come first, so a filed log's hours win over its duplicate's.
+      if (wanted) setLogged({ monday, shifts: withoutRepeatedCrew(forms.map((form) => reviewForm(form).content)) });
     }, onFailure);
     return () => {
       wanted = false;
