@@ -80,7 +80,7 @@ test('sign-out warns of queued work, which goes at the next sign-in', async ({ p
   await submitLog(page);
   await openFromMore(page, 'Settings');
 
-  const warning = dialog(page, '1 submission has not gone yet');
+  const warning = dialog(page, '1 item has not gone yet');
   await button(page, 'Sign out').click();
   await warning.waitFor();
   expect(await accessibilityFaults(page, 'Sign-out warning')).toEqual([]);

@@ -5,19 +5,19 @@ import { SPACE } from '../theme';
 import { Card } from './Card';
 import { Text, type Ink } from './Text';
 
-export type Figure = { label: string; value: string | number; ink?: Ink };
+export type Figure = { label: string; singular?: string; value: string | number; ink?: Ink };
 
 /** Three or four big figures over small labels, summing up a screen. */
 export function FigureStrip({ figures }: { figures: readonly Figure[] }): ReactElement {
   return (
     <Card style={styles.strip}>
-      {figures.map(({ label, value, ink }) => (
+      {figures.map(({ label, singular = label, value, ink }) => (
         <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
           <Text variant="figure" ink={ink}>
             {value}
           </Text>
           <Text variant="label" ink="faint" style={styles.label}>
-            {label}
+            {value === 1 ? singular : label}
           </Text>
         </View>
       ))}

@@ -34,9 +34,13 @@ export type Report = {
 /** Paper is white in any theme. */
 export const INK = { text: '#2b2016', faint: '#6b5a47', rule: '#e6d9c7', tint: '#f7f1e8', alarm: '#b3261e' } as const;
 
+export function leftOutWarning(unfinishedRows: number): string {
+  return `Left out: ${plural(unfinishedRows, 'unfinished row')}.`;
+}
+
 function warningsOf({ log, isDraft }: ReportSource): string[] {
   const warnings = isDraft ? [`${DRAFT_MARK}: this log has not been submitted and may change.`] : [];
-  if (log.unfinishedRows) warnings.push(`Left out: ${plural(log.unfinishedRows, 'unfinished row')}.`);
+  if (log.unfinishedRows) warnings.push(leftOutWarning(log.unfinishedRows));
   return warnings;
 }
 

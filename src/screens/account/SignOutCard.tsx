@@ -19,7 +19,7 @@ export function SignOutCard(): ReactElement {
     const question =
       unsent > 0
         ? {
-            title: `${plural(unsent, 'submission has', 'submissions have')} not gone yet`,
+            title: `${plural(unsent, 'item has', 'items have')} not gone yet`,
             message: `Unsent work stays on this phone, and goes only when you sign in here again as ${email}.`,
             confirmLabel: 'Sign out anyway',
           }

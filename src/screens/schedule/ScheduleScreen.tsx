@@ -27,7 +27,7 @@ function WeekTotals({ weeks }: { weeks: readonly ScheduleWeek[] }): ReactElement
     <View style={styles.totals}>
       <FigureStrip
         figures={[
-          { label: 'People', value: weeks.length },
+          { label: 'People', singular: 'Person', value: weeks.length },
           { label: 'Planned h', value: formatHours(plannedHours) },
           { label: 'Actual h', value: formatHours(actualHours), ink: 'accent' },
         ]}

@@ -12,10 +12,15 @@ export function LogFigures(): ReactElement | null {
   return (
     <FigureStrip
       figures={[
-        { label: 'People', value: figures.people },
+        { label: 'People', singular: 'Person', value: figures.people },
         { label: 'Hours', value: formatHours(figures.hours) },
-        { label: 'Minerals', value: figures.minerals },
-        { label: 'Violations', value: figures.violations, ink: figures.violations > 0 ? 'danger' : undefined },
+        { label: 'Minerals', singular: 'Mineral', value: figures.minerals },
+        {
+          label: 'Violations',
+          singular: 'Violation',
+          value: figures.violations,
+          ink: figures.violations > 0 ? 'danger' : undefined,
+        },
       ]}
     />
   );

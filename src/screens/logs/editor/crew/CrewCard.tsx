@@ -34,7 +34,7 @@ export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElemen
   const { shown, settle } = usePatientErrors(row, overlaps ? { hours: OVERLAP_MESSAGE } : errors);
   if (!row) return null;
 
-  const times = entry ? describeTimes(entry) : row.start || row.end ? 'Times not finished' : 'No times yet';
+  const times = entry ? describeTimes(entry) : row.start || row.end ? 'Check the times' : 'No times yet';
   const hours = entry && formatHours(workedHours(entry));
   return (
     <Card role="group" aria-label={row.name} style={[styles.card, isOpen && styles.open]}>

@@ -11,20 +11,23 @@ import { Sheet } from '../../../../components/Sheet';
 import { SwitchRow } from '../../../../components/SwitchRow';
 import { TextField } from '../../../../components/TextField';
 import { defaultSubject, emailOptionsSchema } from '../../../../rules/email';
+import { draftOf } from '../../../../rules/formReview';
 import { readWith } from '../../../../rules/formRows';
 import { LIMITS } from '../../../../rules/limits';
 import { tidyName } from '../../../../rules/names';
 import { readRecipients } from '../../../../rules/recipientEntry';
+import { leftOutWarning } from '../../../../rules/report/content';
 import { countsAsDraft } from '../../../../rules/report/source';
 import { useAccount, usePreferences, useUser } from '../../../../state/account';
 import { useLogSummary } from '../../../../state/logs';
-import { useEditor } from '../editorContext';
+import { useEditor, useForm } from '../editorContext';
 import { useOneAtATime } from '../useOneAtATime';
 
 export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { logs, profile } = useAccount();
   const { logId, form } = useEditor();
-  const status = useLogSummary(logId)?.status ?? 'draft';
+  const { status = 'draft', revision = 1 } = useLogSummary(logId) ?? {};
+  const unfinishedRows = useForm((whole) => draftOf(whole, { id: logId, revision }).unfinishedRows);
   const { defaultRecipients } = useUser();
   const { recentRecipients } = usePreferences();
   const [prefilled] = useState(() => ({
@@ -67,6 +70,9 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
       {countsAsDraft(status) && (
         <Notice message="This version has not been submitted, so it goes marked DRAFT. Emailing does not submit it." />
       )}
+      {unfinishedRows ? (
+        <Notice tone="warning" message={`${leftOutWarning(unfinishedRows)} Tap Submit to see what is missing.`} />
+      ) : null}
       <RecipientsField
         label="Recipients"
         value={to}
