@@ -124,7 +124,7 @@ export async function addIssue(page: Page, title: string, type = 'Safety violati
 }
 
 /** A real JPEG of noise, different each time. */
-export function samplePhoto(width = 640, height = 480): Promise<Buffer> {
+function samplePhoto(width = 640, height = 480): Promise<Buffer> {
   const noise = { type: 'gaussian', mean: 128, sigma: 30 } as const;
   return sharp({ create: { width, height, channels: 3, background: 'grey', noise } })
     .jpeg()

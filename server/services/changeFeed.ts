@@ -4,7 +4,7 @@ import { selectLogs, storedLogOf } from './storedLogs';
 
 export const PAGE_CHANGES = 200;
 /** Of JSON: about 5 s at 200 kbit/s once compressed. A single larger log gets a page to itself. */
-export const PAGE_BYTES = 512 * 1024;
+const PAGE_BYTES = 512 * 1024;
 
 type Position = { number: number; mark: string };
 

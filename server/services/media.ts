@@ -13,7 +13,7 @@ import { isWhole, removeMediaFiles, writeMediaFile, type StoredFile } from './me
 import { digestOf } from './secrets';
 
 /** How long an upload waits for a log to name it. After that the phone is asked for it again. */
-export const UNCLAIMED_MEDIA_MS = 30 * millisecondsInDay;
+const UNCLAIMED_MEDIA_MS = 30 * millisecondsInDay;
 
 export type Upload = { attachmentId: string; logId: string; mimeType: string; bytes: AsyncIterable<Buffer> };
 

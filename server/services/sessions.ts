@@ -4,7 +4,7 @@ import type { ServerContext } from '../context';
 import { digestOf, randomToken } from './secrets';
 
 /** A session ends after this long unused. */
-export const SESSION_MS = 180 * millisecondsInDay;
+const SESSION_MS = 180 * millisecondsInDay;
 
 /** Gives the bearer token, of which only a digest is kept. */
 export async function openSession({ db, now }: ServerContext, accountId: string): Promise<string> {

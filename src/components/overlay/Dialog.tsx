@@ -7,10 +7,18 @@ import { Button } from '../Button';
 import { Text } from '../Text';
 import type { OpenDialog } from './dialogs';
 
-export function Dialog({ title, message, choices, cancelLabel = 'Cancel', answer }: OpenDialog): ReactElement {
+export function Dialog({
+  title,
+  message,
+  confirmLabel,
+  danger,
+  cancelLabel = 'Cancel',
+  answer,
+}: OpenDialog): ReactElement {
   const styles = useStyles();
+  const cancel = (): void => answer(false);
   const question = (
-    <SafeAreaView accessibilityViewIsModal onAccessibilityEscape={() => answer()} style={styles.scrim}>
+    <SafeAreaView accessibilityViewIsModal onAccessibilityEscape={cancel} style={styles.scrim}>
       <View style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <Text role="heading" variant="title">
@@ -18,10 +26,10 @@ export function Dialog({ title, message, choices, cancelLabel = 'Cancel', answer
           </Text>
           {message ? <Text ink="secondary">{message}</Text> : null}
           <View style={styles.choices}>
-            {choices.map(({ label, variant }, position) => (
-              <Button key={label} label={label} variant={variant} onPress={() => answer(position)} />
-            ))}
-            <Button label={cancelLabel} variant="secondary" onPress={() => answer()} />
+            {confirmLabel ? (
+              <Button label={confirmLabel} variant={danger ? 'danger' : 'primary'} onPress={() => answer(true)} />
+            ) : null}
+            <Button label={cancelLabel} variant="secondary" onPress={cancel} />
           </View>
         </ScrollView>
       </View>
@@ -30,7 +38,7 @@ export function Dialog({ title, message, choices, cancelLabel = 'Cancel', answer
   // iOS drops a modal that is presented while another, or the camera, is coming or going.
   if (Platform.OS === 'ios') return question;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={() => answer()}>
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={cancel}>
       {question}
     </Modal>
   );
