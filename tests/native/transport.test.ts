@@ -129,3 +129,16 @@ test('a download becomes a media file only when it is whole', async () => {
   expect(bytesAt(await folder.uriOf('b.jpg')).toString()).toBe('photo');
   expect(filesUnder(cacheUri)).toEqual([]);
 });
+
+test('K6: where a full phone cannot prepare an upload, that is not taken for a lack of signal', async () => {
+  const { ServerApi } = jest.requireActual('../../src/services/api/serverApi');
+  const { systemClock } = jest.requireActual('../../src/services/clock');
+  const id = '00000000-0000-4000-8000-000000000001';
+  await folder.adopt(cacheFile('ImagePicker', '.mp4', 'video'), `${id}.mp4`);
+  answerWith({ status: 200, body: JSON.stringify({ remoteKey: 'key', attachmentId: id, sizeBytes: 5 }) });
+  phone.freeBytes = 0;
+
+  const api = new ServerApi({ transport, clock: systemClock, serverUrl: 'https://mine.test' });
+  const outcome = await api.upload(id, { id, kind: 'video', sizeBytes: 5 }).catch((error) => error.message);
+  expect(outcome).toMatch(isIos ? /out of space/ : /^key$/);
+});
