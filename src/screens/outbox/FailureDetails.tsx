@@ -2,19 +2,33 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import type { Failure } from '../../outbox/items';
 import type { OutboxEntry } from '../../outbox/overview';
 import { VersionComparison } from './VersionComparison';
+
+const ONE_STAYS = 'Keep mine replaces the server’s version. Use the other discards yours.';
+
+const CONSEQUENCES: Partial<Record<Failure['cause'], string>> = {
+  revision_conflict: ONE_STAYS,
+  duplicate_log: `${ONE_STAYS} To keep both, edit your site, date or shift.`,
+  deleted: 'Keep mine brings the log back. Use the other deletes it here too.',
+};
 
 /** Why an item failed, with what the user needs in order to choose. */
 export function FailureDetails({ entry: { item, reason } }: { entry: OutboxEntry }): ReactElement {
   const { failure } = item;
+  const consequence = failure && CONSEQUENCES[failure.cause];
   return (
     <>
-      <Notice tone="danger" message={reason} />
+      <Notice
+        tone="danger"
+        title={failure?.cause === 'refused' ? 'The server did not accept it' : undefined}
+        message={reason}
+      />
       {failure && 'current' in failure && <VersionComparison item={item} other={failure.current} />}
-      {failure?.cause === 'deleted' && (
+      {consequence && (
         <Text variant="detail" ink="secondary">
-          Keep mine brings the log back. Use the other deletes it here too.
+          {consequence}
         </Text>
       )}
     </>

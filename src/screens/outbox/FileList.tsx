@@ -23,7 +23,9 @@ const LOOKS: Record<UploadState, { word: string; icon: IconName; tone: Tone }> =
 function FileRow({ name, attachment, state, sentShare }: FileProgress): ReactElement {
   const styles = useStyles();
   const { word, icon, tone } = LOOKS[state];
-  const progress = state === 'uploading' ? `${word} ${Math.floor(sentShare * 100)}%` : word;
+  // The last byte may have left the phone long before the server has it.
+  const underWay = sentShare < 1 ? `${word} ${Math.floor(sentShare * 100)}%` : `${word}, not yet confirmed`;
+  const progress = state === 'uploading' ? underWay : word;
   return (
     <Row>
       <Icon name={icon} ink={tone} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -7,7 +7,6 @@ import { PAGE_CONTENT } from '../../components/column';
 import { hideToast, showToast } from '../../components/overlay/toasts';
 import { Page } from '../../components/Page';
 import { isOffline, type RunnerStatus } from '../../outbox/runnerStatus';
-
 import { useAccount } from '../../state/account';
 import { useOutboxEntries, useRunnerStatus } from '../../state/outbox';
 import { EntryCard } from './EntryCard';
@@ -41,7 +40,10 @@ export function OutboxScreen(): ReactElement {
   const navigation = useNavigation();
   const entries = useOutboxEntries();
   const status = useRunnerStatus();
-  const anyWaiting = entries.some((entry) => entry.state !== 'failed');
+  const { line, aside } = useAccount().runner.order();
+  const anyCanGo = line.length + aside.length > 0;
+  // A "queued" toast from the screen before would cover the choices, and may no longer be true.
+  useEffect(hideToast, []);
 
   return (
     <Page
@@ -53,7 +55,7 @@ export function OutboxScreen(): ReactElement {
         status.needsSignIn ? (
           <Button label="Sign in to send" icon="key" onPress={() => navigation.navigate('SignIn')} />
         ) : (
-          anyWaiting && <SendNowButton />
+          anyCanGo && <SendNowButton />
         )
       }
     >

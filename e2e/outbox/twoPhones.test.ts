@@ -1,0 +1,110 @@
+import type { Page } from 'playwright-core';
+import { expect } from 'vitest';
+
+import { accessibilityFaults } from '../support/accessibility';
+import { eventually, textOf } from '../support/fixtures';
+import type { Phone } from '../support/phone';
+import {
+  addCrew,
+  addEmployee,
+  addIssue,
+  attachPhoto,
+  button,
+  dialog,
+  field,
+  fillDetails,
+  group,
+  logRow,
+  openLog,
+  submitLog,
+  tab,
+  words,
+  writeLog,
+} from '../support/screens';
+import { fileLog, logsOnServer, outboxEmptied, statusOf, test } from './steps';
+
+const SITE = 'North Pit';
+const [FIRST, SECOND] = ['Pump 2 is down', 'Fan 4 is noisy'];
+
+async function reviseNotes(page: Page, notes: string) {
+  await openLog(page, SITE);
+  await fillDetails(page, { notes });
+  await submitLog(page);
+}
+
+/** Each leaves the first phone's version on its way and the second's waiting offline. */
+const CLASHES = {
+  async 'edit one log'(first: Phone, second: Phone) {
+    await fileLog(first.page, SITE);
+    await statusOf(first.page, SITE).toContain('Submitted');
+    await logRow(await second.reopen(), SITE).waitFor();
+    await second.goOffline();
+    await reviseNotes(second.page, SECOND);
+    await reviseNotes(first.page, FIRST);
+  },
+  async 'file the same shift'(first: Phone, second: Phone) {
+    await second.goOffline();
+    await fileLog(second.page, SITE, { notes: SECOND });
+    await fileLog(first.page, SITE, { notes: FIRST });
+  },
+};
+
+for (const [clash, arrange] of Object.entries(CLASHES)) {
+  test.for([
+    ['Keep mine', SECOND],
+    ['Use the other', FIRST],
+  ])(`S16: two phones ${clash}, and "%s" settles both`, async ([answer, kept], { phone, newPhone, account }) => {
+    const second = await newPhone();
+    await arrange(phone, second);
+    await eventually(() => logsOnServer(account)).toMatchObject([{ notes: FIRST }]);
+    await second.goOnline();
+
+    await button(second.page, /failed — tap to fix/).click();
+    await textOf(group(second.page, /^Mine/)).toContain(SECOND);
+    await textOf(group(second.page, /^The other/)).toContain(FIRST);
+    expect(await logsOnServer(account)).toMatchObject([{ notes: FIRST }]);
+    if (kept === SECOND) expect(await accessibilityFaults(second.page, `Outbox, two phones ${clash}`)).toEqual([]);
+
+    await button(second.page, answer).click();
+    if (kept === FIRST) await button(second.page, 'Discard mine').click();
+    await outboxEmptied(second.page);
+    await eventually(() => logsOnServer(account)).toMatchObject([{ notes: kept }]);
+
+    for (const each of [phone, second]) {
+      const page = await each.reopen();
+      await eventually(() => logRow(page, SITE).allInnerTexts()).toEqual([expect.stringContaining('Submitted')]);
+      await openLog(page, SITE);
+      await tab(page, 'Details').click();
+      await eventually(() => field(page, 'Notes').inputValue()).toBe(kept);
+    }
+  });
+}
+
+test('K9: signing in on a new phone brings back the logs, the names and the media', async ({ phone, newPhone }) => {
+  await addEmployee(phone.page, 'Ana Ruiz', 'Driller');
+  await writeLog(phone.page, { site: SITE });
+  await addCrew(phone.page, ['Ana Ruiz'], { start: '0600', end: '1430' });
+  await attachPhoto(phone.page, await addIssue(phone.page, 'Guard missing'));
+  await submitLog(phone.page);
+  await statusOf(phone.page, SITE).toContain('Submitted');
+
+  const { page } = await newPhone();
+  await statusOf(page, SITE).toMatch(/Submitted[^]*1 violation/);
+  await tab(page, 'Roster').click();
+  await words(page, 'Ana Ruiz').waitFor();
+  await tab(page, 'Logs').click();
+  await openLog(page, SITE);
+  await tab(page, 'Crew').click();
+  await words(page, '06:00–14:30').waitFor();
+  await tab(page, 'Issues').click();
+  await button(page, /^View Photo 1/).click();
+  const picture = dialog(page, 'Photo 1').locator('img');
+  await eventually(() => picture.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBe(640);
+});
+
+test('the screen that holds back a second tab is readable at every size', async ({ phone }) => {
+  const second = await phone.context.newPage();
+  await second.goto(phone.url);
+  await words(second, 'open in another tab').waitFor();
+  expect(await accessibilityFaults(second, 'Blocked')).toEqual([]);
+});
