@@ -17,10 +17,6 @@ export class Link {
     public speed: LinkSpeed,
   ) {}
 
-  transfersUnderWay(): number {
-    return this.flows.size;
-  }
-
   /** Returns a function that stops the transfer. */
   transfer(sizeBytes: number, onProgress: Flow['onProgress'], onSent: Flow['onSent']): () => void {
     const flow = { sizeBytes, sentBytes: 0, onProgress, onSent };

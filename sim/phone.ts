@@ -1,6 +1,6 @@
 import type { Account, Device } from '../src/services/account/account';
 import { SessionKeeper } from '../src/services/account/sessionKeeper';
-import type { CapturedFile } from '../src/services/store/logbook';
+import type { CapturedFile } from '../src/services/store/attachments';
 import type { MediaKind } from '../src/rules/vocabulary';
 import type { Backend } from './backend';
 import { Flash, type Process } from './flash';
@@ -19,7 +19,6 @@ export class SimulatedPhone {
   readonly network: Network;
   /** Media files by owner, then name. */
   readonly folders = new Map<string, Map<string, Buffer>>();
-  readonly warnings: unknown[] = [];
   /** How far the phone's calendar is from the truth. */
   clockErrorMs = 0;
   /** What each storage call takes; without it they take no virtual time. */
@@ -137,7 +136,8 @@ export class SimulatedPhone {
       },
       newId: () => this.random.uuid(),
       decimalMark: '.',
-      warn: (problem) => this.warnings.push(problem),
+      // Faults are the point here, so what the app gets over by itself is not news.
+      warn: () => {},
       openMediaFolder,
       createTransport: (folder) => {
         const { send, upload, download } = this.network.transport(folder as MemoryFolder);

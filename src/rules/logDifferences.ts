@@ -7,16 +7,23 @@ import { ISSUE_TYPE_NAMES, SEVERITY_NAMES, SHIFT_NAMES, UNIT_NAMES } from './voc
 /** The lines that each version has and the other lacks. */
 export type LogDifference = { topic: string; mine: string[]; other: string[] };
 
+/** Otherwise an Arabic or Hebrew name turns the times and figures beside it around. */
+function setApart(name: string): string {
+  return /[\u0590-\u08ff]/.test(name) ? `\u2068${name}\u2069` : name;
+}
+
 const TOPICS: Record<string, (log: LogContent) => string[]> = {
-  Shift: ({ site, date, shift }) => [`${site}, ${formatDay(date)}, ${SHIFT_NAMES[shift]}`],
+  Shift: ({ site, date, shift }) => [`${setApart(site)}, ${formatDay(date)}, ${SHIFT_NAMES[shift]}`],
   Crew: ({ crew }) =>
-    crew.map(({ name, start, end, breakMinutes }) => `${name} ${start}–${end}, ${breakMinutes} min break`),
+    crew.map(({ name, start, end, breakMinutes }) => `${setApart(name)} ${start}–${end}, ${breakMinutes} min break`),
   Minerals: ({ minerals }) =>
-    minerals.map(({ mineral, quantity, unit }) => `${mineral} ${formatQuantity(quantity)} ${UNIT_NAMES[unit]}`),
+    minerals.map(
+      ({ mineral, quantity, unit }) => `${setApart(mineral)} ${formatQuantity(quantity)} ${UNIT_NAMES[unit]}`,
+    ),
   Issues: ({ issues }) =>
     issues.map(({ title, type, severity, description, attachments }) => {
       const facts = `${ISSUE_TYPE_NAMES[type]}, ${SEVERITY_NAMES[severity]}, ${plural(attachments.length, 'file')}`;
-      return `${title} (${facts})${description ? `: ${description}` : ''}`;
+      return `${setApart(title)} (${facts})${description ? `: ${description}` : ''}`;
     }),
   Conditions: ({ conditions }) => (conditions ? [conditions] : []),
   Notes: ({ notes }) => (notes ? [notes] : []),

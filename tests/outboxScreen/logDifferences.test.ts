@@ -19,3 +19,8 @@ test('only the lines that differ are shown, a repeated row among them', () => {
     { topic: 'Notes', mine: [], other: ['Pump serviced'] },
   ]);
 });
+
+test('K12: an Arabic name is set apart from the times beside it', () => {
+  const [crew] = logDifferences({ ...log, crew: [{ ...ana, name: 'علي' }] }, log);
+  expect(crew.mine).toEqual(['\u2068علي\u2069 06:00–14:00, 30 min break']);
+});

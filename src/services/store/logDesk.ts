@@ -14,6 +14,8 @@ import type { WorkingCopy } from './workingCopies';
 const AUTOSAVE_MS = 300;
 const RESAVE_MS = 5_000;
 
+export const LOG_GONE_MESSAGE = 'This log is no longer on this phone.';
+
 /** `saveError` is set while what is on screen is not what is stored. */
 export type OpenLog = { form: LogForm; saveError?: string };
 

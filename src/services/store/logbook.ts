@@ -1,14 +1,14 @@
 import { localMonth } from '../../rules/calendar';
+import { checked } from '../../rules/checked';
 import { emailOptionsSchema, type EmailOptions } from '../../rules/email';
 import { draftOf, reviewForm, type FormProblem } from '../../rules/formReview';
-import { LIMITS } from '../../rules/limits';
-import { attachmentsOf, draftLogSchema, isTooLarge, LOG_TOO_LARGE_MESSAGE, type Attachment } from '../../rules/log';
+import { draftLogSchema, isTooLarge, LOG_TOO_LARGE_MESSAGE, type Attachment } from '../../rules/log';
 import { formOf, type LogForm } from '../../rules/logForm';
-import { mediaFileName, mediaType } from '../../rules/mediaTypes';
 import { maySubmit } from '../../rules/quota';
-import { checked } from '../../rules/checked';
 import { countsAsDraft } from '../../rules/report/source';
+import { attach, detach, type CapturedFile } from './attachments';
 import type { LogSummary } from './catalog';
+import { LOG_GONE_MESSAGE } from './logDesk';
 import type { LogParts } from './logParts';
 import type { Profile } from './profile';
 import { newestKnownRevision } from './revisionNumbers';
@@ -23,11 +23,6 @@ export type SubmitResult =
   | { outcome: 'invalid'; problems: FormProblem[] }
   | { outcome: 'duplicate'; existing: LogSummary }
   | { outcome: 'over_limit' };
-
-/** A file that the camera, library or recorder has just left somewhere temporary. */
-export type CapturedFile = Pick<Attachment, 'kind' | 'mimeType' | 'durationSec'> & { uri: string };
-
-const GONE = 'This log is no longer on this phone.';
 
 /** What the user does with logs. No call waits on the network; one that rejects has a message fit to show. */
 export class Logbook {
@@ -91,50 +86,13 @@ export class Logbook {
   }
 
   /** Moves the file into app storage, adds it to the issue, and saves. The log need not be open. */
-  attach(logId: string, issueId: string, { uri, ...captured }: CapturedFile): Promise<Attachment> {
-    const { desk, media, files, newId } = this.parts;
-    return this.whileOpen(logId, async (form) => {
-      const issue = form.issues.find(({ id }) => id === issueId);
-      if (!issue) throw new Error('That issue is no longer in the log.');
-      if (issue.attachments.length >= LIMITS.attachmentsPerIssue) {
-        throw new Error(`An issue can have at most ${LIMITS.attachmentsPerIssue} attachments.`);
-      }
-
-      const named = { ...captured, id: newId(), mimeType: mediaType(captured) };
-      const fileName = mediaFileName(named);
-      const attachment = { ...named, sizeBytes: await media.adopt(uri, fileName) };
-      if (attachment.sizeBytes === 0 || attachment.sizeBytes > LIMITS.fileBytes) {
-        await media.remove(fileName);
-        throw new Error(attachment.sizeBytes === 0 ? 'That file is empty.' : 'An attachment can be at most 200 MB.');
-      }
-
-      files.hold(logId, [fileName]);
-      desk.edit(logId, (current) => ({
-        ...current,
-        issues: current.issues.map((row) =>
-          row.id === issueId ? { ...row, attachments: [...row.attachments, attachment] } : row,
-        ),
-      }));
-      await desk.save(logId);
-      return attachment;
-    });
+  attach(logId: string, issueId: string, captured: CapturedFile): Promise<Attachment> {
+    return this.changing(logId, () => attach(this.parts, logId, issueId, captured));
   }
 
   /** Removes an attachment for good: its file goes as soon as no waiting revision needs it. */
   detach(logId: string, attachmentId: string): Promise<void> {
-    const { desk, files } = this.parts;
-    return this.whileOpen(logId, async (form) => {
-      desk.edit(logId, (current) => ({
-        ...current,
-        issues: current.issues.map((row) => ({
-          ...row,
-          attachments: row.attachments.filter(({ id }) => id !== attachmentId),
-        })),
-      }));
-      await desk.save(logId);
-      for (const removed of attachmentsOf(form))
-        if (removed.id === attachmentId) files.letGo(logId, mediaFileName(removed));
-    });
+    return this.changing(logId, () => detach(this.parts, logId, attachmentId));
   }
 
   /** Once this resolves `queued`, the log is stored in the outbox and will arrive. On a Failed log it is Retry. */
@@ -166,7 +124,7 @@ export class Logbook {
     return this.changing(logId, async () => {
       const options = checked(emailOptionsSchema, wanted);
       const form = await desk.read(logId);
-      if (!form) throw new Error(GONE);
+      if (!form) throw new Error(LOG_GONE_MESSAGE);
 
       const { status = 'draft', revision = 1 } = catalog.summary(logId) ?? {};
       const draft = countsAsDraft(status) ? form : undefined;
@@ -225,20 +183,5 @@ export class Logbook {
 
   private changing<Result>(logId: string, change: () => Promise<Result>): Promise<Result> {
     return this.parts.inTurn(() => this.parts.housekeeping.changing([logId], change));
-  }
-
-  private whileOpen<Result>(logId: string, change: (form: LogForm) => Promise<Result>): Promise<Result> {
-    const { desk } = this.parts;
-    return this.changing(logId, async () => {
-      const wasClosed = desk.form(logId) === undefined;
-      if (wasClosed) await desk.open(logId);
-      try {
-        const form = desk.form(logId);
-        if (!form) throw new Error(GONE);
-        return await change(form);
-      } finally {
-        if (wasClosed) desk.close(logId);
-      }
-    });
   }
 }
