@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 
-import { startSmtpInbox } from '../../tests/support/smtpInbox';
-import { eventually, test as base, textOf } from '../support/fixtures';
+import { eventually, textOf } from '../support/fixtures';
+import { test } from '../support/mailFixtures';
 import {
   addCrew,
   button,
@@ -20,16 +20,6 @@ import {
 } from '../support/screens';
 import { filedLog, manyEmployees, seedPhone } from '../support/seed';
 import { deliveredLogs, focusedField } from './steps';
-
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
-  inbox: async ({}, provide) => {
-    const inbox = await startSmtpInbox();
-    await provide(inbox);
-    await inbox.close();
-  },
-  serverEnv: ({ inbox }, provide) => provide(inbox.env),
-});
 
 const EMAIL_SWITCH = { name: 'Email the default recipients' };
 

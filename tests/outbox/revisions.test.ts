@@ -224,3 +224,23 @@ test("a refused email is the email's failure, and holds back no later revision",
   expect(phone.summary(logId)).toMatchObject({ status: 'submitted', revision: 2 });
   expect(phone.entries()).toMatchObject([{ state: 'failed', item: { kind: 'email' } }]);
 });
+
+test.each(['cancelled', 'edited'])(
+  'deleting a log that arrived unseen, was refused and then %s, reaches the server',
+  async (fate) => {
+    const { phone, clock, received } = await startRig();
+    phone.strike(isWrite, { kind: 'lose_reply' });
+    const logId = await phone.file();
+    await clock.advance(SECOND);
+    phone.strike(isWrite, { kind: 'answer', reply: pageReply(413) });
+    await clock.advance(MINUTE);
+    if (fate === 'edited') await phone.edit(logId, { notes: 'Shorter' });
+    else await phone.run(phone.account.outbox.cancel(phone.entries()[0]!.item.id));
+
+    await phone.run(phone.account.logs.remove(logId));
+    await clock.advance(SECOND);
+    await phone.run(phone.account.outbox.retry(phone.entries()[0]!.item.id));
+    await clock.advance(HOUR);
+    expect([await received(), phone.summary(logId)]).toEqual([[], undefined]);
+  },
+);

@@ -53,8 +53,8 @@ export const copyRecord = z.object({
   /** Orders the copies of one log. */
   generation: z.int(),
   revision: z.int(),
-  /** The server has seen this log as a draft, so deleting it concerns the server too. */
-  emailed: z.boolean().optional(),
+  /** The log was emailed as a draft, or sent and then taken back, so deleting it concerns the server too. */
+  leftThePhone: z.boolean().optional(),
   updatedAt: text,
   form,
 });

@@ -148,11 +148,13 @@ export class LogDesk {
   private beginRevision(logId: string, form: LogForm, updatedAt: string): void {
     const { copies, queue, filed } = this.shelves;
     const last = copies.latest(logId);
+    const submit = last && queue.submitOf(last);
+    const leftThePhone = last?.leftThePhone ?? submit?.dispatched;
     // The server never took a refused revision, so its number is still free.
-    const wasRefused = last && queue.submitOf(last)?.failure;
+    const wasRefused = submit?.failure;
     const revision = wasRefused ? last.revision : (last?.revision ?? filed.revision(logId)) + 1;
     const generation = (last?.generation ?? 0) + 1;
-    copies.add({ id: this.context.newId(), logId, generation, revision, emailed: last?.emailed, updatedAt, form });
+    copies.add({ id: this.context.newId(), logId, generation, revision, leftThePhone, updatedAt, form });
     this.catalog.refresh([logId]);
   }
 

@@ -130,7 +130,7 @@ export class Logbook {
       const draft = countsAsDraft(status) ? form : undefined;
       const copy = copies.latest(logId);
       if (draft) checked(draftLogSchema, draftOf(draft, { id: logId, revision }));
-      if (draft && copy && !queue.submitOf(copy)) await copies.save(Object.assign(copy, { emailed: true }));
+      if (draft && copy && !queue.submitOf(copy)) await copies.save(Object.assign(copy, { leftThePhone: true }));
       await queue.add({ kind: 'email', logId, label: form, options, revision, draft });
     });
   }
@@ -144,7 +144,7 @@ export class Logbook {
         const neverLeft =
           !filed.outline(logId) &&
           queue.of(logId).length === 0 &&
-          !copies.latest(logId)?.emailed &&
+          !copies.latest(logId)?.leftThePhone &&
           !files.hasUploads(logId);
         if (neverLeft || !label) return housekeeping.purge(logId);
         await queue.add({ kind: 'delete', logId, label, terms: { base: newestKnownRevision(this.parts, logId) } });

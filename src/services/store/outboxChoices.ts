@@ -23,6 +23,9 @@ export class OutboxChoices {
     return this.deciding(itemId, async (item) => {
       if (!isCancellable(item)) throw new Error('It may already be on the server, so it cannot be cancelled.');
       if (item.kind === 'delete') await this.serverChanges.markBehind(item.logId);
+      // An earlier try may have arrived with its reply lost, whatever refused the last one.
+      const latest = this.parts.copies.latest(item.logId);
+      if (latest && item.dispatched) await this.parts.copies.save(Object.assign(latest, { leftThePhone: true }));
       await this.parts.queue.remove(item);
       await this.parts.housekeeping.dropSpentCopies(item.logId).catch(this.parts.warn);
     });

@@ -9,11 +9,11 @@ const textOf = (form: LogForm): string => JSON.stringify(copyRecord.shape.form.s
 
 /** What the log held before this draft was begun, where that is still known. */
 async function formBefore({ copies, queue, filed, clock }: LogParts, draft: WorkingCopy): Promise<LogForm | undefined> {
-  const { logId, revision, emailed, form } = draft;
+  const { logId, revision, leftThePhone, form } = draft;
   const previous = copies.of(logId).at(-2);
   if (previous) return previous.revision === revision - 1 && queue.submitOf(previous) ? previous.form : undefined;
   if (filed.revision(logId) !== revision - 1) return undefined;
-  if (revision === 1) return emailed ? undefined : blankForm(localDay(clock.now()), form.decimalMark);
+  if (revision === 1) return leftThePhone ? undefined : blankForm(localDay(clock.now()), form.decimalMark);
   const [log] = await filed.read([logId]);
   return log && formOf(log, form.decimalMark);
 }
