@@ -152,7 +152,7 @@ export class LogDesk {
     const leftThePhone = last?.leftThePhone ?? submit?.dispatched;
     // The server never took a refused revision, so its number is still free.
     const wasRefused = submit?.failure;
-    const revision = wasRefused ? last.revision : (last?.revision ?? filed.revision(logId)) + 1;
+    const revision = last && wasRefused ? last.revision : (last?.revision ?? filed.revision(logId)) + 1;
     const generation = (last?.generation ?? 0) + 1;
     copies.add({ id: this.context.newId(), logId, generation, revision, leftThePhone, updatedAt, form });
     this.catalog.refresh([logId]);
