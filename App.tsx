@@ -1,5 +1,5 @@
-import { DancingScript_700Bold } from '@expo-google-fonts/dancing-script/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { DancingScript_700Bold } from '@expo-google-fonts/dancing-script/700Bold';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';

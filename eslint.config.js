@@ -85,6 +85,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/{screens,navigation}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: 'state/account$', importNames: ['useWholeAccount'], message: 'Add a hook in src/state.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['src/{outbox,rules,types,utils,services/store,services/api}/**'],
     rules: {
       'no-restricted-imports': [

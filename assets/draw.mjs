@@ -1,6 +1,5 @@
 // Draws the logo, the icons and the sign-in backdrop. Run `node assets/draw.mjs` after changing them.
 import { fileURLToPath } from 'node:url';
-
 import sharp from 'sharp';
 
 const GOLD = '#e0a83a';

@@ -94,7 +94,7 @@ test('200 crew print over pages, each with the column names', async ({ phone, ac
 });
 
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Tongatapu']) {
-  test(`K10: a phone in ${timezoneId} exports the log's own date`, async ({ newPhone, account }) => {
+  test(`a phone in ${timezoneId} exports the log's own date`, async ({ newPhone, account }) => {
     const page = await openFiled(await newPhone({ timezoneId }), account, filedLog('2027-03-14', manyEmployees(1)));
     const { name, sheets } = await downloadedSheets(page);
     expect(name).toContain('2027-03-14');
@@ -105,7 +105,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Tongatapu']) {
   });
 }
 
-test('K11, K12: markup, formulas, paths and every script stay as typed in both exports', async ({ phone, account }) => {
+test('markup, formulas, paths and every script stay as typed in both exports', async ({ phone, account }) => {
   const names = [...HOSTILE_TEXTS, ...NAMES_IN_MANY_SCRIPTS];
   const crew = manyEmployees(names.length).map((employee, place) => ({ ...employee, name: names[place] }));
   const page = await openFiled(phone, account, filedLog('2027-01-05', crew, { site: '../<b>Pit' }));

@@ -169,7 +169,7 @@ test('a file of the wrong kind is refused by name, and the next one is taken', a
   expect(await button(issue, /^(View|Play) /).count()).toBe(1);
 });
 
-test('K5: a recording that loses its microphone is attached, and plays', async ({ phone: { page } }) => {
+test('a recording that loses its microphone is attached, and plays', async ({ phone: { page } }) => {
   await page.evaluate(() => {
     const ask = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
     navigator.mediaDevices.getUserMedia = async (wanted) => (window.microphone = await ask(wanted));
@@ -185,7 +185,7 @@ test('K5: a recording that loses its microphone is attached, and plays', async (
   expect(await secondsPlayed(page, button(page, 'Play'))).toBeGreaterThan(1);
 });
 
-test('K9: a new phone downloads a photo when opened, and says so when it cannot', async ({ phone, newPhone }) => {
+test('a new phone downloads a photo when opened, and says so when it cannot', async ({ phone, newPhone }) => {
   const issue = await beginIssue(phone.page);
   await attachPhoto(phone.page, issue);
   await attachAudio(phone.page, issue);

@@ -1,4 +1,4 @@
-import type { ErrorCode, ErrorDetails } from '../src/rules/wire';
+import type { ErrorCode, ErrorDetails } from '../src/rules/api/wire';
 
 type Extras = Omit<ErrorDetails, 'code' | 'message'> & { retryAfterSeconds?: number; cause?: unknown };
 

@@ -1,7 +1,7 @@
+import type { MediaKind } from '../src/rules/log/vocabulary';
 import type { Account, Device } from '../src/services/account/account';
 import { SessionKeeper } from '../src/services/account/sessionKeeper';
-import type { CapturedFile } from '../src/services/store/attachments';
-import type { MediaKind } from '../src/rules/vocabulary';
+import type { CapturedFile } from '../src/services/store/logs/attachments';
 import type { Backend } from './backend';
 import { Flash, type Process } from './flash';
 import { memoryFolder, type MemoryFolder } from './memoryFolder';

@@ -1,5 +1,5 @@
-import { daysAfter } from '../src/rules/calendar';
-import { blankForm, type IssueRow, type LogForm } from '../src/rules/logForm';
+import { blankForm, type IssueRow, type LogForm } from '../src/rules/form/logForm';
+import { daysAfter } from '../src/rules/values/calendar';
 import type { Random } from './random';
 
 const ROLES = ['Driller', 'Blaster', 'Loader', 'Fitter', 'Bolter'];

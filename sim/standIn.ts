@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { emailRequestSchema, type EmailRequest } from '../src/rules/email';
-import { attachmentsOf, logSchema, type Attachment, type DailyLog, type StoredLog } from '../src/rules/log';
-import { shiftKey } from '../src/rules/names';
-import { userChangesSchema, type User } from '../src/rules/user';
-import { ERROR_STATUSES, writeTermsSchema, type ErrorCode, type ErrorDetails } from '../src/rules/wire';
+import { userChangesSchema, type User } from '../src/rules/account/user';
+import { ERROR_STATUSES, writeTermsSchema, type ErrorCode, type ErrorDetails } from '../src/rules/api/wire';
+import { emailRequestSchema, type EmailRequest } from '../src/rules/email/email';
+import { attachmentsOf, logSchema, type Attachment, type DailyLog, type StoredLog } from '../src/rules/log/dailyLog';
+import { shiftKey } from '../src/rules/values/names';
 import { jsonReply, type Backend, type ServerReply, type ServerRequest } from './backend';
 
 export const STAND_IN_ACCOUNT = { email: 'supervisor@mine.example', password: 'stand-in password' };

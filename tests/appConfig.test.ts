@@ -51,7 +51,7 @@ test('Android adds only the permissions that the app uses', () => {
   });
 });
 
-test('K8: Android gives the store room for years of logs', () => {
+test('Android gives the store room for years of logs', () => {
   expect(android.gradleProperties).toContainEqual({
     type: 'property',
     key: 'AsyncStorage_db_size_in_MB',

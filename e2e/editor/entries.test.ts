@@ -133,7 +133,7 @@ test('Undo brings back people, their times, and an issue with its photo', async 
   ]);
 });
 
-test('K12: the picker finds names in any script, and adds one that it lacks', async ({ phone, account }) => {
+test('the picker finds names in any script, and adds one that it lacks', async ({ phone, account }) => {
   const names = { jose: 'José Núñez', петр: 'Пётр Иванов', νικ: 'Νίκος Παππάς', 伟: '王伟', احمد: 'أحمد علي' };
   const employees = manyEmployees(6).map((employee, index) => ({
     ...employee,

@@ -90,7 +90,7 @@ test('visiting fields, or changing a log and changing it back, makes no revision
   await textOf(logRow(await phone.reopen(), 'North Decline')).toContain('Submitted');
 });
 
-test('K6: with storage full, the text stays on screen, and nothing is lost or counted', async ({ phone, account }) => {
+test('with storage full, the text stays on screen, and nothing is lost or counted', async ({ phone, account }) => {
   const { page } = phone;
   await writeLog(page, { site: 'East Pit' });
   await button(page, 'Save draft').click();

@@ -109,7 +109,7 @@ test.for([
   ['Pacific/Auckland', '2027-04-03T09:30:00Z', '2027-04-03', 'Sat 3 Apr 2027'],
   ['Pacific/Tongatapu', '2027-01-05T23:30:00Z', '2027-01-06', 'Wed 6 Jan 2027'],
 ])(
-  'K10: in %s at %s, every place shows one date, and the night is 8 hours',
+  'in %s at %s, every place shows one date, and the night is 8 hours',
   async ([timezoneId, time, date, shown], { newPhone, account }) => {
     const page = await seedPhone(await newPhone({ timezoneId, time }), account.user.id, {
       employees: manyEmployees(1),

@@ -68,7 +68,7 @@ test('a long list draws only the rows near the screen, and scrolls to its oldest
   await eventually(async () => (await rowNames(page)()).length).toBeLessThan(100);
 });
 
-test('K7: a damaged record is reported on the list, and the rest opens', async ({ phone, account }) => {
+test('a damaged record is reported on the list, and the rest opens', async ({ phone, account }) => {
   await writeLog(phone.page, { site: 'North Pit' });
   await submitLog(phone.page);
   await writeStorage(phone, [[`account/${account.user.id}/employee/torn`, '{"id":']]);

@@ -18,7 +18,7 @@ import {
   test,
 } from './steps';
 
-test('S1: with every first reply lost, there is one log, one file and one email', async ({
+test('with every first reply lost, there is one log, one file and one email', async ({
   phone,
   proxy,
   server,
@@ -51,7 +51,7 @@ test('S1: with every first reply lost, there is one log, one file and one email'
   expect(inbox.messages).toHaveLength(1);
 });
 
-test('S4: a session that ends midway fails nothing, and all arrive after sign-in', async ({
+test('a session that ends midway fails nothing, and all arrive after sign-in', async ({
   phone,
   proxy,
   server,
@@ -83,7 +83,7 @@ test('S4: a session that ends midway fails nothing, and all arrive after sign-in
 });
 
 test.for([200, 302, 401, 403])(
-  'S5: behind a portal that answers %i, the log stays queued and the user signed in',
+  'behind a portal that answers %i, the log stays queued and the user signed in',
   async (status, { phone: { page }, proxy, account }) => {
     proxy.sabotage(({ path }) => ({
       kind: 'answer',
@@ -104,7 +104,7 @@ test.for([200, 302, 401, 403])(
   },
 );
 
-test('S8: after a drop during file 3 of 5, only the rest are sent', async ({ phone, proxy, server, account }) => {
+test('after a drop during file 3 of 5, only the rest are sent', async ({ phone, proxy, server, account }) => {
   const { page } = phone;
   await phone.goOffline();
   await fileLog(page, 'North Pit', { photos: 5 });

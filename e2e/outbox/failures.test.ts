@@ -17,7 +17,7 @@ function spoilLogsOf(proxy: FaultProxy, site: string) {
   );
 }
 
-test('S13: a refused log shows why, also after a restart, while the others go', async ({ phone, proxy, account }) => {
+test('a refused log shows why, also after a restart, while the others go', async ({ phone, proxy, account }) => {
   await phone.goOffline();
   for (const site of ['North Pit', 'South Pit']) await fileLog(phone.page, site);
   spoilLogsOf(proxy, 'North Pit');
@@ -37,11 +37,7 @@ test('S13: a refused log shows why, also after a restart, while the others go', 
   expect(await logsOnServer(account)).toHaveLength(2);
 });
 
-test('S13: a refused log is put right with Edit, and keeps its revision', async ({
-  phone: { page },
-  proxy,
-  account,
-}) => {
+test('a refused log is put right with Edit, and keeps its revision', async ({ phone: { page }, proxy, account }) => {
   spoilLogsOf(proxy, 'North Pit');
   await fileLog(page, 'North Pit');
   await button(page, FAILED_STRIP).click();
@@ -51,7 +47,7 @@ test('S13: a refused log is put right with Edit, and keeps its revision', async 
   await eventually(() => logsOnServer(account)).toMatchObject([{ site: 'North Decline', revision: 1 }]);
 });
 
-test('S13: a refused log that is cancelled becomes a draft', async ({ phone: { page }, proxy, account }) => {
+test('a refused log that is cancelled becomes a draft', async ({ phone: { page }, proxy, account }) => {
   spoilLogsOf(proxy, 'North Pit');
   await fileLog(page, 'North Pit');
   await button(page, FAILED_STRIP).click();
@@ -63,7 +59,7 @@ test('S13: a refused log that is cancelled becomes a draft', async ({ phone: { p
   expect(await logsOnServer(account)).toEqual([]);
 });
 
-test('K3: a log whose photo is gone is sent without it, and the report says so', async ({ phone, account, inbox }) => {
+test('a log whose photo is gone is sent without it, and the report says so', async ({ phone, account, inbox }) => {
   const { page } = phone;
   await phone.goOffline();
   await fileLog(page, 'North Pit', { photos: 2 });

@@ -53,7 +53,7 @@ for (const [clash, arrange] of Object.entries(CLASHES)) {
   test.for([
     ['Keep mine', SECOND],
     ['Use the other', FIRST],
-  ])(`S16: two phones ${clash}, and "%s" settles both`, async ([answer, kept], { phone, newPhone, account }) => {
+  ])(`two phones ${clash}, and "%s" settles both`, async ([answer, kept], { phone, newPhone, account }) => {
     const second = await newPhone();
     await arrange(phone, second);
     await eventually(() => logsOnServer(account)).toMatchObject([{ notes: FIRST }]);
@@ -80,7 +80,7 @@ for (const [clash, arrange] of Object.entries(CLASHES)) {
   });
 }
 
-test('K9: signing in on a new phone brings back the logs, the names and the media', async ({ phone, newPhone }) => {
+test('signing in on a new phone brings back the logs, the names and the media', async ({ phone, newPhone }) => {
   await addEmployee(phone.page, 'Ana Ruiz', 'Driller');
   await writeLog(phone.page, { site: SITE });
   await addCrew(phone.page, ['Ana Ruiz'], { start: '0600', end: '1430' });

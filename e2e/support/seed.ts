@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { daysAfter } from '../../src/rules/calendar';
-import type { StoredLog } from '../../src/rules/log';
-import type { Employee, PlannedShift } from '../../src/rules/roster';
+import type { StoredLog } from '../../src/rules/log/dailyLog';
+import type { Employee, PlannedShift } from '../../src/rules/people/roster';
+import { daysAfter } from '../../src/rules/values/calendar';
 import type { Phone } from './phone';
 import { button } from './screens';
 

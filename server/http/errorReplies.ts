@@ -1,7 +1,7 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Socket } from 'node:net';
 
-import { ERROR_STATUSES } from '../../src/rules/wire';
+import { ERROR_STATUSES } from '../../src/rules/api/wire';
 import { codeOf, Refusal } from '../errors';
 
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];

@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { LIMITS } from '../../src/rules/limits';
+import { LIMITS } from '../../src/rules/values/limits';
 import { Refusal } from '../errors';
 
 /** Room for the largest log, even from a client that escapes every character outside ASCII. */

@@ -2,8 +2,8 @@ import type { Multipart, MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 
-import { idSchema } from '../../src/rules/fields';
-import { LIMITS } from '../../src/rules/limits';
+import { idSchema } from '../../src/rules/values/fields';
+import { LIMITS } from '../../src/rules/values/limits';
 import { codeOf, Refusal } from '../errors';
 import type { Upload } from '../services/media';
 import { parseInput } from './parseInput';

@@ -1,6 +1,6 @@
 import type { FastifyReply } from 'fastify';
 
-import { mediaExtension } from '../../src/rules/mediaTypes';
+import { mediaExtension } from '../../src/rules/log/mediaTypes';
 import type { MediaRow } from '../db/tables';
 import { accountFolder } from '../services/mediaFiles';
 

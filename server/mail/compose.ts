@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 
-import type { EmailRequest } from '../../src/rules/email';
+import type { EmailRequest } from '../../src/rules/email/email';
 import type { PhotoLoader } from '../../src/rules/report/photos';
 import type { ServerContext } from '../context';
 import { shrinkPhotoFile } from '../reports/photoFile';

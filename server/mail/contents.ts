@@ -1,4 +1,4 @@
-import type { EmailOptions } from '../../src/rules/email';
+import type { EmailOptions } from '../../src/rules/email/email';
 import { reportOf } from '../../src/rules/report/content';
 import { REPORT_FORMATS, reportFileName, type ReportFormat } from '../../src/rules/report/fileName';
 import { fitPhotos, type PhotoLoader } from '../../src/rules/report/photos';

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { EmailReply } from '../../src/rules/wire';
+import type { EmailReply } from '../../src/rules/api/wire';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/tables';
 import { spendAllowance, type RateLimit } from '../services/rateLimit';

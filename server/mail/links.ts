@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { LIMITS } from '../../src/rules/limits';
+import { LIMITS } from '../../src/rules/values/limits';
 import type { ServerContext } from '../context';
 import type { MediaRow } from '../db/tables';
 import { digestOf, randomToken } from '../services/secrets';

@@ -1,5 +1,5 @@
-import type { EmailRequest } from '../../src/rules/email';
-import { attachmentsOf, type Attachment, type DraftLog } from '../../src/rules/log';
+import type { EmailRequest } from '../../src/rules/email/email';
+import { attachmentsOf, type Attachment, type DraftLog } from '../../src/rules/log/dailyLog';
 import type { ReportSource } from '../../src/rules/report/source';
 import type { ServerContext } from '../context';
 import type { MediaRow } from '../db/tables';

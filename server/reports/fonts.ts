@@ -1,7 +1,6 @@
+import { create, type Font } from 'fontkit';
 import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-
-import { create, type Font } from 'fontkit';
 
 export type Family = 'text' | 'chinese' | 'emoji';
 export type Weight = 'normal' | 'bold';

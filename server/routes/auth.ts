@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
-import { optionalText } from '../../src/rules/fields';
+import { optionalText } from '../../src/rules/values/fields';
 import type { ServerContext } from '../context';
 import { bearerToken } from '../http/authentication';
 import { parseInput } from '../http/parseInput';

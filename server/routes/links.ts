@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
-import { LIMITS } from '../../src/rules/limits';
+import { LIMITS } from '../../src/rules/values/limits';
 import type { ServerContext } from '../context';
 import { sendMedia } from '../http/sendMedia';
 import { LINK_TOKEN, linkedMedia } from '../mail/links';

@@ -1,9 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
-import { idSchema } from '../../src/rules/fields';
-import { isTooLarge, LOG_TOO_LARGE_MESSAGE, logSchema } from '../../src/rules/log';
-import { writeTermsSchema, type DeleteReply } from '../../src/rules/wire';
+import { writeTermsSchema, type DeleteReply } from '../../src/rules/api/wire';
+import { isTooLarge, LOG_TOO_LARGE_MESSAGE, logSchema } from '../../src/rules/log/dailyLog';
+import { idSchema } from '../../src/rules/values/fields';
 import type { ServerContext } from '../context';
 import { Refusal } from '../errors';
 import { compressReplies } from '../http/compression';

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import { userChangesSchema } from '../../src/rules/user';
+import { userChangesSchema } from '../../src/rules/account/user';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/parseInput';
 import { changeUser, readUser } from '../services/users';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 
-import { addressSchema } from '../../src/rules/email';
-import { tidyName } from '../../src/rules/names';
-import type { User } from '../../src/rules/user';
+import type { User } from '../../src/rules/account/user';
+import { addressSchema } from '../../src/rules/email/email';
+import { tidyName } from '../../src/rules/values/names';
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
 import type { AccountRow } from '../db/tables';

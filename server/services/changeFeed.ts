@@ -1,4 +1,4 @@
-import type { ChangesReply } from '../../src/rules/wire';
+import type { ChangesReply } from '../../src/rules/api/wire';
 import type { Database } from '../db/tables';
 import { selectLogs, storedLogOf } from './storedLogs';
 

@@ -1,9 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 
-import type { Attachment } from '../../src/rules/log';
-import { mediaExtension } from '../../src/rules/mediaTypes';
-import type { UploadReply } from '../../src/rules/wire';
+import type { UploadReply } from '../../src/rules/api/wire';
+import type { Attachment } from '../../src/rules/log/dailyLog';
+import { mediaExtension } from '../../src/rules/log/mediaTypes';
 import { plural } from '../../src/utils/plural';
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';

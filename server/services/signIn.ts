@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import type { SignInReply } from '../../src/rules/wire';
-import { takingTurns } from '../../src/utils/turns';
+import type { SignInReply } from '../../src/rules/api/wire';
+import { oneAtATime } from '../../src/utils/oneAtATime';
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
 import { Refusal } from '../errors';
@@ -37,10 +37,10 @@ async function attempt(context: ServerContext, email: string, password: string):
 
 // Attempts wait in two lines, so that hashing never takes all the threads that uploads need. One email keeps to one
 // line: each attempt counts as wrong until it proves right, and many right ones at once must not be a lock-out.
-const [evenLine, oddLine] = [takingTurns(), takingTurns()];
+const [evenLine, oddLine] = [oneAtATime(), oneAtATime()];
 
 export function signIn(context: ServerContext, typedEmail: string, password: string): Promise<SignInReply> {
   const email = tidyEmail(typedEmail);
-  const inTurn = digestOf(email).charCodeAt(0) % 2 === 0 ? evenLine : oddLine;
-  return inTurn(() => attempt(context, email, password));
+  const line = digestOf(email).charCodeAt(0) % 2 === 0 ? evenLine : oddLine;
+  return line(() => attempt(context, email, password));
 }

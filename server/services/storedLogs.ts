@@ -1,7 +1,7 @@
 import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
 
-import { workedHours } from '../../src/rules/hours';
-import type { DailyLog, StoredLog } from '../../src/rules/log';
+import type { DailyLog, StoredLog } from '../../src/rules/log/dailyLog';
+import { workedHours } from '../../src/rules/log/hours';
 import type { Database, LogRow, Tables } from '../db/tables';
 import { Refusal } from '../errors';
 import { remoteKeyOf } from './media';

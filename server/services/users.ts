@@ -1,4 +1,4 @@
-import type { User, UserChanges } from '../../src/rules/user';
+import type { User, UserChanges } from '../../src/rules/account/user';
 import { withAccountLock } from '../db/accountLock';
 import type { AccountRow, Database } from '../db/tables';
 

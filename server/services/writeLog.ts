@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { attachmentsOf, type DailyLog } from '../../src/rules/log';
-import { shiftKey } from '../../src/rules/names';
-import type { WriteReply, WriteTerms } from '../../src/rules/wire';
+import type { WriteReply, WriteTerms } from '../../src/rules/api/wire';
+import { attachmentsOf, type DailyLog } from '../../src/rules/log/dailyLog';
+import { shiftKey } from '../../src/rules/values/names';
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
 import type { Database, LogRow } from '../db/tables';

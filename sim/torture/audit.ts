@@ -3,8 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { mediaPath } from '../../server/services/mediaFiles';
 import { sweep } from '../../server/services/sweep';
-import type { DailyLog } from '../../src/rules/log';
-import type { LogForm } from '../../src/rules/logForm';
+import type { LogForm } from '../../src/rules/form/logForm';
+import type { DailyLog } from '../../src/rules/log/dailyLog';
 import type { Report } from './findings';
 import { grewFrom, type Submission } from './witness';
 import type { World } from './world';

@@ -1,4 +1,4 @@
-import { localMonth } from '../../src/rules/calendar';
+import { localMonth } from '../../src/rules/values/calendar';
 import type { SimulatedPhone } from '../phone';
 import { revisionsHeld, wasDeletedLater } from './audit';
 import type { Report } from './findings';
@@ -34,7 +34,7 @@ function auditCount({ witness, clock }: World, phone: SimulatedPhone, report: Re
 
 export async function auditPhone(world: World, phone: SimulatedPhone, report: Report): Promise<void> {
   const { witness, clock, server } = world;
-  const { catalog, logs, files, profile, damaged } = phone.account;
+  const { logList, logs, files, profile, damaged } = phone.account;
   const ownerId = profile.user().id;
   const name = world.nameOf(phone);
 
@@ -46,11 +46,11 @@ export async function auditPhone(world: World, phone: SimulatedPhone, report: Re
   const held = (await revisionsHeld(world)).filter((revision) => revision.ownerId === ownerId).map(({ log }) => log);
   const live = await server.context.db.selectFrom('logs').select('id').where('slot', 'is not', null).execute();
   const isLive = (logId: string): boolean => live.some(({ id }) => id === logId);
-  for (const { id } of held) if (isLive(id) && !catalog.summary(id)) report('stuck', `${name} never pulled ${id}`);
+  for (const { id } of held) if (isLive(id) && !logList.summary(id)) report('stuck', `${name} never pulled ${id}`);
 
   const versions = held.map((log) => log.notes);
   const attachmentIds: string[] = [];
-  for (const { id, status } of catalog.state.getState()) {
+  for (const { id, status } of logList.state.getState()) {
     const form = await clock.waitFor(logs.read(id));
     const newest = isLive(id) ? held.findLast((log) => log.id === id) : undefined;
     if (witness.ownerOfLog.get(id) !== ownerId) report('leaked', `${name} shows another account's log ${id}`);

@@ -1,4 +1,4 @@
-import type { MediaKind } from '../../src/rules/vocabulary';
+import type { MediaKind } from '../../src/rules/log/vocabulary';
 import type { SimulatedPhone } from '../phone';
 import { sampleForm } from '../sampleForms';
 import type { Place } from './witness';
@@ -15,7 +15,7 @@ function placeOf(phone: SimulatedPhone, logId: string): Place {
 }
 
 export function anyLog({ random }: World, phone: SimulatedPhone): string | undefined {
-  return random.pick(phone.account.catalog.state.getState())?.id;
+  return random.pick(phone.account.logList.state.getState())?.id;
 }
 
 export function itemIdsOf(phone: SimulatedPhone, logId: string): string[] {
@@ -24,25 +24,25 @@ export function itemIdsOf(phone: SimulatedPhone, logId: string): string[] {
 
 function type({ random, witness }: World, phone: SimulatedPhone, logId: string): void {
   const word = random.uuid().slice(0, 8);
-  witness.typedOver.add(phone.account.desk.form(logId)?.notes ?? '');
+  witness.typedOver.add(phone.account.openLogs.form(logId)?.notes ?? '');
   phone.account.logs.edit(logId, (form) => ({ ...form, notes: `${form.notes} ${word}`.trim() }));
 }
 
 async function attach(world: World, phone: SimulatedPhone, logId: string): Promise<void> {
   const { random, witness } = world;
-  const { logs, desk } = phone.account;
+  const { logs, openLogs } = phone.account;
   const kind = random.weighted<MediaKind>({ photo: 12, audio: 4, video: 1 });
   const bytes = random.bytes(kind === 'video' ? Math.round(VIDEO_BYTES) : random.between(1_000, 90_000));
-  const attachmentIds = (): string[] => desk.form(logId)?.issues[0]?.attachments.map(({ id }) => id) ?? [];
+  const attachmentIds = (): string[] => openLogs.form(logId)?.issues[0]?.attachments.map(({ id }) => id) ?? [];
 
   const before = attachmentIds();
-  await world.attempt(phone, logs.attach(logId, desk.form(logId)?.issues[0]?.id ?? '', phone.capture(kind, bytes)));
+  await world.attempt(phone, logs.attach(logId, openLogs.form(logId)?.issues[0]?.id ?? '', phone.capture(kind, bytes)));
   for (const id of attachmentIds()) if (!before.includes(id)) witness.mediaBytes.set(id, bytes);
 }
 
 async function submit(world: World, phone: SimulatedPhone, logId: string): Promise<void> {
-  const { logs, desk, queue } = phone.account;
-  const form = desk.form(logId);
+  const { logs, openLogs, queue } = phone.account;
+  const form = openLogs.form(logId);
   if (!form) return;
 
   const place = placeOf(phone, logId);
@@ -51,7 +51,7 @@ async function submit(world: World, phone: SimulatedPhone, logId: string): Promi
   const stopWatching = queue.state.subscribe(
     () => (itemId ??= queue.of(logId).find(({ id }) => !before.includes(id))?.id),
   );
-  const isRetry = phone.account.catalog.summary(logId)?.status !== 'draft';
+  const isRetry = phone.account.logList.summary(logId)?.status !== 'draft';
   const taps = world.random.chance(0.2) ? [logs.submit(logId), logs.submit(logId)] : [logs.submit(logId)];
   const { ended, value } = await world.attempt(phone, Promise.allSettled(taps));
   stopWatching();
@@ -64,12 +64,12 @@ async function submit(world: World, phone: SimulatedPhone, logId: string): Promi
 /** Types, changes attachments, perhaps submits, perhaps types on while it goes, and leaves. */
 async function workOn(world: World, phone: SimulatedPhone, logId: string): Promise<void> {
   const { random, witness, clock } = world;
-  const { logs, desk } = phone.account;
+  const { logs, openLogs } = phone.account;
   const place = placeOf(phone, logId);
   const steps: (() => unknown)[] = [() => type(world, phone, logId)];
 
   for (let files = random.between(0, 2); files > 0; files--) steps.push(() => attach(world, phone, logId));
-  const first = desk.form(logId)?.issues[0]?.attachments[0];
+  const first = openLogs.form(logId)?.issues[0]?.attachments[0];
   if (first && random.chance(0.3)) steps.push(() => world.attempt(phone, logs.detach(logId, first.id)));
   if (random.chance(0.8)) steps.push(() => submit(world, phone, logId));
   if (random.chance(0.25)) {
@@ -80,7 +80,7 @@ async function workOn(world: World, phone: SimulatedPhone, logId: string): Promi
     if (random.chance(0.6)) steps.push(() => submit(world, phone, logId));
   }
   steps.push(async () => {
-    const notes = desk.form(logId)?.notes;
+    const notes = openLogs.form(logId)?.notes;
     const { ended } = await world.attempt(phone, logs.close(logId));
     if (ended === 'done' && notes) witness.drafts.push({ ...place, notes });
   });

@@ -1,4 +1,5 @@
-import { outboxEntries, type OutboxChoice, type OutboxEntry } from '../../src/outbox/overview';
+import type { OutboxChoice } from '../../src/outbox/choices';
+import { outboxEntries, type OutboxEntry } from '../../src/outbox/outboxEntries';
 import type { TestAccount } from '../../tests/support/testServer';
 import type { SimulatedPhone } from '../phone';
 import { editLog, itemIdsOf } from './logActions';
@@ -7,7 +8,7 @@ import type { World } from './world';
 // What a supervisor does on the Outbox and sign-in screens.
 
 export function entriesOf({ clock }: World, { account }: SimulatedPhone): OutboxEntry[] {
-  return outboxEntries(account.ledger, account.runner, clock.now());
+  return outboxEntries(account.runnerStorage, account.runner, clock.now());
 }
 
 export async function choose(

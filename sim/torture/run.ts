@@ -108,7 +108,7 @@ async function settle(world: World, phone: SimulatedPhone, report: Report): Prom
     auditFailures(world, phone, report);
     const entries = entriesOf(world, phone);
     const isHeldEmail = (entry: (typeof entries)[number]): boolean =>
-      entry.item.kind === 'email' && phone.account.catalog.summary(entry.item.logId)?.status === 'draft';
+      entry.item.kind === 'email' && phone.account.logList.summary(entry.item.logId)?.status === 'draft';
     const entry = entries.find(({ state }) => state === 'failed') ?? entries.find(isHeldEmail);
     if (!entry) return;
 

@@ -1,4 +1,4 @@
-import type { LogForm } from '../../src/rules/logForm';
+import type { LogForm } from '../../src/rules/form/logForm';
 import type { ServerReply, ServerRequest } from '../backend';
 import type { SimulatedPhone } from '../phone';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { daysAfter, formatDay, localDay } from '../rules/calendar';
+import { daysAfter, formatDay, localDay } from '../rules/values/calendar';
 import { RADIUS, SPACE, themed } from '../theme';
 import { DayPicker } from './DayPicker';
 import { IconButton } from './IconButton';

@@ -5,7 +5,7 @@ import DateTimePicker, {
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform, type StyleProp, type ViewStyle } from 'react-native';
 
-import { formatDay, localDay, noonOn } from '../rules/calendar';
+import { formatDay, localDay, noonOn } from '../rules/values/calendar';
 import { usePalette } from '../theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';

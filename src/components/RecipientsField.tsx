@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { readRecipients, settleRecipients, type RecipientEntry } from '../rules/recipientEntry';
+import { readRecipients, settleRecipients, type RecipientEntry } from '../rules/email/recipientEntry';
 import { SPACE } from '../theme';
 import { IconButton } from './IconButton';
 import { Pill } from './Pill';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LOG_STATUS_NAMES, type LogStatus } from '../rules/vocabulary';
+import { LOG_STATUS_NAMES, type LogStatus } from '../rules/log/vocabulary';
 import { Chip, type ChipProps } from './Chip';
 
 const LOOKS: Record<LogStatus, Omit<ChipProps, 'label'>> = {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { parseTime } from '../rules/clockTime';
+import { parseTime } from '../rules/values/clockTime';
 import { TextField, type TextFieldProps } from './TextField';
 
 type Props = TextFieldProps & { value: string; onChangeText: (text: string) => void };

@@ -2,9 +2,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
-import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { PlansScreen } from '../screens/account/PlansScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
+import { OutboxScreen } from '../screens/outbox/OutboxScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { NIGHT, usePalette } from '../theme';
 import type { StackParams } from '../types/routes';

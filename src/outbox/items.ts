@@ -1,8 +1,8 @@
-import type { EmailOptions } from '../rules/email';
-import type { StoredLog } from '../rules/log';
-import type { LogForm } from '../rules/logForm';
-import type { Shift } from '../rules/vocabulary';
-import type { WriteTerms } from '../rules/wire';
+import type { WriteTerms } from '../rules/api/wire';
+import type { EmailOptions } from '../rules/email/email';
+import type { LogForm } from '../rules/form/logForm';
+import type { StoredLog } from '../rules/log/dailyLog';
+import type { Shift } from '../rules/log/vocabulary';
 
 /** Why an item stopped until the user decides something. */
 export type Failure =

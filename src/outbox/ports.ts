@@ -1,6 +1,6 @@
-import type { EmailRequest } from '../rules/email';
-import type { Attachment, DailyLog } from '../rules/log';
-import type { EmailReply, WriteTerms } from '../rules/wire';
+import type { EmailReply, WriteTerms } from '../rules/api/wire';
+import type { EmailRequest } from '../rules/email/email';
+import type { Attachment, DailyLog } from '../rules/log/dailyLog';
 import type { EmailItem, ItemProgress, OutboxItem } from './items';
 
 // What the runner needs from the outside world.

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '../types/clock';
-import { Courier } from './courier';
 import type { OutboxItem } from './items';
+import { ItemSender } from './itemSender';
 import type { CallOptions, OutboxApi, OutboxStorage, RefreshStep } from './ports';
 import type { RunnerStatus } from './runnerStatus';
 import { SendError } from './sendError';
@@ -25,7 +25,7 @@ export type RunnerInputs = {
 /** Decides what is sent when. There is one per signed-in account, and it makes one pass at a time. */
 export class OutboxRunner {
   readonly status: StoreApi<RunnerStatus>;
-  private readonly courier: Courier;
+  private readonly sender: ItemSender;
   private readonly waits: Waits;
   private readonly stopWatching: () => void;
   private sendableIds: ReadonlySet<string>;
@@ -40,7 +40,7 @@ export class OutboxRunner {
   constructor(private readonly inputs: RunnerInputs) {
     const { api, storage, clock, needsSignIn = false } = inputs;
     this.status = createStore<RunnerStatus>(() => ({ connected: true, reachable: true, needsSignIn, uploads: {} }));
-    this.courier = new Courier(api, storage, clock, this.status);
+    this.sender = new ItemSender(api, storage, clock, this.status);
     this.waits = new Waits(clock, storage.items());
     this.sendableIds = this.findSendableIds();
     this.stopWatching = storage.onItemsChanged(() => this.itemsChanged());
@@ -48,7 +48,7 @@ export class OutboxRunner {
 
   /** Tries at once, whatever the backoff. Resolves when nothing more can be done for now; never rejects. */
   wake(): Promise<void> {
-    this.courier.abortIfSilent();
+    this.sender.abortIfSilent();
     return this.nudge();
   }
 
@@ -60,13 +60,13 @@ export class OutboxRunner {
 
   setConnected(connected: boolean): void {
     this.status.setState({ connected });
-    if (!connected) this.courier.abortAll();
+    if (!connected) this.sender.abortAll();
     void (connected ? this.wake() : this.run());
   }
 
   /** Call once the API has a fresh token. */
   signedInAgain(): Promise<void> {
-    this.courier.abortAll();
+    this.sender.abortAll();
     this.status.setState({ needsSignIn: false });
     return this.wake();
   }
@@ -76,9 +76,9 @@ export class OutboxRunner {
     this.stopped = true;
     this.stopWatching();
     this.cancelTimer?.();
-    this.courier.abortAll();
+    this.sender.abortAll();
     await this.pass;
-    await this.courier.uploader.allEnded();
+    await this.sender.uploader.allEnded();
   }
 
   order(): SendingOrder {
@@ -97,10 +97,10 @@ export class OutboxRunner {
   private itemsChanged(): void {
     const before = this.sendableIds;
     this.sendableIds = this.findSendableIds();
-    this.courier.keepOnly(this.sendableIds);
+    this.sender.keepOnly(this.sendableIds);
     if ([...this.sendableIds].some((id) => !before.has(id))) {
-      this.courier.abortRequestWithoutItem();
-      if (this.sendingAside && this.courier.uploader.isBusy() && this.order().line.length > 0) this.courier.abortAll();
+      this.sender.abortRequestWithoutItem();
+      if (this.sendingAside && this.sender.uploader.isBusy() && this.order().line.length > 0) this.sender.abortAll();
       void this.nudge();
     } else if (!this.pass) {
       // An item that left may have been holding others back.
@@ -124,7 +124,7 @@ export class OutboxRunner {
       this.woken = false;
       more = await this.step();
     }
-    this.courier.uploader.rest();
+    this.sender.uploader.rest();
     this.pass = undefined;
     this.setTimer();
   }
@@ -165,9 +165,9 @@ export class OutboxRunner {
   private async send(item: OutboxItem, behind: readonly OutboxItem[]): Promise<void> {
     this.status.setState({ sendingItemId: item.id });
     try {
-      await this.courier.carry(item, behind);
+      await this.sender.carry(item, behind);
     } catch (error) {
-      this.courier.uploader.rest();
+      this.sender.uploader.rest();
       if (this.sendableIds.has(item.id)) await this.recordSetback(item, error);
     }
     this.status.setState({ sendingItemId: undefined });
@@ -193,7 +193,7 @@ export class OutboxRunner {
 
   private async tryWithoutItem(call: (options: CallOptions) => Promise<void>): Promise<boolean> {
     try {
-      await this.courier.request(call);
+      await this.sender.request(call);
       this.status.setState({ reachable: true });
       return true;
     } catch (error) {

@@ -1,4 +1,4 @@
-import type { ErrorDetails } from '../rules/wire';
+import type { ErrorDetails } from '../rules/api/wire';
 import type { Delay } from './items';
 
 export type SendErrorKind = Exclude<Delay, 'storage'> | 'unauthorized' | 'refused';

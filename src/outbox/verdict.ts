@@ -1,4 +1,4 @@
-import type { WriteTerms } from '../rules/wire';
+import type { WriteTerms } from '../rules/api/wire';
 import type { Delay, Failure, OutboxItem } from './items';
 import { SendError } from './sendError';
 import { SETBACKS_TO_STEP_ASIDE } from './sendingOrder';

@@ -1,25 +1,36 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
-import { localMonth } from '../rules/calendar';
-import { FREE_SUBMISSIONS, isSubscribed } from '../rules/quota';
-import type { Employee } from '../rules/roster';
-import type { User } from '../rules/user';
+import { FREE_SUBMISSIONS, isSubscribed } from '../rules/account/entitlement';
+import type { User } from '../rules/account/user';
+import type { Employee } from '../rules/people/roster';
+import { localMonth } from '../rules/values/calendar';
 import type { Account } from '../services/account/account';
 import { systemClock } from '../services/clock';
-import type { Preferences } from '../services/store/formats';
+import type { Preferences } from '../services/store/storage/formats';
 
-export type { Account } from '../services/account/account';
+/** What a screen may call. It follows the rest through the hooks in this folder. */
+export type ScreenAccount = Pick<
+  Account,
+  'logs' | 'logList' | 'openLogs' | 'outbox' | 'roster' | 'schedule' | 'profile' | 'files' | 'newId'
+> & {
+  runner: Pick<Account['runner'], 'status' | 'wake' | 'order'>;
+};
 
 export type MonthlyUsage = { used: number; limit: number; subscribed: boolean };
 
 /** Provided around the signed-in screens, so that each keeps its own account until it has unmounted. */
 export const AccountContext = createContext<Account | undefined>(undefined);
 
-export function useAccount(): Account {
+/** For the hooks in this folder; lint keeps it from screens. */
+export function useWholeAccount(): Account {
   const account = useContext(AccountContext);
   if (!account) throw new Error('This screen needs a signed-in account.');
   return account;
+}
+
+export function useAccount(): ScreenAccount {
+  return useWholeAccount();
 }
 
 export function useUser(): User {
@@ -36,12 +47,12 @@ export function useEmployees(): readonly Employee[] {
 }
 
 export function useUsage(): MonthlyUsage {
-  const { queue } = useAccount();
+  const { queue } = useWholeAccount();
   const used = useStore(queue.state, () => queue.submissionsIn(localMonth(systemClock.now())));
   return { used, limit: FREE_SUBMISSIONS, subscribed: isSubscribed(useUser(), systemClock.now()) };
 }
 
 /** How many stored records could not be read. They are kept, and never overwritten. */
 export function useDamagedCount(): number {
-  return useStore(useAccount().damaged, (names) => names.length);
+  return useStore(useWholeAccount().damaged, (names) => names.length);
 }

@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import type { Billing } from '../services/billing/billing';
 import { localBilling } from '../services/billing/localBilling';
 import { systemClock } from '../services/clock';
-import { useAccount } from './account';
+import { useWholeAccount } from './account';
 
 /** The one place that names which store the app sells through. */
 export function useBilling(): Billing {
-  const { api, runner } = useAccount();
+  const { api, runner } = useWholeAccount();
   return useMemo(
     () =>
       localBilling({

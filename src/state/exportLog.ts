@@ -1,15 +1,16 @@
 import { useEffect, useState } from 'react';
 
-import { draftOf } from '../rules/formReview';
-import { attachmentsOf } from '../rules/log';
-import type { LogForm } from '../rules/logForm';
-import { mediaFileName } from '../rules/mediaTypes';
+import { draftLogOf } from '../rules/form/formReview';
+import type { LogForm } from '../rules/form/logForm';
+import { attachmentsOf } from '../rules/log/dailyLog';
+import { mediaFileName } from '../rules/log/mediaTypes';
 import type { ReportFormat } from '../rules/report/fileName';
 import { countsAsDraft } from '../rules/report/source';
+import type { Account } from '../services/account/account';
 import { systemClock } from '../services/clock';
 import { exportReport, type ExportResult, type Locate } from '../services/export/exportReport';
 import { messageOf } from '../utils/messageOf';
-import { useAccount, type Account } from './account';
+import { useWholeAccount } from './account';
 
 export { SHARE_LABEL } from '../services/export/outlets';
 
@@ -37,9 +38,9 @@ function photoFinder(account: Account, form: LogForm): Locate {
 export async function exportLog(account: Account, logId: string, format: ReportFormat): Promise<ExportResult> {
   const form = await account.logs.read(logId);
   if (!form) throw new Error('This log is no longer on the phone.');
-  const { status = 'draft', revision = 1 } = account.catalog.summary(logId) ?? {};
+  const { status = 'draft', revision = 1 } = account.logList.summary(logId) ?? {};
   const { companyName, email } = account.profile.state.getState().user;
-  const log = draftOf(form, { id: logId, revision });
+  const log = draftLogOf(form, { id: logId, revision });
   return exportReport(
     { log, isDraft: countsAsDraft(status), companyName, filedBy: email },
     format,
@@ -51,7 +52,7 @@ type Outcome = Partial<ExportResult> & { error?: string };
 
 /** Makes the file when mounted and when the format changes. Until then there is neither `file` nor `error`. */
 export function useExport(logId: string, format: ReportFormat): Outcome & { retry(): void } {
-  const account = useAccount();
+  const account = useWholeAccount();
   const [outcome, setOutcome] = useState<Outcome>({});
   const [attempt, setAttempt] = useState(0);
 

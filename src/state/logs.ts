@@ -1,28 +1,28 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { LogForm } from '../rules/logForm';
-import type { LogSummary } from '../services/store/catalog';
+import type { LogForm } from '../rules/form/logForm';
+import type { LogSummary } from '../services/store/logs/logList';
 import { useAccount } from './account';
 
-export type { LogSummary } from '../services/store/catalog';
+export type { LogSummary } from '../services/store/logs/logList';
 
 /** Newest first. */
 export function useLogSummaries(): readonly LogSummary[] {
-  return useStore(useAccount().catalog.state);
+  return useStore(useAccount().logList.state);
 }
 
 /** Undefined for a new log that has not been touched. Follows saves and status changes, not keystrokes. */
 export function useLogSummary(logId: string): LogSummary | undefined {
-  const { catalog } = useAccount();
-  return useStore(catalog.state, () => catalog.summary(logId));
+  const { logList } = useAccount();
+  return useStore(logList.state, () => logList.summary(logId));
 }
 
 /** Keeps the log open while the caller is mounted, and saves it on leaving. `gone` is deleted or unreadable. */
 export function useOpenLog(logId: string, onSaveFailed: (error: unknown) => void): 'opening' | 'open' | 'gone' {
-  const { logs, desk } = useAccount();
+  const { logs, openLogs } = useAccount();
   const [triedId, setTriedId] = useState<string>();
-  const isOpen = useStore(desk.state, (open) => open[logId] !== undefined);
+  const isOpen = useStore(openLogs.state, (open) => open[logId] !== undefined);
 
   useEffect(() => {
     void logs.open(logId).then(() => setTriedId(logId));
@@ -35,7 +35,7 @@ export function useOpenLog(logId: string, onSaveFailed: (error: unknown) => void
 
 /** A part of an open log. `select` must return a primitive or a part of the form itself, not a new object. */
 export function useLogForm<Part>(logId: string, select: (form: LogForm) => Part): Part | undefined {
-  return useStore(useAccount().desk.state, (open) => {
+  return useStore(useAccount().openLogs.state, (open) => {
     const form = open[logId]?.form;
     return form && select(form);
   });
@@ -43,5 +43,5 @@ export function useLogForm<Part>(logId: string, select: (form: LogForm) => Part)
 
 /** Set while what is on screen could not be stored. */
 export function useSaveError(logId: string): string | undefined {
-  return useStore(useAccount().desk.state, (open) => open[logId]?.saveError);
+  return useStore(useAccount().openLogs.state, (open) => open[logId]?.saveError);
 }

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import type { StoredAttachment } from '../rules/log';
-import { mediaFileName } from '../rules/mediaTypes';
 import { SendError } from '../outbox/sendError';
+import type { StoredAttachment } from '../rules/log/dailyLog';
+import { mediaFileName } from '../rules/log/mediaTypes';
 import { messageOf } from '../utils/messageOf';
-import { useAccount } from './account';
+import { useWholeAccount } from './account';
 
 export { AccessDenied, type Captured, type PickSource } from '../services/media/captured';
 export { discardFile, fileSize } from '../services/media/localFiles';
@@ -19,7 +19,7 @@ export type OpenedMedia = { uri?: string; problem?: string; receivedShare?: numb
 
 /** The file's address, downloaded first if only the server has it. */
 export function useOpenedMedia(attachment: StoredAttachment): OpenedMedia & { retry(): void } {
-  const account = useAccount();
+  const account = useWholeAccount();
   const [opened, setOpened] = useState<OpenedMedia>({});
   const [attempt, setAttempt] = useState(0);
 
@@ -41,7 +41,7 @@ export function useOpenedMedia(attachment: StoredAttachment): OpenedMedia & { re
 
 /** The file's address if it is on this phone. Looks again whenever `occasion` changes. */
 export function useLocalUri(attachment: StoredAttachment, occasion: unknown): string | undefined {
-  const { media } = useAccount();
+  const { media } = useWholeAccount();
   const fileName = mediaFileName(attachment);
   const [uri, setUri] = useState<string>();
   useEffect(() => {

@@ -2,57 +2,51 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { OutboxItem } from '../outbox/items';
-import {
-  outboxEntries,
-  syncBanner,
-  uploadProgress,
-  type OutboxEntry,
-  type SyncBanner,
-  type UploadProgress,
-} from '../outbox/overview';
+import { outboxEntries, uploadProgress, type OutboxEntry, type UploadProgress } from '../outbox/outboxEntries';
 import type { RunnerStatus } from '../outbox/runnerStatus';
-import type { StoredAttachment } from '../rules/log';
+import { syncBanner, type SyncBanner } from '../outbox/syncBanner';
+import type { StoredAttachment } from '../rules/log/dailyLog';
 import { systemClock } from '../services/clock';
-import type { Receipt } from '../services/store/formats';
-import { useAccount } from './account';
+import type { Receipt } from '../services/store/storage/formats';
+import { useWholeAccount } from './account';
 
-export type { Receipt } from '../services/store/formats';
+export type { Receipt } from '../services/store/storage/formats';
 
 /** Oldest first. */
 export function useOutboxItems(): readonly OutboxItem[] {
-  return useStore(useAccount().queue.state);
+  return useStore(useWholeAccount().queue.state);
 }
 
 export function useRunnerStatus(): RunnerStatus {
-  return useStore(useAccount().runner.status);
+  return useStore(useWholeAccount().runner.status);
 }
 
 /** Redraws with every step of an upload, so keep it to the component that shows them. */
 export function useOutboxEntries(): OutboxEntry[] {
-  const { ledger, runner } = useAccount();
+  const { runnerStorage, runner } = useWholeAccount();
   useOutboxItems();
   useRunnerStatus();
-  return outboxEntries(ledger, runner, systemClock.now());
+  return outboxEntries(runnerStorage, runner, systemClock.now());
 }
 
 export function useSyncBanner(): SyncBanner | undefined {
   const items = useOutboxItems();
   return useStore(
-    useAccount().runner.status,
+    useWholeAccount().runner.status,
     useShallow((status) => syncBanner(items, status)),
   );
 }
 
 /** Newest first. */
 export function useReceipts(): readonly Receipt[] {
-  return useStore(useAccount().receipts.state);
+  return useStore(useWholeAccount().receipts.state);
 }
 
 export function useUploadState(attachment: StoredAttachment): UploadProgress {
-  const { files, runner } = useAccount();
+  const { uploads, runner } = useWholeAccount();
   const items = useOutboxItems();
   return useStore(
     runner.status,
-    useShallow((status) => uploadProgress(attachment.id, files.remoteKeyOf(attachment) !== undefined, items, status)),
+    useShallow((status) => uploadProgress(attachment.id, uploads.remoteKeyOf(attachment) !== undefined, items, status)),
   );
 }

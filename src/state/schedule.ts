@@ -1,9 +1,15 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { daysAfter } from '../rules/calendar';
-import { reviewForm } from '../rules/formReview';
-import { daysOfWeek, weekLookup, withoutRepeatedCrew, type LoggedShift, type ScheduleWeek } from '../rules/schedule';
+import { reviewForm } from '../rules/form/formReview';
+import {
+  daysOfWeek,
+  weekLookup,
+  withoutRepeatedCrew,
+  type LoggedShift,
+  type ScheduleWeek,
+} from '../rules/people/schedule';
+import { daysAfter } from '../rules/values/calendar';
 import { useAccount } from './account';
 import { useLogSummaries } from './logs';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { entitlementGain } from '../../src/rules/entitlement';
+import { entitlementGain } from '../../src/rules/account/entitlement';
 import { localBilling } from '../../src/services/billing/localBilling';
 
 const FREE = { adsRemoved: false, subscription: 'none', subscriptionExpiresAt: null };

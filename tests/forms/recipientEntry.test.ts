@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { readRecipients, settleRecipients } from '../../src/rules/recipientEntry';
+import { readRecipients, settleRecipients } from '../../src/rules/email/recipientEntry';
 
 test('an address that was typed but not confirmed still counts, once', () => {
   expect(readRecipients({ addresses: ['a@mine.example'], typed: 'B@mine.example A@Mine.example' })).toEqual({

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { readWith } from '../../src/rules/formRows';
-import { signInFormSchema } from '../../src/rules/signInForm';
+import { signInFormSchema } from '../../src/rules/account/signInForm';
+import { readWith } from '../../src/rules/form/formRows';
 
 const read = (fields) =>
   readWith(signInFormSchema, { email: 'ana@mine.example', password: 'x', serverUrl: 'mine.example', ...fields });

@@ -4,7 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { blankIssue } from '../../src/rules/blankIssue';
+import { blankIssue } from '../../src/rules/form/logForm';
 import { runCommand, startServerProcess } from '../support/serverProcess';
 import { forwardTo } from './fakes/network';
 import { killApp, phone } from './fakes/phone';
@@ -67,5 +67,5 @@ export async function beginLog({ logs }) {
 export const attachmentsIn = async ({ logs }, logId) =>
   (await logs.read(logId)).issues.flatMap((issue) => issue.attachments);
 
-export const untilStatus = ({ catalog }, logId, status) =>
-  until(() => expect(catalog.summary(logId).status).toBe(status));
+export const untilStatus = ({ logList }, logId, status) =>
+  until(() => expect(logList.summary(logId).status).toBe(status));

@@ -79,7 +79,7 @@ test('an issue that starts from its photo exists only once there is one', async 
   expect((await account.logs.read(target.logId)).issues[1]).toMatchObject({ attachments: [{ kind: 'photo' }] });
 });
 
-test('K6: the camera stays shut when what was typed cannot be saved first', async () => {
+test('the camera stays shut when what was typed cannot be saved first', async () => {
   phone.storageCapBytes = 0;
   await expect(capture('camera', photoAsset())).rejects.toThrow(/space|full/i);
 
@@ -87,7 +87,7 @@ test('K6: the camera stays shut when what was typed cannot be saved first', asyn
   expect((await account.logs.read(target.logId)).issues[0].title).toBe('Guard missing');
 });
 
-test('K4: typed text survives the app dying behind the camera, and the photo lands on its issue', async () => {
+test('typed text survives the app dying behind the camera, and the photo lands on its issue', async () => {
   account.logs.edit(target.logId, (form) => ({ ...form, notes: 'Typed a moment ago' }));
   await dieBehindCamera(target);
   expect(await recover()).toBeUndefined();
@@ -105,7 +105,7 @@ test('K4: typed text survives the app dying behind the camera, and the photo lan
 });
 
 if (!isIos) {
-  test('K4: a photo that was to begin a new log is kept too', async () => {
+  test('a photo that was to begin a new log is kept too', async () => {
     const logId = account.logs.create();
     await account.logs.open(logId);
     await dieBehindCamera({ logId, issueId: account.newId(), newIssue: true });

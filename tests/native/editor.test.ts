@@ -14,7 +14,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 const server = serveThisFile();
 let account, logId, app, library;
 
-const formNow = () => account.desk.form(logId);
+const formNow = () => account.openLogs.form(logId);
 
 function Editor() {
   const { createElement: element } = jest.requireActual('react');

@@ -88,7 +88,7 @@ test('check 10: the spreadsheet has sheets Crew, Minerals and Issues with matchi
   expect(wordsOf(phone.printJobs[0]())).toMatch(/Crew .* Ana Ruiz .* Minerals .* 412.375 .* Issues .* Guard missing/);
 });
 
-test('K11: half a character in a name spoils neither the file nor the letters beside it', async () => {
+test('half a character in a name spoils neither the file nor the letters beside it', async () => {
   account.logs.edit(logId, (form) => ({ ...form, crew: [crewRow(employee('A\udd25B\ud83dC\uffff🔥'))] }));
   await (await exportAs('spreadsheet')).file.share();
   const [crew] = await readXlsx(phone.shared[0].bytes);

@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 
 import { Random } from '../../sim/random';
 import { sampleForm } from '../../sim/sampleForms';
-import { reviewForm } from '../../src/rules/formReview';
+import { reviewForm } from '../../src/rules/form/formReview';
 import { beginLog, launch, serveThisFile, untilStatus } from './app';
 import { phone } from './fakes/phone';
 
@@ -14,7 +14,7 @@ const server = serveThisFile();
 /** The store's size in a build with the storage plugin, which the config's own test holds it to. */
 const RAISED_CAP_BYTES = 1024 * 2 ** 20;
 
-test("K8: five years of logs all open, under Android's limit on one value", async () => {
+test("five years of logs all open, under Android's limit on one value", async () => {
   phone.storageCapBytes = RAISED_CAP_BYTES;
   const random = new Random(8);
   const history = Array.from({ length: LOGS }, (_, serial) => ({
@@ -37,7 +37,7 @@ test("K8: five years of logs all open, under Android's limit on one value", asyn
   await untilStatus(await server.signIn(), history.at(-1).id, 'submitted');
 
   const account = await launch();
-  expect(account.catalog.state.getState()).toHaveLength(LOGS);
+  expect(account.logList.state.getState()).toHaveLength(LOGS);
   for (const { id, date } of history) expect(await account.logs.read(id)).toMatchObject({ date, crew: { length: 25 } });
   expect(account.damaged.getState()).toEqual([]);
   const sizes = [...phone.storage.values()].map((value) => Buffer.byteLength(value));

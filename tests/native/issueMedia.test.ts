@@ -76,7 +76,7 @@ test('removing an attachment asks first, then frees its file', async () => {
   expect(await attached()).toEqual([]);
 });
 
-test('K5: a call at 20 s attaches those 20 s, and they play', async () => {
+test('a call at 20 s attaches those 20 s, and they play', async () => {
   await record(20);
   await see('0:20');
   // iOS pauses the recorder under a banner; Android's call screen covers the app.
@@ -95,7 +95,7 @@ test.each([
   ['going to the background', () => setAppState('background')],
   ['closing the recorder', () => tap('Close')],
   ['leaving the screen', () => screen.unmount()],
-])('K5: %s keeps the recording and frees the microphone', async (_event, happen) => {
+])('%s keeps the recording and frees the microphone', async (_event, happen) => {
   await record(7);
   await see('0:07');
   await happen();
@@ -104,7 +104,7 @@ test.each([
   expect([phone.recorder, phone.keptAwakeBy.size, filesUnder(cacheUri)]).toEqual([undefined, 0, []]);
 });
 
-test('K6: a recording that does not fit is held until there is room', async () => {
+test('a recording that does not fit is held until there is room', async () => {
   await record(12);
   phone.freeBytes = 0;
   await tap('Stop');

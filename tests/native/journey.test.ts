@@ -51,7 +51,7 @@ test('a log filed underground arrives with its media, after a restart and a reco
   const bytes = await localBytes(account, logId);
 
   account = await launch();
-  expect(account.catalog.summary(logId).status).toBe('queued');
+  expect(account.logList.summary(logId).status).toBe('queued');
   goOnline();
   await untilStatus(account, logId, 'submitted');
 
@@ -66,7 +66,7 @@ test('a log filed underground arrives with its media, after a restart and a reco
   expect([filesUnder(cacheUri), phone.strayRequests]).toEqual([[], []]);
 });
 
-test('K2: queued media uploads after the cache is cleared and the documents folder has moved', async () => {
+test('queued media uploads after the cache is cleared and the documents folder has moved', async () => {
   const { logId, bytes } = await queueLogWithPhoto();
   killApp();
   purgeCache();
@@ -77,7 +77,7 @@ test('K2: queued media uploads after the cache is cleared and the documents fold
   expect(await serverBytes(logId)).toEqual(bytes);
 });
 
-test('S6: Wi-Fi that reaches our server but not the internet sends the log', async () => {
+test('Wi-Fi that reaches our server but not the internet sends the log', async () => {
   const { account, logId } = await queueLogWithPhoto();
   setNetwork({ type: 'wifi', isConnected: true, isInternetReachable: false });
 
@@ -85,7 +85,7 @@ test('S6: Wi-Fi that reaches our server but not the internet sends the log', asy
   expect(phone.strayRequests).toEqual([]);
 });
 
-test('S11: signal that returned in the background is used on return to the app', async () => {
+test('signal that returned in the background is used on return to the app', async () => {
   const { account, logId } = await queueLogWithPhoto();
   setAppState('background');
   goOnline();
@@ -105,7 +105,7 @@ test('the background task sends the outbox with no screen and the phone locked',
   expect(await serverBytes(logId)).toEqual(bytes);
 });
 
-test('K9: a new phone downloads a photo when it is opened', async () => {
+test('a new phone downloads a photo when it is opened', async () => {
   const { account, logId, bytes } = await queueLogWithPhoto();
   goOnline();
   await untilStatus(account, logId, 'submitted');

@@ -91,7 +91,7 @@ test.each([
   ['call', () => transport.send({ ...call(), method: 'GET' })],
   ['upload', upload],
   ['download', download],
-])('S7: a hanging %s ends when it is aborted, and leaves nothing', async (_name, start) => {
+])('a hanging %s ends when it is aborted, and leaves nothing', async (_name, start) => {
   await store('video');
   answerWith(silence);
   const hanging = start();
@@ -130,7 +130,7 @@ test('a download becomes a media file only when it is whole', async () => {
   expect(filesUnder(cacheUri)).toEqual([]);
 });
 
-test('K6: where a full phone cannot prepare an upload, that is not taken for a lack of signal', async () => {
+test('where a full phone cannot prepare an upload, that is not taken for a lack of signal', async () => {
   const { ServerApi } = jest.requireActual('../../src/services/api/serverApi');
   const { systemClock } = jest.requireActual('../../src/services/clock');
   const id = '00000000-0000-4000-8000-000000000001';

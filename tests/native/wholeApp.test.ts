@@ -49,7 +49,7 @@ test('check 5: on the phone’s own screens, a log with a photo is Queued offlin
 });
 
 if (!isIos) {
-  test('K4: after dying behind the camera, the app reopens on the issue with its photo', async () => {
+  test('after dying behind the camera, the app reopens on the issue with its photo', async () => {
     await server.signIn();
     await restart();
     await user.tap('New log');

@@ -42,7 +42,7 @@ test('retries come after 30 s, 2 min, 10 min, then every 30 min', async () => {
   ]);
 });
 
-test('S1: lost replies and doubled requests leave one log, one file and one email', async () => {
+test('lost replies and doubled requests leave one log, one file and one email', async () => {
   const { phone, clock, received, mediaRows, mailer } = await startRig();
   const seen = new Set<string>();
   phone.network.interfere = ({ method, path }) => {
@@ -59,7 +59,7 @@ test('S1: lost replies and doubled requests leave one log, one file and one emai
   expect([phone.status(logId), phone.entries()]).toEqual(['submitted', []]);
 });
 
-test('S3: 20 submits at once and two reconnects at once send each log once, in order', async () => {
+test('20 submits at once and two reconnects at once send each log once, in order', async () => {
   const { phone, clock, receivedIds } = await startRig();
   await phone.run(phone.account.profile.change(UNLIMITED));
   phone.setOnline(false);
@@ -76,7 +76,7 @@ test('S3: 20 submits at once and two reconnects at once send each log once, in o
   expect([phone.sent(isWrite).length, phone.sent(isUpload).length, phone.counted()]).toEqual([20, 20, 20]);
 });
 
-test.each([200, 302, 401, 403, 404])('S5: a captive portal that answers %i changes nothing', async (status) => {
+test.each([200, 302, 401, 403, 404])('a captive portal that answers %i changes nothing', async (status) => {
   const { phone, clock } = await startRig();
   phone.strike(() => true, { kind: 'answer', reply: pageReply(status) }, Infinity);
   const logId = await phone.file([PHOTO]);
@@ -89,7 +89,7 @@ test.each([200, 302, 401, 403, 404])('S5: a captive portal that answers %i chang
   expect(phone.status(logId)).toBe('submitted');
 });
 
-test('S5: JSON that does not echo what was sent is no receipt', async () => {
+test('JSON that does not echo what was sent is no receipt', async () => {
   const { phone, clock } = await startRig();
   const otherLog = { id: '00000000-0000-4000-8000-000000000009', revision: 1, receivedAt: '2027-01-06T06:00:00Z' };
   phone.strike(isWrite, { kind: 'answer', reply: jsonReply(200, otherLog) });
@@ -98,7 +98,7 @@ test('S5: JSON that does not echo what was sent is no receipt', async () => {
   expect(phone.status(logId)).toBe('queued');
 });
 
-test('S6: it sends when the server can be reached, even if the system reports no network', async () => {
+test('it sends when the server can be reached, even if the system reports no network', async () => {
   const { phone, clock } = await startRig();
   phone.setOnline(false);
   const logId = await phone.file();
@@ -109,7 +109,7 @@ test('S6: it sends when the server can be reached, even if the system reports no
   expect(phone.status(logId)).toBe('submitted');
 });
 
-test('S7: Submit does not wait for a hanging request, which is abandoned and retried within one window', async () => {
+test('Submit does not wait for a hanging request, which is abandoned and retried within one window', async () => {
   const { phone, clock } = await startRig();
   phone.strike(isWrite, { kind: 'lose_request', hangs: true });
   const logId = await phone.draft();
@@ -121,7 +121,7 @@ test('S7: Submit does not wait for a hanging request, which is abandoned and ret
   expect([phone.status(logId), phone.sent(isWrite).length]).toEqual(['submitted', 2]);
 });
 
-test('S7: an upload is abandoned after 60 s without progress, or sooner on Send now', async () => {
+test('an upload is abandoned after 60 s without progress, or sooner on Send now', async () => {
   const { phone, clock } = await startRig();
   phone.strike(isUpload, { kind: 'cut', at: 0.5, hangs: true }, 2);
   const logId = await phone.file([PHOTO]);
@@ -136,7 +136,7 @@ test('S7: an upload is abandoned after 60 s without progress, or sooner on Send 
   expect(phone.status(logId)).toBe('submitted');
 });
 
-test('S8: when the link drops during file 3 of 5, files 1 and 2 are not sent again, even after a restart', async () => {
+test('when the link drops during file 3 of 5, files 1 and 2 are not sent again, even after a restart', async () => {
   const { phone, clock, mediaRows } = await startRig();
   phone.network.link.speed = WEAK_LINK;
   phone.network.interfere = (request) =>
@@ -151,7 +151,7 @@ test('S8: when the link drops during file 3 of 5, files 1 and 2 are not sent aga
   expect(phone.status(logId)).toBe('submitted');
 });
 
-test('S9: a steady upload that takes 20 minutes completes once, whatever wakes the runner meanwhile', async () => {
+test('a steady upload that takes 20 minutes completes once, whatever wakes the runner meanwhile', async () => {
   const { phone, clock } = await startRig();
   phone.network.link.speed = { bitsPerSecond: (VIDEO * 8) / (20 * 60), roundTripMs: 300 };
   const logId = await phone.file([VIDEO]);
@@ -163,34 +163,31 @@ test('S9: a steady upload that takes 20 minutes completes once, whatever wakes t
   expect([phone.status(logId), phone.sent(isUpload).length]).toEqual(['submitted', 1]);
 });
 
-test.each(['loses signal', 'is killed'])(
-  'S10: other logs pass a video that never fits, when the app %s',
-  async (end) => {
-    const { phone, clock, receivedIds } = await startRig();
-    phone.network.link.speed = WEAK_LINK;
-    phone.setOnline(false);
-    const withVideo = await phone.file([VIDEO]);
-    await phone.edit(withVideo, { notes: 'A correction' });
-    await phone.submit(withVideo);
-    const others = [await phone.file([PHOTO]), await phone.file()];
+test.each(['loses signal', 'is killed'])('other logs pass a video that never fits, when the app %s', async (end) => {
+  const { phone, clock, receivedIds } = await startRig();
+  phone.network.link.speed = WEAK_LINK;
+  phone.setOnline(false);
+  const withVideo = await phone.file([VIDEO]);
+  await phone.edit(withVideo, { notes: 'A correction' });
+  await phone.submit(withVideo);
+  const others = [await phone.file([PHOTO]), await phone.file()];
 
-    for (let window = 0; window < 2; window++) {
-      phone.setOnline(true);
-      await clock.advance(90 * SECOND);
-      if (end === 'is killed') phone.kill();
-      phone.setOnline(false);
-      if (end === 'is killed') await phone.restart();
-      await clock.advance(HOUR);
-    }
-    expect(await receivedIds()).toEqual(others);
-
+  for (let window = 0; window < 2; window++) {
     phone.setOnline(true);
-    await clock.advance(5 * MINUTE);
-    expect(await receivedIds()).toEqual([...others, withVideo, withVideo]);
-  },
-);
+    await clock.advance(90 * SECOND);
+    if (end === 'is killed') phone.kill();
+    phone.setOnline(false);
+    if (end === 'is killed') await phone.restart();
+    await clock.advance(HOUR);
+  }
+  expect(await receivedIds()).toEqual(others);
 
-test('S10: a video on its second try gives way to a new Submit', async () => {
+  phone.setOnline(true);
+  await clock.advance(5 * MINUTE);
+  expect(await receivedIds()).toEqual([...others, withVideo, withVideo]);
+});
+
+test('a video on its second try gives way to a new Submit', async () => {
   const { phone, clock, receivedIds } = await startRig();
   phone.network.link.speed = WEAK_LINK;
   phone.strike(isUpload, { kind: 'cut', at: 0.1 });
@@ -217,7 +214,7 @@ test('a waiting item holds back the rest, until it has drawn a 5xx three times r
   expect(phone.status(troubled)).toBe('queued');
 });
 
-test('S11: signal that returns during a 30 min backoff is used at once', async () => {
+test('signal that returns during a 30 min backoff is used at once', async () => {
   const { phone, clock } = await startRig();
   phone.network.setUp(false);
   const logId = await phone.file();
@@ -229,7 +226,7 @@ test('S11: signal that returns during a 30 min backoff is used at once', async (
   expect(phone.status(logId)).toBe('submitted');
 });
 
-test('S12: 200 network failures, then a month offline, neither drop nor fail a log', async () => {
+test('200 network failures, then a month offline, neither drop nor fail a log', async () => {
   const { phone, clock } = await startRig();
   phone.network.setUp(false);
   const logId = await phone.file([PHOTO]);
@@ -259,23 +256,20 @@ test('nothing is sent before Retry-After, not on Send now nor after a restart', 
   expect(phone.status(logId)).toBe('submitted');
 });
 
-test.each([1, -1])(
-  'S15: after the clock jumps %i year, order holds and the next try is within 30 min',
-  async (years) => {
-    const { phone, clock, receivedIds } = await startRig();
-    phone.network.setUp(false);
-    const first = await phone.file();
-    phone.clockErrorMs = years * 365 * 24 * HOUR;
-    const second = await phone.file();
-    await phone.restart();
-    await clock.advance(HOUR);
+test.each([1, -1])('after the clock jumps %i year, order holds and the next try is within 30 min', async (years) => {
+  const { phone, clock, receivedIds } = await startRig();
+  phone.network.setUp(false);
+  const first = await phone.file();
+  phone.clockErrorMs = years * 365 * 24 * HOUR;
+  const second = await phone.file();
+  await phone.restart();
+  await clock.advance(HOUR);
 
-    phone.clockErrorMs *= -1;
-    phone.network.setUp(true);
-    await clock.advance(30 * MINUTE + SECOND);
-    expect(await receivedIds()).toEqual([first, second]);
-  },
-);
+  phone.clockErrorMs *= -1;
+  phone.network.setUp(true);
+  await clock.advance(30 * MINUTE + SECOND);
+  expect(await receivedIds()).toEqual([first, second]);
+});
 
 test('files go side by side on a satellite link, and one at a time on a weak one', async () => {
   async function mostAtOnce(speed: typeof WEAK_LINK) {

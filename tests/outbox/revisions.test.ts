@@ -7,7 +7,7 @@ import { HOUR, isUpload, isWrite, MINUTE, PHOTO, SECOND, startRig, TO_OFFICE, WE
 const REFUSAL = { kind: 'answer', reply: errorReply('invalid', { message: 'Site is closed' }) } as const;
 
 test.each(['kill_before', 'kill_after'] as const)(
-  'S2: %s each write from Submit on, the log arrives once',
+  '%s each write from Submit on, the log arrives once',
   async (fault) => {
     for (let write = 1; ; write++) {
       const { phone, clock, received } = await startRig();
@@ -29,7 +29,7 @@ test.each(['kill_before', 'kill_after'] as const)(
   },
 );
 
-test('S13: a refused log is Failed with the reason, also after a restart, and the others go', async () => {
+test('a refused log is Failed with the reason, also after a restart, and the others go', async () => {
   const { phone, clock, receivedIds } = await startRig();
   phone.setOnline(false);
   const [refused, other] = [await phone.file(), await phone.file()];
@@ -77,7 +77,7 @@ test('a later revision replaces a refused one that it waits behind', async () =>
   expect([phone.status(logId), phone.entries(), phone.counted()]).toEqual(['submitted', [], 2]);
 });
 
-test('S14: a log edited while it is being sent arrives unchanged, and revision 2 stays Draft', async () => {
+test('a log edited while it is being sent arrives unchanged, and revision 2 stays Draft', async () => {
   const { phone, clock, received } = await startRig();
   phone.network.link.speed = WEAK_LINK;
   const logId = await phone.file([PHOTO], { notes: 'First' });
@@ -92,7 +92,7 @@ test('S14: a log edited while it is being sent arrives unchanged, and revision 2
 });
 
 test.each([5_000, 12_400, 12_550, 20_000])(
-  'S14: a log deleted %i ms into sending ends deleted on both sides',
+  'a log deleted %i ms into sending ends deleted on both sides',
   async (ms) => {
     const { phone, clock, received, mediaRows } = await startRig();
     phone.network.link.speed = WEAK_LINK;
@@ -144,7 +144,7 @@ test('a submission can be cancelled until its request has left', async () => {
 });
 
 test.each(['gone', 'cut short', 'refused'])(
-  'K3: a file that is %s fails the item by name; it can go without',
+  'a file that is %s fails the item by name; it can go without',
   async (fate) => {
     const { phone, clock, received } = await startRig();
     phone.setOnline(false);
@@ -180,7 +180,7 @@ test('a file that the server has lost is uploaded again', async () => {
   expect([phone.status(logId), phone.sent(isUpload).length]).toEqual(['submitted', 2]);
 });
 
-test('S18: while the server or its mail is down, logs and emails wait, and then all arrive', async () => {
+test('while the server or its mail is down, logs and emails wait, and then all arrive', async () => {
   const { phone, clock, mailer, receivedIds } = await startRig();
   mailer.isDown = true;
   phone.strike(isWrite, { kind: 'answer', reply: errorReply('unavailable') });

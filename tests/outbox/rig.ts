@@ -6,8 +6,9 @@ import { SimulatedPhone } from '../../sim/phone';
 import { Random } from '../../sim/random';
 import { sampleForm } from '../../sim/sampleForms';
 import { VirtualClock } from '../../sim/virtualClock';
-import { outboxEntries, syncBanner } from '../../src/outbox/overview';
-import type { LogForm } from '../../src/rules/logForm';
+import { outboxEntries } from '../../src/outbox/outboxEntries';
+import { syncBanner } from '../../src/outbox/syncBanner';
+import type { LogForm } from '../../src/rules/form/logForm';
 import { startTestServer } from '../support/testServer';
 
 export const SECOND = 1_000;
@@ -79,10 +80,10 @@ export async function startRig() {
       },
       restart: () => run(phone.launch()),
       sync: () => run(phone.keeper.wake()),
-      summary: (logId: string) => phone.account.catalog.summary(logId),
-      status: (logId: string) => phone.account.catalog.summary(logId)?.status,
+      summary: (logId: string) => phone.account.logList.summary(logId),
+      status: (logId: string) => phone.account.logList.summary(logId)?.status,
       form: async (logId: string) => (await run(phone.account.logs.read(logId)))!,
-      entries: () => outboxEntries(phone.account.ledger, phone.account.runner, clock.now()),
+      entries: () => outboxEntries(phone.account.runnerStorage, phone.account.runner, clock.now()),
       banner: () => syncBanner(phone.account.queue.items(), phone.account.runner.status.getState())?.text,
       counted: () => phone.account.queue.submissionsIn('2027-01'),
       files: () => phone.filesOf(account.user.id),

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { HOUR, isUpload, isWrite, MINUTE, PHOTO, SECOND, startRig, VIDEO, WEAK_LINK } from './rig';
 
-test('S4: a 401 midway through three logs fails none and spends no attempt; all arrive after sign-in', async () => {
+test('a 401 midway through three logs fails none and spends no attempt; all arrive after sign-in', async () => {
   const { phone, clock, owner, receivedIds, expireSessions } = await startRig();
   phone.setOnline(false);
   const logIds = [await phone.file(), await phone.file(), await phone.file()];
@@ -19,7 +19,7 @@ test('S4: a 401 midway through three logs fails none and spends no attempt; all 
   expect(await receivedIds()).toEqual(logIds);
 });
 
-test('K1: with the session expired and no signal, the app opens and takes a Submit', async () => {
+test('with the session expired and no signal, the app opens and takes a Submit', async () => {
   const { phone, clock, owner, expireSessions } = await startRig();
   await expireSessions();
   await phone.sync();
@@ -34,7 +34,7 @@ test('K1: with the session expired and no signal, the app opens and takes a Subm
   expect(phone.status(logId)).toBe('submitted');
 });
 
-test("S17: a second account sees and sends nothing of the first's, which resumes later", async () => {
+test("a second account sees and sends nothing of the first's, which resumes later", async () => {
   const { phone, clock, owner, server, receivedIds } = await startRig();
   phone.network.link.speed = WEAK_LINK;
   const logId = await phone.file([PHOTO]);
@@ -43,8 +43,8 @@ test("S17: a second account sees and sends nothing of the first's, which resumes
   await phone.run(phone.keeper.signOut());
   await phone.run(phone.signIn(await server.addAccount()));
   await clock.advance(HOUR);
-  const { catalog, roster } = phone.account;
-  expect([catalog.state.getState(), roster.state.getState(), phone.entries(), phone.counted()]).toEqual([
+  const { logList, roster } = phone.account;
+  expect([logList.state.getState(), roster.state.getState(), phone.entries(), phone.counted()]).toEqual([
     [],
     [],
     [],
@@ -60,7 +60,7 @@ test("S17: a second account sees and sends nothing of the first's, which resumes
   expect((await owner.call('GET', `/logs/${logId}`)).statusCode).toBe(200);
 });
 
-test("S17: a kill midway through a change of account never sends one account's logs with the other's token", async () => {
+test("a kill midway through a change of account never sends one account's logs with the other's token", async () => {
   const { phone, clock, server, receivedIds } = await startRig();
   phone.strike(isWrite, { kind: 'lose_request' });
   await phone.file();
@@ -74,7 +74,7 @@ test("S17: a kill midway through a change of account never sends one account's l
   expect([await receivedIds(), phone.banner()]).toEqual([[], 'Sign in to send — 1 submission waiting']);
 });
 
-test('S17: signing out between two files starts no further upload', async () => {
+test('signing out between two files starts no further upload', async () => {
   const { phone, clock } = await startRig();
   phone.network.link.speed = WEAK_LINK;
   phone.storageMs = () => 5;

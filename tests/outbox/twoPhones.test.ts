@@ -25,7 +25,7 @@ async function editedOnBoth() {
   return rig;
 }
 
-test('S16: the second to edit a log is asked, and "Keep mine" keeps both revisions on the server', async () => {
+test('the second to edit a log is asked, and "Keep mine" keeps both revisions on the server', async () => {
   const { phone, other, logId, clock, received } = await editedOnBoth();
   other.setOnline(true);
   await clock.advance(HOUR);
@@ -46,7 +46,7 @@ test('S16: the second to edit a log is asked, and "Keep mine" keeps both revisio
   expect((await phone.form(logId)).notes).toBe('Second phone');
 });
 
-test('S16: a later revision does not slip past the conflict, and "Use the other" drops both', async () => {
+test('a later revision does not slip past the conflict, and "Use the other" drops both', async () => {
   const { other, logId, clock, received } = await editedOnBoth();
   await other.edit(logId, { notes: 'Second phone again' });
   await other.submit(logId);
@@ -63,7 +63,7 @@ test('S16: a later revision does not slip past the conflict, and "Use the other"
   ]);
 });
 
-test('S16: a higher revision number alone overwrites nothing', async () => {
+test('a higher revision number alone overwrites nothing', async () => {
   const { other, logId, clock, received } = await editedOnBoth();
   await other.edit(logId, { notes: 'Revision 3' });
   await other.submit(logId);
@@ -74,7 +74,7 @@ test('S16: a higher revision number alone overwrites nothing', async () => {
 });
 
 test.each(['keepMine', 'takeOther'] as const)(
-  'S16: two phones file one shift, and the second chooses %s',
+  'two phones file one shift, and the second chooses %s',
   async (choice) => {
     const { phone, addPhone, clock } = await startRig();
     const other = await addPhone();
@@ -89,7 +89,7 @@ test.each(['keepMine', 'takeOther'] as const)(
     await other.run(other.account.outbox[choice](other.entries()[0]!.item.id));
     await clock.advance(6 * MINUTE);
     for (const { account } of [phone, other]) {
-      expect(account.catalog.state.getState()).toMatchObject([
+      expect(account.logList.state.getState()).toMatchObject([
         { id: choice === 'keepMine' ? mine : theirs, status: 'submitted' },
       ]);
     }
@@ -116,7 +116,7 @@ test('a log restored with "Keep mine" survives a repeat of the delete whose repl
 });
 
 test.each(['retry', 'cancel'] as const)(
-  'S16: deleting a log that has since been changed asks first, then %s',
+  'deleting a log that has since been changed asks first, then %s',
   async (choice) => {
     const { phone, other, logId, clock, received } = await sharedLog();
     await other.run(other.account.logs.remove(logId));
@@ -137,7 +137,7 @@ test.each(['retry', 'cancel'] as const)(
   },
 );
 
-test('S16: "Use the other" on a deleted log does not delete what a third phone has restored', async () => {
+test('"Use the other" on a deleted log does not delete what a third phone has restored', async () => {
   const { phone, other, addPhone, logId, clock } = await sharedLog();
   const third = await addPhone();
   third.setOnline(false);
@@ -156,7 +156,7 @@ test('S16: "Use the other" on a deleted log does not delete what a third phone h
   expect([phone, other, third].map((each) => each.status(logId))).toEqual(['submitted', 'submitted', 'submitted']);
 });
 
-test('S16: after "Use the other", the email that waited for my version asks before sending theirs', async () => {
+test('after "Use the other", the email that waited for my version asks before sending theirs', async () => {
   const { other, logId, clock, mailer } = await editedOnBoth();
   await other.run(other.account.logs.email(logId, TO_OFFICE));
   expect(other.banner()).toBe('Offline — 1 submission waiting');
@@ -188,7 +188,7 @@ test('a pull leaves a draft and an open log alone, and catches up afterwards', a
   expect([other.status(logId), (await other.form(logId)).notes]).toEqual(['draft', 'Unsent']);
 });
 
-test('K9: a new phone gets back the logs, the names, the settings and, when opened, the media', async () => {
+test('a new phone gets back the logs, the names, the settings and, when opened, the media', async () => {
   const { phone, addPhone } = await startRig();
   const logId = await phone.file([PHOTO]);
   await phone.run(phone.account.profile.change({ companyName: 'Ridge Mining' }));

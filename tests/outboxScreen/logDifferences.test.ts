@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { logDifferences } from '../../src/rules/logDifferences';
+import { logDifferences } from '../../src/rules/log/logDifferences';
 
 const ana = { name: 'Ana Ruiz', start: '06:00', end: '14:00', breakMinutes: 30 };
 const ben = { ...ana, name: 'Ben Osei' };
@@ -20,7 +20,7 @@ test('only the lines that differ are shown, a repeated row among them', () => {
   ]);
 });
 
-test('K12: an Arabic name is set apart from the times beside it', () => {
+test('an Arabic name is set apart from the times beside it', () => {
   const [crew] = logDifferences({ ...log, crew: [{ ...ana, name: 'علي' }] }, log);
   expect(crew.mine).toEqual(['\u2068علي\u2069 06:00–14:00, 30 min break']);
 });

@@ -1,7 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { contentsOf } from '../../server/mail/contents';
-import { defaultSubject } from '../../src/rules/email';
+import { defaultSubject } from '../../src/rules/email/email';
 import { reportOf } from '../../src/rules/report/content';
 import { reportFileName } from '../../src/rules/report/fileName';
 import { evidenceOf, fitPhotos } from '../../src/rules/report/photos';
@@ -64,7 +64,7 @@ test('of 2,000 photos, each issue shows its first, and no more are read than can
 });
 
 test.each(['America/Los_Angeles', 'Pacific/Tongatapu', 'Europe/London'])(
-  'K10: in %s, on a night when clocks change, every report shows one date and 8.00 hours',
+  'in %s, on a night when clocks change, every report shows one date and 8.00 hours',
   async (zone) => {
     vi.stubEnv('TZ', zone);
     for (const [date, inWords] of [
@@ -93,11 +93,11 @@ test.each([
   ['🔥 .. \u202e', 'Daily-log'],
   ['Jose\u0301 北矿 منجم', 'José-北矿-منجم'],
   ['𠀀'.repeat(80), '𠀀'.repeat(50)],
-])('K11: the site %j makes a safe file name', (site, start) => {
+])('the site %j makes a safe file name', (site, start) => {
   expect(reportFileName(sourceOf(shiftLog({ site })), 'pdf')).toBe(`${start}_2027-01-05_Night.pdf`);
 });
 
-test("K11: markup stays text everywhere in the phone's printed pages", () => {
+test("markup stays text everywhere in the phone's printed pages", () => {
   const text = '"><script>x</script>';
   const log = shiftLog({
     site: text,

@@ -85,13 +85,13 @@ test('text for thousands of pages is cut short, says so, and leaves the rest of 
   expect(pages.join(' ')).toMatch(/Fault 99 .*Cut short here.* Total hours 14.75 .* Fan 3 restarted/);
 });
 
-test('K11: markup, formulas, paths, addresses and emoji stay text', async () => {
+test('markup, formulas, paths, addresses and emoji stay text', async () => {
   const texts = [...HOSTILE_TEXTS, 'data:image/png;base64,AAAA', 'file:///no/such.png'];
   const text = await pdfText(await pdfOfLog(shiftLog({ issues: texts.map((title) => issue(title)) })));
   for (const typed of texts) expect(text).toContain(typed);
 });
 
-test('K11: any text at all makes a PDF', async () => {
+test('any text at all makes a PDF', async () => {
   const unit = fc.oneof(
     fc.string({ unit: 'binary', maxLength: 1 }),
     fc.nat(0x2fff).map((code) => String.fromCharCode(code)),
@@ -100,7 +100,7 @@ test('K11: any text at all makes a PDF', async () => {
   expect(await pdfText(await pdfOfLog(shiftLog({ crew })))).toContain('Total hours 2400.00');
 });
 
-test('K12: every letter of every script has a glyph, and reads back', async () => {
+test('every letter of every script has a glyph, and reads back', async () => {
   for (const weight of ['normal', 'bold']) {
     for (const { text, family } of lettersOf(`${NAMES_IN_MANY_SCRIPTS.join()}m³🔥`, weight)) {
       expect(text).not.toBe('\ufffd');
@@ -116,7 +116,7 @@ test('K12: every letter of every script has a glyph, and reads back', async () =
   expect(text).toContain('محمد');
 });
 
-test('K12: Arabic words are joined and run from right to left, and numbers do not', async () => {
+test('Arabic words are joined and run from right to left, and numbers do not', async () => {
   const pdf = await pdfOfLog(shiftLog({ notes: 'محمد عبد الله' }));
   // The reader puts letters back in the order typed, judging by where they stand.
   expect(await pdfText(pdf)).toContain('Notes محمد عبد');

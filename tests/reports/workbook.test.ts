@@ -46,13 +46,13 @@ test('a section with no entries has its header alone, and a draft says so in eac
   expect(sheets.Crew.map((row) => row.at(-1))).toEqual(['Status', 'DRAFT', 'DRAFT']);
 });
 
-test('K11: what looks like markup, a formula, a number or an escape reads back as typed', async () => {
+test('what looks like markup, a formula, a number or an escape reads back as typed', async () => {
   const lookalikes = ['007', '+1', '@SUM(A1)', '1/2', 'TRUE', '_x000A_', '_x005F_x0041_', '&amp;', ' a\n\tb '];
   const texts = [...HOSTILE_TEXTS, ...lookalikes, 'constructor', '__proto__'];
   expect(await namesReadBack(texts)).toEqual(texts);
 });
 
-test('K11: what is no character cannot corrupt the file', async () => {
+test('what is no character cannot corrupt the file', async () => {
   expect(await namesReadBack(['a\uffffb\ud83dc\u0000\u001bd\r\ne'])).toEqual(['a\ufffdb\ufffdcd\ne']);
 
   const codeUnit = fc.integer({ min: 0, max: 0xffff }).map((code) => String.fromCharCode(code));
@@ -61,6 +61,6 @@ test('K11: what is no character cannot corrupt the file', async () => {
   expect(await namesReadBack(texts)).toEqual(texts.map(printable));
 });
 
-test('K12: names in every script read back as typed', async () => {
+test('names in every script read back as typed', async () => {
   expect(await namesReadBack(NAMES_IN_MANY_SCRIPTS)).toEqual(NAMES_IN_MANY_SCRIPTS);
 });

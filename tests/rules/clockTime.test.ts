@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { parseBreak, parseTime } from '../../src/rules/clockTime';
+import { parseBreak, parseTime } from '../../src/rules/values/clockTime';
 import { SEEDED } from './support';
 
 const two = (number) => String(number).padStart(2, '0');

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { addCrew, setTimesForAll, stepTime, tidyTime, usualTimes } from '../../src/rules/crewEditing';
-import { changeRow, withoutRow, withRow } from '../../src/rules/rowEditing';
+import { addCrew, setTimesForAll, stepTime, tidyTime, usualTimes } from '../../src/rules/form/crewEditing';
+import { changeRow, withoutRow, withRow } from '../../src/rules/form/rowEditing';
 import { crewRow, employee, form, newId } from './support';
 
 const [ana, kofi, mei] = ['Ana', 'Kofi', 'Mei'].map((name) => employee(name));

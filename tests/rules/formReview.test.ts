@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { formFigures } from '../../src/rules/formFigures';
-import { draftOf, reviewForm } from '../../src/rules/formReview';
-import { EMPTY_LOG_MESSAGE, logSchema, OVERLAP_MESSAGE } from '../../src/rules/log';
-import { formOf } from '../../src/rules/logForm';
+import { formFigures } from '../../src/rules/form/formFigures';
+import { draftLogOf, reviewForm } from '../../src/rules/form/formReview';
+import { formFromLog } from '../../src/rules/form/logForm';
+import { EMPTY_LOG_MESSAGE, logSchema, OVERLAP_MESSAGE } from '../../src/rules/log/dailyLog';
 import { crewRow, employee, form, issueRow, mineralRow, newId, SEEDED } from './support';
 
 const ana = employee('Ana Ruiz');
@@ -85,7 +85,7 @@ test('a log takes 200 minerals and no more', () => {
 
 test('a draft keeps untitled evidence and counts the rows that it leaves out', () => {
   const typed = form({ crew: [crewRow(ana, '', '')], issues: [issueRow('', { attachments: [photo()] })] });
-  expect(draftOf(typed, { id: newId(), revision: 1 })).toMatchObject({
+  expect(draftLogOf(typed, { id: newId(), revision: 1 })).toMatchObject({
     crew: [],
     issues: [{ title: 'Untitled issue' }],
     unfinishedRows: 1,
@@ -114,7 +114,7 @@ test('what the editor accepts, the server accepts, and it opens again as the sam
       if (problems.length > 0) return;
       accepted++;
       const log = logSchema.parse({ ...content, id: newId(), revision: 1, submittedAt: '2027-01-06T18:00:00Z' });
-      expect(reviewForm(formOf(log, ','))).toEqual({ content, problems: [] });
+      expect(reviewForm(formFromLog(log, ','))).toEqual({ content, problems: [] });
     }),
     SEEDED,
   );

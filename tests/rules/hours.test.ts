@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { timeAtMinute } from '../../src/rules/clockTime';
-import { hoursProblem, overlappingRows, totalHours, workedHours } from '../../src/rules/hours';
+import { hoursProblem, overlappingRows, totalHours, workedHours } from '../../src/rules/log/hours';
+import { timeAtMinute } from '../../src/rules/values/clockTime';
 import { SEEDED } from './support';
 
 const minute = fc.integer({ min: 0, max: 1439 });

@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { findPrecedent, startFrom, undoStart } from '../../src/rules/lastShift';
-import { likelyStartDay } from '../../src/rules/startedYesterday';
+import { findPrecedent, startFrom, undoStart, likelyStartDay } from '../../src/rules/form/lastShift';
 import { crewRow, employee, form, issueRow, mineralRow, newId } from './support';
 
 describe('which shift is the last', () => {

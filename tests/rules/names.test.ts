@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { nameKey, searchKey, shiftKey, tidyName } from '../../src/rules/names';
-import { distinctNames, matchesTyped, suggestNames } from '../../src/rules/suggestions';
+import { nameKey, searchKey, shiftKey, tidyName } from '../../src/rules/values/names';
+import { distinctNames, matchesTyped, suggestNames } from '../../src/rules/values/suggestions';
 import { SEEDED } from './support';
 
 test.each([
@@ -47,7 +47,7 @@ test.each([
   ['κωσ', 'Κώστας Παππάς'],
   ['伟', '王伟'],
   ['احمد', 'أَحمد علي'],
-])('K12: %j finds %j', (typed, name) => expect(matchesTyped(typed)(searchKey(name))).toBe(true));
+])('%j finds %j', (typed, name) => expect(matchesTyped(typed)(searchKey(name))).toBe(true));
 
 test('a search needs every word', () => expect(matchesTyped('ana lopez')(searchKey('Ana Ruiz'))).toBe(false));
 

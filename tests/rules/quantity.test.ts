@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { formatQuantity, mineralTotals, parseQuantity } from '../../src/rules/quantity';
+import { formatQuantity, mineralTotals, parseQuantity } from '../../src/rules/log/quantity';
 import { SEEDED } from './support';
 
 const thousandths = fc.integer({ min: 1, max: 999_999_999_000 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { defaultSubject, emailOptionsSchema, splitRecipients } from '../../src/rules/email';
+import { defaultSubject, emailOptionsSchema, splitRecipients } from '../../src/rules/email/email';
 import { SEEDED } from './support';
 
 const BOTH = ['ana@mine.example', 'office@mine.example'];
@@ -53,7 +53,7 @@ test('an email takes 1 to 20 recipients', () => {
   ]);
 });
 
-test('K11: the subject is one line, whatever the site holds', () => {
+test('the subject is one line, whatever the site holds', () => {
   expect(defaultSubject({ site: 'North\r\nDecline', date: '2027-01-06' })).toBe(
     'Daily log – North Decline – 2027-01-06',
   );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { blankForm } from '../../src/rules/logForm';
+import { blankForm } from '../../src/rules/form/logForm';
 
 /** Property tests draw the same cases on every run. */
 export const SEEDED = { seed: 20270106, numRuns: 300 };

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { daysOfWeek, mondayOf, readPlannedShift, weekLookup } from '../../src/rules/schedule';
+import { daysOfWeek, mondayOf, readPlannedShift, weekLookup } from '../../src/rules/people/schedule';
 
 const [ana, ben] = [randomUUID(), randomUUID()];
 const week = daysOfWeek('2027-01-04');
@@ -19,7 +18,7 @@ test.each([
 });
 
 test.each(['America/Los_Angeles', 'Pacific/Tongatapu', 'Europe/London'])(
-  'K10: a week in which clocks change has its seven days in %s',
+  'a week in which clocks change has its seven days in %s',
   (zone) => {
     vi.stubEnv('TZ', zone);
     expect(daysOfWeek(mondayOf('2027-03-14'))).toEqual(

@@ -3,7 +3,7 @@ import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 
 import { PAGE_CHANGES } from '../../server/services/changeFeed';
-import { changesReplySchema } from '../../src/rules/wire';
+import { changesReplySchema } from '../../src/rules/api/wire';
 import { crewOf, issue } from '../support/reportSamples';
 import { newLog, pullAll, setUp } from './support';
 

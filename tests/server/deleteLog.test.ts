@@ -35,7 +35,7 @@ test.each([0, 1])('a file that two logs name goes with the last of them (%i firs
   expect(mediaFiles(server.settings.dataDir, ana.user.id)).toEqual([]);
 });
 
-test('S14: a write that arrives after its delete does not bring the log to life', async () => {
+test('a write that arrives after its delete does not bring the log to life', async () => {
   const { ana } = await setUp();
   const log = newLog();
   expect(outcome(await ana.call('GET', `/logs/${log.id}`))).toBe('404 not_found');
@@ -68,7 +68,7 @@ test('a deleted log comes back only for a phone that names the revision deleted'
   expect(outcome(await ana.put(restored, 'restore=true&base=2'))).toBe('409 deleted');
 });
 
-test('S1: a late repeat of a delete spares the log that another phone has restored', async () => {
+test('a late repeat of a delete spares the log that another phone has restored', async () => {
   const { ana } = await setUp();
   const log = newLog();
   const remove = (request) => ana.call('DELETE', `/logs/${log.id}?request=${request}`);

@@ -122,7 +122,7 @@ test('a message stays under 15 MB when its photos are far more than that', async
   expect(await pdfText(message.attachments[0].content)).toMatch(/only linked in the email: .*Photo 16\./);
 });
 
-test.each([...HOSTILE_TEXTS, '=?utf-8?q?Other_words?='])('K11: %s stays text in headers and body', async (text) => {
+test.each([...HOSTILE_TEXTS, '=?utf-8?q?Other_words?='])('%s stays text in headers and body', async (text) => {
   const { inbox, submit, post } = await openMailRoom();
   const log = await submit(shiftLog({ site: text, issues: [issue(text, { description: text })] }));
   await post(emailOf(log, { subject: `${text}\r\nBcc: thief@else.example` }));
@@ -135,7 +135,7 @@ test.each([...HOSTILE_TEXTS, '=?utf-8?q?Other_words?='])('K11: %s stays text in 
   for (const { filename } of message.attachments) expect(filename).toMatch(/^[\w-]+\.(pdf|xlsx)$/);
 });
 
-test('K12: a site in another script names the files', async () => {
+test('a site in another script names the files', async () => {
   const { inbox, submit, post } = await openMailRoom();
   await post(emailOf(await submit(shiftLog({ site: '北矿 Шахта' })), { subject: '北矿 Шахта' }));
   expect(inbox.messages[0].subject).toBe('北矿 Шахта');

@@ -25,7 +25,7 @@ function gate() {
   return { wait, open, reached: () => vi.waitFor(() => expect(wait).toHaveBeenCalled(), PATIENTLY) };
 }
 
-test('S1: repeats at once, at two servers, and after the log is deleted make one email and one reply', async () => {
+test('repeats at once, at two servers, and after the log is deleted make one email and one reply', async () => {
   const room = await openMailRoom();
   const log = await room.submit();
   const email = emailOf(log);
@@ -77,7 +77,7 @@ test('a server that is still sending keeps its claim fresh', async () => {
   expect((await reply).statusCode).toBe(200);
 });
 
-test("S18: a dead server's email is taken over, with the same Message-ID", async () => {
+test("a dead server's email is taken over, with the same Message-ID", async () => {
   const room = await openMailRoom();
   const email = emailOf(await room.submit());
   const dead = gate();
@@ -93,7 +93,7 @@ test("S18: a dead server's email is taken over, with the same Message-ID", async
   await lost;
 });
 
-test('S18: a database that fails just after the mail has gone does not make it go twice', async () => {
+test('a database that fails just after the mail has gone does not make it go twice', async () => {
   const { inbox, server, submit, post } = await openMailRoom();
   const email = emailOf(await submit());
   inbox.hold = () => sql`alter table emails rename to away`.execute(server.context.db);
@@ -111,7 +111,7 @@ test.each([
   ['wants a sign-in', { recipients: { [OFFICE]: 530, [MANAGER]: 530 } }],
   ['puts off one recipient and rejects the other', { recipients: { [OFFICE]: 451, [MANAGER]: 550 } }],
   ['has no room for now', { message: 452 }],
-])('S18: while the mail server %s the email waits, then arrives once', async (_fault, refusals) => {
+])('while the mail server %s the email waits, then arrives once', async (_fault, refusals) => {
   const { inbox, submit, post } = await openMailRoom();
   const email = emailOf(await submit(), { recipients: [OFFICE, MANAGER] });
   const healthy = inbox.refuse;
@@ -123,7 +123,7 @@ test.each([
   expect(inbox.messages).toMatchObject([{ deliveredTo: [OFFICE, MANAGER] }]);
 });
 
-test('S18: a mail server that is down is a 503 that gives away no password', async () => {
+test('a mail server that is down is a 503 that gives away no password', async () => {
   const { inbox, submit, post } = await openMailRoom();
   await inbox.close();
   const reply = await post(emailOf(await submit()));

@@ -6,7 +6,7 @@ import { expect, test, vi } from 'vitest';
 
 import { withAccountLock } from '../../server/db/accountLock';
 import { Refusal } from '../../server/errors';
-import { errorReplySchema } from '../../src/rules/wire';
+import { errorReplySchema } from '../../src/rules/api/wire';
 import { crewOf } from '../support/reportSamples';
 import { onPostgres, runOnPostgres } from '../support/testServer';
 import { logWithPhoto, mediaFiles, newLog, outcome, PATIENTLY, pullAll, setUp } from './support';
@@ -48,7 +48,7 @@ test('a request that ends early on the wire is not refused', async () => {
   expect(Buffer.concat(await socket.toArray()).toString()).toMatch(/^HTTP\/1.1 503 .*"code":"unavailable"/s);
 });
 
-test('S18: with the media disk full an upload is put off and keeps nothing, and later arrives', async () => {
+test('with the media disk full an upload is put off and keeps nothing, and later arrives', async () => {
   const { server, ana } = await setUp();
   const { log, photo, bytes } = logWithPhoto('x'.repeat(500_000));
   vi.mocked(writeFile).mockImplementationOnce(async (path) => {
@@ -63,7 +63,7 @@ test('S18: with the media disk full an upload is put off and keeps nothing, and 
   expect(outcome(await ana.put(log))).toBe('200');
 });
 
-test.skipIf(onPostgres)('S18: as the database fills up, what was acknowledged stays and the rest waits', async () => {
+test.skipIf(onPostgres)('as the database fills up, what was acknowledged stays and the rest waits', async () => {
   const { server, ana } = await setUp();
   const { rows } = await sql<{ page_count: number }>`pragma page_count`.execute(server.context.db);
   await sql.raw(`pragma max_page_count = ${rows[0].page_count + 12}`).execute(server.context.db);
@@ -82,23 +82,20 @@ test.skipIf(onPostgres)('S18: as the database fills up, what was acknowledged st
   expect(ids((await pullAll(ana)).logs)).toEqual(ids(logs));
 });
 
-test.each(['sessions', 'revisions'])(
-  'S18: a database failure at %s is no refusal, and undoes the write',
-  async (table) => {
-    const { server, ana } = await setUp();
-    const log = newLog();
-    await sql.raw(`alter table ${table} rename to out_of_reach`).execute(server.context.db);
-    const reply = await ana.put(log);
-    expect(outcome(reply)).toBe('503 unavailable');
-    expect(reply.body).not.toContain(table);
+test.each(['sessions', 'revisions'])('a database failure at %s is no refusal, and undoes the write', async (table) => {
+  const { server, ana } = await setUp();
+  const log = newLog();
+  await sql.raw(`alter table ${table} rename to out_of_reach`).execute(server.context.db);
+  const reply = await ana.put(log);
+  expect(outcome(reply)).toBe('503 unavailable');
+  expect(reply.body).not.toContain(table);
 
-    await sql.raw(`alter table out_of_reach rename to ${table}`).execute(server.context.db);
-    expect(await pullAll(ana)).toMatchObject({ logs: [], deleted: [] });
-    expect(outcome(await ana.put(log))).toBe('200');
-  },
-);
+  await sql.raw(`alter table out_of_reach rename to ${table}`).execute(server.context.db);
+  expect(await pullAll(ana)).toMatchObject({ logs: [], deleted: [] });
+  expect(outcome(await ana.put(log))).toBe('200');
+});
 
-test.runIf(onPostgres)('S18: the server outlives the loss of its database connections', async () => {
+test.runIf(onPostgres)('the server outlives the loss of its database connections', async () => {
   const { server, ana } = await setUp();
   const logs = Array.from({ length: 40 }, () => newLog());
   const writes = logs.map((log) => ana.put(log));

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import { expect, test, vi } from 'vitest';
 
-import { LIMITS } from '../../src/rules/limits';
+import { LIMITS } from '../../src/rules/values/limits';
 import { uploadForm } from '../support/testServer';
 import { fileLogWithPhoto, mediaFiles, openRequest, outcome, PATIENTLY, setUp } from './support';
 
@@ -32,7 +32,7 @@ async function openUpload(server, account, headers = {}) {
   return { ...request, finish };
 }
 
-test('S1: an upload repeated, also at once, keeps one file and gets one reply', async () => {
+test('an upload repeated, also at once, keeps one file and gets one reply', async () => {
   const { server, ana } = await setUp();
   const { attachmentId, logId } = newIds();
   const bytes = randomBytes(300_000);
@@ -101,7 +101,7 @@ test('a form that lacks a part is refused by name', async () => {
   expect(mediaFiles(server.settings.dataDir, ana.user.id)).toEqual([]);
 });
 
-test('S8: a form cut off anywhere is never a refusal, and keeps nothing', async () => {
+test('a form cut off anywhere is never a refusal, and keeps nothing', async () => {
   const { server, ana } = await setUp();
   const { payload, headers } = uploadForm(newIds(), 'some photo bytes');
   // The last two bytes are a line break that the format does not need.
@@ -112,7 +112,7 @@ test('S8: a form cut off anywhere is never a refusal, and keeps nothing', async 
   expect(mediaFiles(server.settings.dataDir, ana.user.id)).toEqual([]);
 });
 
-test('S8: a connection that drops during a file leaves nothing', async () => {
+test('a connection that drops during a file leaves nothing', async () => {
   const { server, ana } = await setUp();
   const { outgoing } = await openUpload(server, ana);
   outgoing.write(randomBytes(100_000));
@@ -122,7 +122,7 @@ test('S8: a connection that drops during a file leaves nothing', async () => {
   await vi.waitFor(() => expect(files()).toEqual([]), PATIENTLY);
 });
 
-test('S9: an upload has no total time limit, but a silent one is dropped', async () => {
+test('an upload has no total time limit, but a silent one is dropped', async () => {
   const { server, ana } = await setUp();
   expect(server.app.server).toMatchObject({ requestTimeout: 0, timeout: 120_000 });
   server.app.server.timeout = 200;
@@ -147,7 +147,7 @@ test('a file announced as too large is refused before it is sent', async () => {
   expect(outcome(await reply)).toBe('413 too_large');
 });
 
-test('S4: a large upload on an ended session hears its 401', async () => {
+test('a large upload on an ended session hears its 401', async () => {
   const { server, ana } = await setUp();
   await ana.call('POST', '/auth/logout');
   const upload = await openUpload(server, ana);

@@ -66,7 +66,7 @@ async function phoneWithBacklog(site, owner, random: Random) {
   return { account, owner, photos };
 }
 
-test('S18: at shift change 200 phones drain while the server is killed again and again', async ({ annotate }) => {
+test('at shift change 200 phones drain while the server is killed again and again', async ({ annotate }) => {
   const { server, clock } = await setUp();
   const { db } = server.context;
   const random = new Random(1);
@@ -76,7 +76,7 @@ test('S18: at shift change 200 phones drain while the server is killed again and
   for (let n = 0; n < PHONES; n++) phones.push(await phoneWithBacklog(site, await server.addAccount(), random));
 
   const countAcknowledged = () => acknowledged.files.size + acknowledged.logs.size;
-  const waiting = () => phones.flatMap(({ account }) => account.ledger.items());
+  const waiting = () => phones.flatMap(({ account }) => account.runnerStorage.items());
   let servingMs = 0;
   for (let life = 1; life <= KILLS + 1; life++) {
     const running = await processForTest(server.storage.env);
@@ -113,7 +113,7 @@ test('S18: at shift change 200 phones drain while the server is killed again and
     expect(logs.map((log) => log.id)).toEqual([...photos.keys()]);
     for (const { id, issues } of logs) {
       const { rawPayload } = await owner.call('GET', `/media/${issues[0].attachments[0].remoteKey}`);
-      expect([account.catalog.summary(id).status, rawPayload.equals(photos.get(id))]).toEqual(['submitted', true]);
+      expect([account.logList.summary(id).status, rawPayload.equals(photos.get(id))]).toEqual(['submitted', true]);
     }
     expect(mediaFiles(server.settings.dataDir, owner.user.id)).toHaveLength(LOGS_PER_PHONE);
   }

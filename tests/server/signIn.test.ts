@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { signInReplySchema } from '../../src/rules/wire';
 import { createAccount } from '../../server/services/accounts';
 import { hashPassword } from '../../server/services/passwords';
+import { signInReplySchema } from '../../src/rules/api/wire';
 import { callsOf } from '../support/testServer';
 import { DAY, outcome, setUp } from './support';
 

@@ -19,7 +19,7 @@ async function twoServers() {
 
 const distinctBodies = (replies) => new Set(replies.map((reply) => reply.body)).size;
 
-test('S1: the same upload and write through both servers at once have one effect', async () => {
+test('the same upload and write through both servers at once have one effect', async () => {
   const { via, atOnce, files } = await twoServers();
   const { log, photo, bytes } = logWithPhoto();
   expect(distinctBodies(await atOnce(12, (phone) => phone.upload(photo.id, log.id, bytes)))).toBe(1);
@@ -31,7 +31,7 @@ test('S1: the same upload and write through both servers at once have one effect
 test.each([
   ['409 revision_conflict', (log, n) => ({ ...log, revision: n + 1, notes: `Phone ${n}` })],
   ['409 duplicate_log', (log, n) => newLog({ site: log.site, notes: `Phone ${n}` })],
-])('S16: of conflicting writes at once, one wins and the rest get %s with it', async (refusal, variantOf) => {
+])('of conflicting writes at once, one wins and the rest get %s with it', async (refusal, variantOf) => {
   const { via, atOnce } = await twoServers();
   const log = newLog();
   const replies = await atOnce(12, (phone, n) => phone.put(variantOf(log, n), 'base=0'));
@@ -44,7 +44,7 @@ test.each([
   }
 });
 
-test('S14: a write that races its delete ends deleted, with no file left', async () => {
+test('a write that races its delete ends deleted, with no file left', async () => {
   const { via, atOnce, files } = await twoServers();
   await atOnce(20, async (phone, n) => {
     const { log, photo, bytes } = logWithPhoto();

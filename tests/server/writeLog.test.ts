@@ -17,14 +17,14 @@ test('a log comes back as sent, plus hours and remote keys', async () => {
   expect((await pullAll(ana)).logs).toEqual([stored]);
 });
 
-test('K11: any text survives, NUL and lone surrogates too', async () => {
+test('any text survives, NUL and lone surrogates too', async () => {
   const { ana } = await setUp();
   const texts = ['a\0b', 'x\ud800', 'x\ud801', "'; drop table logs; --", '<b>🔥</b> ../ =1+1', '王小明 محمد'];
   for (const text of texts) expect(outcome(await ana.put(newLog({ site: text, notes: text })))).toBe('200');
   expect((await pullAll(ana)).logs.map(({ site, notes }) => [site, notes])).toEqual(texts.map((text) => [text, text]));
 });
 
-test('S1: a repeated write has one effect and one reply, also at once, reordered, or after a newer revision', async () => {
+test('a repeated write has one effect and one reply, also at once, reordered, or after a newer revision', async () => {
   const { ana, clock } = await setUp();
   const log = newLog();
   const replies = await Promise.all(Array.from({ length: 5 }, () => ana.put(log, 'base=0')));
@@ -43,7 +43,7 @@ test.each([
   ['the same revision with other content', 3, ''],
   ['an older revision that was never received', 2, ''],
   ['a newer revision from a phone that has not seen the stored one', 5, 'base=2'],
-])('S16: %s is a conflict', async (_, revision, query) => {
+])('%s is a conflict', async (_, revision, query) => {
   const { ana } = await setUp();
   const log = newLog({ revision: 3 });
   await ana.put(log);
@@ -53,7 +53,7 @@ test.each([
   expect(outcome(await ana.put({ ...log, revision: 5 }, 'base=3'))).toBe('200');
 });
 
-test('S16: a second log for a site, date and shift takes its place only by naming it at its revision', async () => {
+test('a second log for a site, date and shift takes its place only by naming it at its revision', async () => {
   const { server, ana } = await setUp();
   const first = await fileLogWithPhoto(ana, 'kept', { site: 'Straße 4', revision: 2 });
   const second = newLog({ site: '  STRASSE   4' });

@@ -15,7 +15,7 @@ test('typing is saved by itself, half-filled rows too, and an untouched log leav
   await clock.advance(SECOND);
 
   await phone.restart();
-  expect(phone.account.catalog.state.getState().map(({ id }) => id)).toEqual([typed]);
+  expect(phone.account.logList.state.getState().map(({ id }) => id)).toEqual([typed]);
   expect((await phone.form(typed)).minerals).toMatchObject([{ mineral: 'Cop', quantity: '1,' }]);
 });
 
@@ -50,17 +50,17 @@ test('an invalid or duplicate Submit is not counted, and the 11th of a month kee
 });
 
 test.each(['fail', 'fail_but_linger'] as const)(
-  'K6: on a full phone (%s) Submit says so, and loses and counts nothing',
+  'on a full phone (%s) Submit says so, and loses and counts nothing',
   async (fault) => {
     const { phone, clock, received } = await startRig();
     const logId = await phone.draft([], { notes: 'Saved' });
-    const { logs, desk } = phone.account;
+    const { logs, openLogs } = phone.account;
     await phone.run(logs.open(logId));
     phone.flash.interfere = () => fault;
     await expect(phone.submit(logId)).rejects.toThrow('out of space');
     logs.edit(logId, (form) => ({ ...form, notes: 'Typed' }));
     await clock.advance(SECOND);
-    expect(desk.state.getState()[logId]).toMatchObject({
+    expect(openLogs.state.getState()[logId]).toMatchObject({
       form: { notes: 'Typed' },
       saveError: expect.stringContaining('out of space'),
     });
@@ -70,7 +70,7 @@ test.each(['fail', 'fail_but_linger'] as const)(
 
     phone.flash.interfere = () => undefined;
     await clock.advance(10 * SECOND);
-    expect(desk.state.getState()[logId]?.saveError).toBeUndefined();
+    expect(openLogs.state.getState()[logId]?.saveError).toBeUndefined();
     await phone.restart();
     await clock.advance(MINUTE);
     expect([phone.status(logId), (await phone.form(logId)).notes, phone.counted(), await received()]).toEqual([
@@ -82,7 +82,7 @@ test.each(['fail', 'fail_but_linger'] as const)(
   },
 );
 
-test('K6: a phone that has filled up still sends what it had queued', async () => {
+test('a phone that has filled up still sends what it had queued', async () => {
   const { phone, clock, receivedIds } = await startRig();
   phone.setOnline(false);
   const logIds = [await phone.file([PHOTO]), await phone.file([PHOTO])];
@@ -96,7 +96,7 @@ test('K6: a phone that has filled up still sends what it had queued', async () =
   expect([await receivedIds(), phone.entries(), phone.counted()]).toEqual([logIds, [], 2]);
 });
 
-test('K7: whichever one record is corrupt or unreadable, the rest opens, and it is reported and kept', async () => {
+test('whichever one record is corrupt or unreadable, the rest opens, and it is reported and kept', async () => {
   const { phone, clock } = await startRig();
   const filed = await phone.file([PHOTO]);
   await phone.run(phone.account.profile.change({ companyName: 'Ridge Mining' }));
@@ -128,7 +128,7 @@ test('K7: whichever one record is corrupt or unreadable, the rest opens, and it 
   }
 });
 
-test('K7: a damaged submitted log comes back from the server, and a damaged index is rebuilt in silence', async () => {
+test('a damaged submitted log comes back from the server, and a damaged index is rebuilt in silence', async () => {
   const { phone } = await startRig();
   const logId = await phone.file([], { notes: 'Whole' });
   await phone.sync();
@@ -144,7 +144,7 @@ test('K7: a damaged submitted log comes back from the server, and a damaged inde
   expect([(await phone.form(logId)).notes, phone.flash.values.get(key!)]).toEqual(['Whole', 'rubbish']);
 });
 
-test('K7: a queued log that could not be read fails in plain words, and goes once it can be', async () => {
+test('a queued log that could not be read fails in plain words, and goes once it can be', async () => {
   const { phone, clock } = await startRig();
   phone.setOnline(false);
   const [unreadable, other] = [await phone.file(), await phone.file()];
@@ -194,11 +194,11 @@ test('freeing space removes only what the server holds, and the sweep only what 
 
 test('an edit past 1 MB is refused, and changes nothing', async () => {
   const { phone } = await startRig();
-  const { logs, desk } = phone.account;
+  const { logs, openLogs } = phone.account;
   const logId = logs.create();
   logs.edit(logId, (form) => ({ ...form, notes: 'Kept' }));
   expect(() => logs.edit(logId, (form) => ({ ...form, notes: '矿'.repeat(400_000) }))).toThrow('at most 1 MB');
-  expect(desk.form(logId)?.notes).toBe('Kept');
+  expect(openLogs.form(logId)?.notes).toBe('Kept');
 });
 
 test('a store from a newer version is refused, untouched', async () => {

@@ -21,7 +21,7 @@ async function openFixture() {
 
 test('a phone store in format 1 opens whole', async () => {
   const { phone, server, account } = await openFixture();
-  const summaries = account.catalog.state.getState();
+  const summaries = account.logList.state.getState();
   const forms = await Promise.all(summaries.map(({ id }) => account.logs.read(id)));
   expect(summaries.map(({ status, revision }, index) => [forms[index]?.notes, status, revision])).toEqual([
     ['Submitted', 'submitted', 1],

@@ -11,7 +11,7 @@ let clock, phone, logId, notes;
 const setNotes = (text) => phone.account.logs.edit(logId, (form) => ({ ...form, notes: text }));
 
 function standing() {
-  const { status, revision } = phone.account.catalog.summary(logId);
+  const { status, revision } = phone.account.logList.summary(logId);
   return `${status} ${revision}`;
 }
 

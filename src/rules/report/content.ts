@@ -1,8 +1,8 @@
 import { plural } from '../../utils/plural';
-import { formatDay } from '../calendar';
-import { formatHours, totalHours } from '../hours';
-import { countViolations } from '../log';
-import { SHIFT_NAMES } from '../vocabulary';
+import { countViolations } from '../log/dailyLog';
+import { formatHours, totalHours } from '../log/hours';
+import { SHIFT_NAMES } from '../log/vocabulary';
+import { formatDay } from '../values/calendar';
 import { reportName } from './fileName';
 import { reportIssues, type ReportIssue } from './issues';
 import { DRAFT_MARK, type ReportSource } from './source';

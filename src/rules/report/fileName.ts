@@ -1,4 +1,4 @@
-import { SHIFT_NAMES } from '../vocabulary';
+import { SHIFT_NAMES } from '../log/vocabulary';
 import { DRAFT_MARK, type ReportSource } from './source';
 
 export const REPORT_FORMATS = {

@@ -1,6 +1,6 @@
 import { plural } from '../../utils/plural';
-import type { Attachment, Issue } from '../log';
-import { ISSUE_TYPE_NAMES, MEDIA_KIND_NAMES, SEVERITY_NAMES } from '../vocabulary';
+import type { Attachment, Issue } from '../log/dailyLog';
+import { ISSUE_TYPE_NAMES, MEDIA_KIND_NAMES, SEVERITY_NAMES } from '../log/vocabulary';
 import { printable } from './text';
 
 /** `label` is "Photo 2", numbered within its issue and kind, and the same in the PDF and the email. */

@@ -1,6 +1,6 @@
-import { workedHours } from '../hours';
-import type { Issue } from '../log';
-import { ISSUE_TYPE_NAMES, SEVERITY_NAMES, SHIFT_NAMES, UNIT_NAMES, type MediaKind } from '../vocabulary';
+import type { Issue } from '../log/dailyLog';
+import { workedHours } from '../log/hours';
+import { ISSUE_TYPE_NAMES, SEVERITY_NAMES, SHIFT_NAMES, UNIT_NAMES, type MediaKind } from '../log/vocabulary';
 import { DRAFT_MARK, type ReportSource } from './source';
 
 export type SheetCell = string | number | undefined;

@@ -1,5 +1,5 @@
-import type { DraftLog } from '../log';
-import type { LogStatus } from '../vocabulary';
+import type { DraftLog } from '../log/dailyLog';
+import type { LogStatus } from '../log/vocabulary';
 
 /** What every report is made from, on the phone and on the server. */
 export type ReportSource = {

@@ -1,7 +1,7 @@
-import { formatHours, totalHours, workedHours } from '../hours';
-import type { CrewEntry, MineralEntry } from '../log';
-import { formatQuantity, mineralTotals, type MineralTotal } from '../quantity';
-import { UNIT_NAMES } from '../vocabulary';
+import type { CrewEntry, MineralEntry } from '../log/dailyLog';
+import { formatHours, totalHours, workedHours } from '../log/hours';
+import { formatQuantity, mineralTotals, type MineralTotal } from '../log/quantity';
+import { UNIT_NAMES } from '../log/vocabulary';
 import { oneLine } from './text';
 
 /** `share` is the column's part of the page's width. */

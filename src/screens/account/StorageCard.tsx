@@ -6,7 +6,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { askToConfirm } from '../../components/overlay/dialogs';
 import { showFailure, showToast } from '../../components/overlay/toasts';
-import type { SpaceUsed } from '../../services/store/logFiles';
+import type { SpaceUsed } from '../../services/account/mediaUpkeep';
 import { useAccount } from '../../state/account';
 import { useReceipts } from '../../state/outbox';
 import { formatBytes } from '../../utils/formatBytes';

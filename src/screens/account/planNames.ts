@@ -1,5 +1,5 @@
-import { formatDay, localDay } from '../../rules/calendar';
-import type { Entitlement } from '../../rules/user';
+import type { Entitlement } from '../../rules/account/user';
+import { formatDay, localDay } from '../../rules/values/calendar';
 import type { MonthlyUsage } from '../../state/account';
 
 export function usageInWords({ used, limit }: MonthlyUsage): string {

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { showFailure, showToast } from '../../components/overlay/toasts';
-import { entitlementGain } from '../../rules/entitlement';
-import { isSubscribed } from '../../rules/quota';
-import type { Entitlement } from '../../rules/user';
+import { entitlementGain, isSubscribed } from '../../rules/account/entitlement';
+import type { Entitlement } from '../../rules/account/user';
 import type { Product, ProductId } from '../../services/billing/billing';
 import { useAccount } from '../../state/account';
 import { useBilling } from '../../state/billing';

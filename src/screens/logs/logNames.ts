@@ -1,6 +1,6 @@
 import type { LogLabel } from '../../outbox/items';
-import { formatDay } from '../../rules/calendar';
-import { SHIFT_NAMES } from '../../rules/vocabulary';
+import { SHIFT_NAMES } from '../../rules/log/vocabulary';
+import { formatDay } from '../../rules/values/calendar';
 
 export function siteName({ site }: LogLabel): string {
   return site.trim() || 'No site yet';

@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useNow } from '../../components/useNow';
 import type { OutboxItem } from '../../outbox/items';
-import type { OutboxEntry } from '../../outbox/overview';
+import type { OutboxEntry } from '../../outbox/outboxEntries';
 import { dayAndShift, siteName } from '../logs/logNames';
 import { EntryChoices } from './EntryChoices';
 import { FailureDetails } from './FailureDetails';

@@ -6,8 +6,9 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { askToConfirm } from '../../components/overlay/dialogs';
 import { showFailure } from '../../components/overlay/toasts';
+import type { OutboxChoice } from '../../outbox/choices';
 import type { OutboxItem } from '../../outbox/items';
-import type { OutboxChoice, OutboxEntry } from '../../outbox/overview';
+import type { OutboxEntry } from '../../outbox/outboxEntries';
 import { useAccount } from '../../state/account';
 
 const LABELS: Record<OutboxChoice, string> = {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import type { Failure } from '../../outbox/items';
-import type { OutboxEntry } from '../../outbox/overview';
+import type { OutboxEntry } from '../../outbox/outboxEntries';
 import { VersionComparison } from './VersionComparison';
 
 const ONE_STAYS = 'Keep mine replaces the server’s version. Use the other discards yours.';

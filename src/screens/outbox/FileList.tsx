@@ -6,7 +6,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import type { FileProgress, UploadState } from '../../outbox/overview';
+import type { FileProgress, UploadState } from '../../outbox/outboxEntries';
 import { SPACE, themed, type Tone } from '../../theme';
 import { formatBytes } from '../../utils/formatBytes';
 import { plural } from '../../utils/plural';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import type { SyncBanner } from '../../outbox/overview';
+import type { SyncBanner } from '../../outbox/syncBanner';
 import { useSyncBanner } from '../../state/outbox';
 import { CONSTANT_INKS, SPACE } from '../../theme';
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import type { OutboxItem } from '../../outbox/items';
-import { reviewForm } from '../../rules/formReview';
-import type { StoredLog } from '../../rules/log';
-import { logDifferences, type LogDifference } from '../../rules/logDifferences';
+import { reviewForm } from '../../rules/form/formReview';
+import type { StoredLog } from '../../rules/log/dailyLog';
+import { logDifferences, type LogDifference } from '../../rules/log/logDifferences';
 import { shortened } from '../../rules/report/text';
 import { useAccount } from '../../state/account';
 import { RADIUS, SPACE, themed } from '../../theme';
@@ -58,7 +58,7 @@ function Side({ title, submittedAt, side, differences, whole }: SideProps): Reac
 /** The version that waits here beside the one on the server, showing what only each has. */
 export function VersionComparison({ item, other }: { item: OutboxItem; other: StoredLog }): ReactElement | null {
   const styles = useStyles();
-  const form = useAccount().ledger.formOf(item);
+  const form = useAccount().outbox.formToSend(item);
   const [whole, setWhole] = useState(false);
   const differences = useMemo(() => form && logDifferences(reviewForm(form).content, other), [form, other]);
   if (!differences) return null;

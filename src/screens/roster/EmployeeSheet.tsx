@@ -7,10 +7,10 @@ import { Pills } from '../../components/Pills';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { readWith } from '../../rules/formRows';
-import { nameKey, tidyName } from '../../rules/names';
-import { employeeSchema, type Employee } from '../../rules/roster';
-import { SHIFT_NAMES, SHIFTS, type Shift } from '../../rules/vocabulary';
+import { readWith } from '../../rules/form/formRows';
+import { SHIFT_NAMES, SHIFTS, type Shift } from '../../rules/log/vocabulary';
+import { employeeSchema, type Employee } from '../../rules/people/roster';
+import { nameKey, tidyName } from '../../rules/values/names';
 import { useAccount, useEmployees } from '../../state/account';
 
 const SHIFT_CHOICES = [...SHIFTS, 'none'] as const;

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Initials } from '../../components/Initials';
 import { ListRow } from '../../components/ListRow';
-import type { Employee } from '../../rules/roster';
+import type { Employee } from '../../rules/people/roster';
 import { useEmployees } from '../../state/account';
 import { SPACE } from '../../theme';
 import { shiftName } from '../logs/logNames';

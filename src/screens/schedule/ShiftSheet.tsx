@@ -11,10 +11,10 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { TimeField } from '../../components/TimeField';
-import { formatDay } from '../../rules/calendar';
-import { formatHours } from '../../rules/hours';
-import type { Employee } from '../../rules/roster';
-import { plannedHoursOf, readPlannedShift, type ScheduleWeek } from '../../rules/schedule';
+import { formatHours } from '../../rules/log/hours';
+import type { Employee } from '../../rules/people/roster';
+import { plannedHoursOf, readPlannedShift, type ScheduleWeek } from '../../rules/people/schedule';
+import { formatDay } from '../../rules/values/calendar';
 import { useAccount } from '../../state/account';
 import { SPACE } from '../../theme';
 

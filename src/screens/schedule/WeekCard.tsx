@@ -7,11 +7,11 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { noonOn } from '../../rules/calendar';
-import { formatHours } from '../../rules/hours';
-import type { Employee } from '../../rules/roster';
-import type { HoursPair, ScheduleDay, ScheduleWeek } from '../../rules/schedule';
-import { distinctNames } from '../../rules/suggestions';
+import { formatHours } from '../../rules/log/hours';
+import type { Employee } from '../../rules/people/roster';
+import type { HoursPair, ScheduleDay, ScheduleWeek } from '../../rules/people/schedule';
+import { noonOn } from '../../rules/values/calendar';
+import { distinctNames } from '../../rules/values/suggestions';
 import { COLUMN_WIDTH, SPACE, themed } from '../../theme';
 
 type Props = {

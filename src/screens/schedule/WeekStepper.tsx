@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
-import { daysAfter, noonOn } from '../../rules/calendar';
+import { daysAfter, noonOn } from '../../rules/values/calendar';
 
 export function weekName(monday: string): string {
   return `${format(noonOn(monday), 'd MMM')} – ${format(noonOn(daysAfter(monday, 6)), 'd MMM yyyy')}`;

@@ -1,13 +1,14 @@
 import { OutboxRunner } from '../../outbox/runner';
-import type { StoredAttachment } from '../../rules/log';
-import { mediaFileName } from '../../rules/mediaTypes';
-import type { User } from '../../rules/user';
+import type { User } from '../../rules/account/user';
+import type { StoredAttachment } from '../../rules/log/dailyLog';
+import { mediaFileName } from '../../rules/log/mediaTypes';
 import type { KeyValue } from '../../types/keyValue';
 import type { MediaFolder } from '../../types/mediaFolder';
 import type { Transport } from '../../types/transport';
 import { ServerApi } from '../api/serverApi';
 import { openAccountStore, type AccountStore } from '../store/accountStore';
-import type { StoreEnvironment } from '../store/storeContext';
+import type { StoreEnvironment } from '../store/storage/environment';
+import { MediaUpkeep } from './mediaUpkeep';
 import { refreshing } from './refresh';
 
 /** All that comes from the phone itself, or from whatever stands in for one. */
@@ -22,6 +23,9 @@ export type Credentials = { user: User; serverUrl: string; token?: string };
 /** One signed-in account: its store, its connection to the server, and the runner between them. */
 export type Account = AccountStore & {
   api: ServerApi;
+  media: MediaFolder;
+  files: MediaUpkeep;
+  newId(): string;
   runner: OutboxRunner;
   /** An address for showing or playing the file, which is downloaded first if only the server has it. */
   fetchMedia(attachment: StoredAttachment, onProgress?: (share: number) => void): Promise<string>;
@@ -40,7 +44,7 @@ export async function openAccount(device: Device, credentials: Credentials): Pro
   const store = await openAccountStore(storage, user, { ...device, media });
   const api = new ServerApi({ transport: device.createTransport(media), clock, serverUrl, token: () => token });
   const refresh = refreshing(api, store);
-  const runner = new OutboxRunner({ clock, api, storage: store.ledger, refresh, needsSignIn: !token, warn });
+  const runner = new OutboxRunner({ clock, api, storage: store.runnerStorage, refresh, needsSignIn: !token, warn });
   const stopWatchingProfile = store.profile.state.subscribe(({ unsent }, before) => {
     if (unsent !== before.unsent && Object.keys(unsent).length > 0) void runner.nudge();
   });
@@ -48,10 +52,13 @@ export async function openAccount(device: Device, credentials: Credentials): Pro
   return {
     ...store,
     api,
+    media,
+    files: new MediaUpkeep(media, store.fileCleanup),
+    newId: device.newId,
     runner,
     async fetchMedia(attachment, onProgress) {
-      const remoteKey = store.files.remoteKeyOf(attachment);
-      if (remoteKey && !(await store.ledger.hasFile(attachment)))
+      const remoteKey = store.uploads.remoteKeyOf(attachment);
+      if (remoteKey && !(await store.runnerStorage.hasFile(attachment)))
         await api.download(attachment, remoteKey, { onProgress });
       const uri = await media.uriOf(mediaFileName(attachment));
       if (!uri) throw new Error('This file is no longer on the phone, and never reached the server.');
@@ -64,7 +71,7 @@ export async function openAccount(device: Device, credentials: Credentials): Pro
     async close() {
       stopWatchingProfile();
       await runner.stop();
-      store.desk.stopAutosaving();
+      store.autosaves.cancelAll();
     },
   };
 }

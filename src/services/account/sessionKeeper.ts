@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
 import { messageOf } from '../../utils/messageOf';
-import { takingTurns } from '../../utils/turns';
+import { oneAtATime } from '../../utils/oneAtATime';
 import { ServerApi } from '../api/serverApi';
-import type { SessionRecord } from '../store/formats';
-import { readSession, writeSession } from '../store/sessionRecords';
+import type { SessionRecord } from '../store/storage/formats';
+import { readSession, writeSession } from '../store/storage/sessionRecords';
 import { openAccount, type Account, type Device } from './account';
 
 export type TokenVault = {
@@ -26,7 +26,7 @@ export type SignInFields = { email: string; password: string; serverUrl: string 
 /** Who is signed in. Only one account is ever open, and its runner has stopped before another's starts. */
 export class SessionKeeper {
   readonly state = createStore<Session>(() => ({ phase: 'starting' }));
-  private readonly inTurn = takingTurns();
+  private readonly inOrder = oneAtATime();
   private record?: SessionRecord;
   private tokenUnread = false;
   private connected = true;
@@ -43,7 +43,7 @@ export class SessionKeeper {
 
   /** Opens the last session without the network. */
   start(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.inOrder(async () => {
       try {
         this.record = await readSession(this.device.storage);
         if (!this.record?.signedIn) return this.showSignedOut();
@@ -60,7 +60,7 @@ export class SessionKeeper {
     const transport = this.device.createTransport(this.device.openMediaFolder('signed-out'));
     const { token, user } = await new ServerApi({ transport, clock, serverUrl }).signIn(email.trim(), password);
 
-    await this.inTurn(async () => {
+    await this.inOrder(async () => {
       const account = this.account();
       const renews = account && this.record?.user.id === user.id && this.record.serverUrl === serverUrl;
       if (!renews) await account?.logs.saveAll();
@@ -79,7 +79,7 @@ export class SessionKeeper {
 
   /** Keeps everything, unsent work included, for the account's next sign-in. Rejects if edits cannot be saved. */
   signOut(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.inOrder(async () => {
       const account = this.account();
       if (!account || !this.record) return;
       await account.logs.saveAll();
@@ -100,7 +100,7 @@ export class SessionKeeper {
 
   /** For a return to the foreground or a background run. Resolves when nothing more can be sent for now. */
   async wake(): Promise<void> {
-    await this.inTurn(async () => {
+    await this.inOrder(async () => {
       const token = this.tokenUnread && this.record && (await this.readToken(this.record));
       if (token) void this.account()?.renewToken(token);
     });

@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 
 import { SendError } from '../../outbox/sendError';
-import { errorReplySchema } from '../../rules/wire';
+import { errorReplySchema } from '../../rules/api/wire';
 import type { HttpReply } from '../../types/transport';
 import { parseJson } from '../../utils/parseJson';
 

@@ -1,8 +1,8 @@
 import type { Acknowledgement, CallOptions, Delivery, OutboxApi } from '../../outbox/ports';
-import { storedLogSchema, type Attachment, type StoredLog } from '../../rules/log';
-import { mediaFileName, mediaType } from '../../rules/mediaTypes';
-import { userSchema, type User, type UserChanges } from '../../rules/user';
-import * as wire from '../../rules/wire';
+import { userSchema, type User, type UserChanges } from '../../rules/account/user';
+import * as wire from '../../rules/api/wire';
+import { storedLogSchema, type Attachment, type StoredLog } from '../../rules/log/dailyLog';
+import { mediaFileName, mediaType } from '../../rules/log/mediaTypes';
 import type { Clock } from '../../types/clock';
 import type { HttpReply, JsonExchange, Transport } from '../../types/transport';
 import { errorFrom, readReply } from './readReply';

@@ -1,4 +1,4 @@
-import type { Entitlement } from '../../rules/user';
+import type { Entitlement } from '../../rules/account/user';
 
 export type ProductId = 'monthly' | 'yearly' | 'remove_ads';
 

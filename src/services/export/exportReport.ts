@@ -1,4 +1,4 @@
-import type { Attachment } from '../../rules/log';
+import type { Attachment } from '../../rules/log/dailyLog';
 import { reportOf } from '../../rules/report/content';
 import { reportFileName, type ReportFormat } from '../../rules/report/fileName';
 import { fitPhotos, photosByTurn, type PhotoLoader } from '../../rules/report/photos';

@@ -1,4 +1,4 @@
-import type { MediaKind } from '../../rules/vocabulary';
+import type { MediaKind } from '../../rules/log/vocabulary';
 
 /** A file fresh from the camera, the library or the microphone, still where the system left it. */
 export type Captured = { uri: string; kind: MediaKind; mimeType: string; durationSec?: number };

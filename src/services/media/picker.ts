@@ -6,7 +6,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 
-import { LIMITS } from '../../rules/limits';
+import { LIMITS } from '../../rules/values/limits';
 import { AccessDenied, type Captured, type PickSource } from './captured';
 
 const LAUNCHERS: Record<PickSource, () => Promise<ImagePickerResult>> = {

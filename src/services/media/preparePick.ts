@@ -1,5 +1,5 @@
-import { LIMITS } from '../../rules/limits';
-import { mediaExtension } from '../../rules/mediaTypes';
+import { mediaExtension } from '../../rules/log/mediaTypes';
+import { LIMITS } from '../../rules/values/limits';
 import type { Captured } from './captured';
 import { discardFile, fileSize } from './localFiles';
 import { reducePhoto } from './reducePhoto';

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { LIMITS } from '../../rules/limits';
+import { LIMITS } from '../../rules/values/limits';
 import { setKeepAwake } from '../device/keepAwake';
 import type { Captured } from './captured';
 import { openMicrophone } from './microphone';

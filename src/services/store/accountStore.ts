@@ -1,79 +1,107 @@
-import type { User } from '../../rules/user';
+import type { OutboxStorage } from '../../outbox/ports';
+import type { User } from '../../rules/account/user';
 import type { KeyValue } from '../../types/keyValue';
-import { takingTurns } from '../../utils/turns';
-import { Catalog } from './catalog';
-import { FiledLogs } from './filedLogs';
-import { Housekeeping } from './housekeeping';
-import { Logbook } from './logbook';
-import { LogDesk } from './logDesk';
-import { LogFiles } from './logFiles';
-import type { LogParts } from './logParts';
-import { OutboxChoices } from './outboxChoices';
-import { OutboxLedger } from './outboxLedger';
-import { OutboxQueue } from './outboxQueue';
-import { Profile } from './profile';
-import { Receipts } from './receipts';
-import { Records } from './records';
-import { Roster } from './roster';
-import { Schedule } from './schedule';
-import { ServerChanges } from './serverChanges';
-import type { StoreContext, StoreEnvironment } from './storeContext';
-import { WorkingCopies } from './workingCopies';
+import { Attachments } from './logs/attachments';
+import { AutosaveTimers } from './logs/autosaveTimers';
+import { FileCleanup } from './logs/fileCleanup';
+import { LogActions } from './logs/logActions';
+import { LogCleanup } from './logs/logCleanup';
+import { LogList } from './logs/logList';
+import { OpenLogs } from './logs/openLogs';
+import { ServerCopies } from './logs/serverCopies';
+import { Uploads } from './logs/uploads';
+import { WorkingCopies } from './logs/workingCopies';
+import { OutboxChoices } from './outbox/outboxChoices';
+import { OutboxQueue } from './outbox/outboxQueue';
+import { Receipts } from './outbox/receipts';
+import { RunnerStorage } from './outbox/runnerStorage';
+import { Profile } from './people/profile';
+import { Roster } from './people/roster';
+import { Schedule } from './people/schedule';
+import { ServerChanges } from './pull/serverChanges';
+import type { StoreEnvironment } from './storage/environment';
+import { Records } from './storage/records';
+import { LockKeeper } from './storage/writeLock';
 
-export type AccountStore = Pick<LogParts, 'catalog' | 'desk' | 'files' | 'queue' | 'media' | 'newId'> & {
-  logs: Logbook;
-  outbox: OutboxChoices;
-  ledger: OutboxLedger;
-  receipts: Receipts;
-  roster: Roster;
-  schedule: Schedule;
-  profile: Profile;
-  serverChanges: ServerChanges;
-  damaged: Records['damaged'];
-};
+// Builds the store's parts, each of which lists what it touches as its `Needs`, and says what outsiders may call.
 
-/** Opens all that the phone holds for one account. It reads unsent work and the index, never the filed logs. */
-export async function openAccountStore(
-  storage: KeyValue,
-  user: User,
-  environment: StoreEnvironment,
-): Promise<AccountStore> {
+async function assemble(storage: KeyValue, user: User, environment: StoreEnvironment) {
+  const { clock, warn } = environment;
+  const keeper = new LockKeeper();
   const records = await Records.open(storage, `account/${user.id}/`);
-  const context: StoreContext = { ...environment, records, inTurn: takingTurns() };
+  const basics = { ...environment, records };
 
-  const [copies, queue, filed, roster, profile, receipts] = await Promise.all([
+  const [copies, queue, serverCopies, roster, profile, receipts] = await Promise.all([
     WorkingCopies.open(records),
-    OutboxQueue.open(context),
-    FiledLogs.open(context),
-    Roster.open(context),
-    Profile.open(context, user),
-    Receipts.open(context),
+    OutboxQueue.open(basics),
+    keeper.run((lock) => ServerCopies.open(lock, basics)),
+    Roster.open(basics),
+    Profile.open(records, user),
+    Receipts.open(basics),
   ]);
-  const shelves = { copies, queue, filed };
-  const catalog = new Catalog(shelves);
-  const files = await LogFiles.open(context, shelves);
-  const housekeeping = new Housekeeping(context, shelves, catalog, files);
-  const desk = new LogDesk(context, shelves, catalog, files, (logId) => logs.save(logId));
-  const parts: LogParts = { ...context, ...shelves, catalog, files, housekeeping, desk };
-  const logs: Logbook = new Logbook(parts, profile);
-  const serverChanges = await ServerChanges.open(parts, roster);
-  await housekeeping.finishInterrupted().catch(environment.warn);
+  const uploads = await Uploads.open(basics);
+  const stored = { ...basics, copies, queue, serverCopies, roster, profile, receipts, uploads };
+
+  const logList = new LogList(stored);
+  const fileCleanup = new FileCleanup(stored);
+  const logCleanup = new LogCleanup({ ...stored, logList, fileCleanup });
+  const autosaves = new AutosaveTimers(clock, (logId) => void logs.save(logId).catch(warn));
+  const openLogs = new OpenLogs({ ...stored, logList, fileCleanup, autosaves });
+  const parts = { ...stored, logList, fileCleanup, logCleanup, openLogs };
+
+  const serverChanges = await ServerChanges.open(parts);
+  await keeper.run((lock) => logCleanup.finishInterrupted(lock)).catch(warn);
+
+  const logs = {
+    ...keeper.expose(openLogs, { free: ['create', 'edit'], locked: ['open', 'read'] }),
+    ...keeper.expose(new LogActions(parts), { locked: ['close', 'save', 'between', 'submit', 'email', 'remove'] }),
+    ...keeper.expose(new Attachments(parts), { locked: ['attach', 'detach'] }),
+    async saveAll(): Promise<void> {
+      await Promise.all(copies.unsavedLogIds().map((logId) => logs.save(logId)));
+    },
+  };
+
+  const runnerStorage: OutboxStorage = {
+    ...keeper.expose(new RunnerStorage(parts), {
+      free: ['items', 'onItemsChanged', 'awaitsItsLog', 'filesOf', 'hasFile'],
+      locked: ['recordProgress', 'dispatch', 'complete', 'tidy'],
+    }),
+    ...keeper.expose(uploads, { free: ['markNotOnServer'] }),
+    markUploaded(attachment, remoteKey) {
+      uploads.markUploaded(attachment, remoteKey);
+      return keeper.run((lock) => uploads.save(lock, attachment, remoteKey));
+    },
+  };
 
   return {
-    catalog,
-    desk,
-    files,
-    queue,
-    media: context.media,
-    newId: context.newId,
     logs,
-    outbox: new OutboxChoices(parts, serverChanges),
-    ledger: new OutboxLedger(parts, receipts),
-    receipts,
-    roster,
-    schedule: new Schedule(context),
-    profile,
-    serverChanges,
+    runnerStorage,
+    outbox: keeper.expose(new OutboxChoices({ ...parts, serverChanges }), {
+      free: ['formToSend'],
+      locked: ['retry', 'cancel', 'sendWithout', 'keepMine', 'takeOther'],
+    }),
+    logList: keeper.expose(logList, { free: ['state', 'summary', 'duplicateOf'] }),
+    openLogs: keeper.expose(openLogs, { free: ['state', 'form'] }),
+    autosaves: keeper.expose(autosaves, { free: ['cancelAll'] }),
+    uploads: keeper.expose(uploads, { free: ['remoteKeyOf'] }),
+    fileCleanup: keeper.expose(fileCleanup, {
+      free: ['deliveredFiles'],
+      locked: ['removeStrays', 'removeUnlessUnsent'],
+    }),
+    queue: keeper.expose(queue, { free: ['state', 'items', 'of', 'submissionsIn'] }),
+    receipts: keeper.expose(receipts, { free: ['state'] }),
+    serverChanges: keeper.expose(serverChanges, { free: ['cursor', 'nextToCatchUp'], locked: ['apply'] }),
+    roster: keeper.expose(roster, { free: ['state'], locked: ['save'] }),
+    schedule: keeper.expose(new Schedule(records), { free: ['state'], locked: ['load', 'set', 'clear'] }),
+    profile: keeper.expose(profile, { free: ['state', 'user', 'preferences'], locked: ['change', 'prefer', 'accept'] }),
     damaged: records.damaged,
   };
+}
+
+/** No call waits on the network. One that the user makes rejects with a message fit to show. */
+export type AccountStore = Awaited<ReturnType<typeof assemble>>;
+
+/** Opens all that the phone holds for one account. It reads unsent work and the index, never the server's copies. */
+export function openAccountStore(storage: KeyValue, user: User, environment: StoreEnvironment): Promise<AccountStore> {
+  return assemble(storage, user, environment);
 }

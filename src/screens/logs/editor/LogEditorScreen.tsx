@@ -5,7 +5,7 @@ import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } fr
 import { EmptyState } from '../../../components/EmptyState';
 import { showFailure } from '../../../components/overlay/toasts';
 import { Page } from '../../../components/Page';
-import { tidyName } from '../../../rules/names';
+import { tidyName } from '../../../rules/values/names';
 import { useAccount } from '../../../state/account';
 import { useLogSummary, useOpenLog } from '../../../state/logs';
 import type { StackParams } from '../../../types/routes';

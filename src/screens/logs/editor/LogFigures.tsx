@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { FigureStrip } from '../../../components/FigureStrip';
-import { formFigures } from '../../../rules/formFigures';
-import { formatHours } from '../../../rules/hours';
+import { formFigures } from '../../../rules/form/formFigures';
+import { formatHours } from '../../../rules/log/hours';
 import { useForm } from './editorContext';
 
 export function LogFigures(): ReactElement | null {

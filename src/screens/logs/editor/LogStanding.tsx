@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StatusChip } from '../../../components/StatusChip';
 import { Text } from '../../../components/Text';
-import type { LogStatus } from '../../../rules/vocabulary';
+import type { LogStatus } from '../../../rules/log/vocabulary';
 import { CONSTANT_INKS } from '../../../theme';
 
 type Props = { status: LogStatus; revision: number };

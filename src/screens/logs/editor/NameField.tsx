@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
-import { distinctNames, suggestNames } from '../../../rules/suggestions';
+import { distinctNames, suggestNames } from '../../../rules/values/suggestions';
 import { useLogSummaries, type LogSummary } from '../../../state/logs';
 import { SPACE } from '../../../theme';
 import { useEditor } from './editorContext';

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { PAGE_CONTENT } from '../../../components/column';
 import { FormScroll } from '../../../components/FormScroll';
-import type { RowSection } from '../../../rules/formReview';
+import type { RowSection } from '../../../rules/form/formReview';
 import { SPACE } from '../../../theme';
 import { useEditor, useForm, useView } from './editorContext';
 import { LogFigures } from './LogFigures';

@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { COLUMN } from '../../../components/column';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
-import { FORM_SECTIONS, SECTION_NAMES } from '../../../rules/problemPlaces';
+import { FORM_SECTIONS, SECTION_NAMES } from '../../../rules/form/problemPlaces';
 import { SPACE, themed } from '../../../theme';
 import { useEditor, useView } from './editorContext';
 import { useCramped } from './useCramped';

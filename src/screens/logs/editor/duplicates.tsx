@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { askToConfirm } from '../../../components/overlay/dialogs';
 import { showFailure } from '../../../components/overlay/toasts';
-import { holdsNothing } from '../../../rules/formFigures';
+import { holdsNothing } from '../../../rules/form/formFigures';
 import { useAccount } from '../../../state/account';
 import { useLogSummaries, useLogSummary, type LogSummary } from '../../../state/logs';
 import { dayAndShift, siteName } from '../logNames';
@@ -16,10 +16,10 @@ const PROMPT_DELAY_MS = 400;
 
 /** The other log of this site, date and shift. */
 export function useDuplicate(): LogSummary | undefined {
-  const { catalog } = useAccount();
+  const { logList } = useAccount();
   const { logId } = useEditor();
   useLogSummaries();
-  return useForm((form) => catalog.duplicateOf(logId, form));
+  return useForm((form) => logList.duplicateOf(logId, form));
 }
 
 function describe(log: LogSummary): string {

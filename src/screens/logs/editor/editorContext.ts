@@ -2,10 +2,10 @@ import { createContext, useContext } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { showFailure } from '../../../components/overlay/toasts';
-import type { FormSection, RowSection } from '../../../rules/formReview';
-import type { LogForm } from '../../../rules/logForm';
-import { findRow, type RowOf } from '../../../rules/rowEditing';
-import type { Account } from '../../../state/account';
+import type { FormSection, RowSection } from '../../../rules/form/formReview';
+import type { LogForm } from '../../../rules/form/logForm';
+import { findRow, type RowOf } from '../../../rules/form/rowEditing';
+import type { ScreenAccount } from '../../../state/account';
 import { useLogForm } from '../../../state/logs';
 
 export type Place = { section: FormSection; rowId?: string; field?: string };
@@ -34,7 +34,7 @@ export type Editor = {
   goTo: (place: Place) => void;
 };
 
-export function createEditor({ desk, logs }: Account, logId: string, section: FormSection): Editor {
+export function createEditor({ openLogs, logs }: ScreenAccount, logId: string, section: FormSection): Editor {
   const view = createStore<EditorView>(() => ({
     section,
     reviewed: false,
@@ -45,7 +45,7 @@ export function createEditor({ desk, logs }: Account, logId: string, section: Fo
   return {
     logId,
     view,
-    form: () => desk.form(logId),
+    form: () => openLogs.form(logId),
     edit(change) {
       try {
         logs.edit(logId, change);

@@ -1,5 +1,5 @@
 import { hideToast, showToast, useToast, type ToastContent } from '../../../components/overlay/toasts';
-import type { LogForm } from '../../../rules/logForm';
+import type { LogForm } from '../../../rules/form/logForm';
 import type { Editor } from './editorContext';
 
 type Undo = (form: LogForm) => LogForm;

@@ -1,6 +1,6 @@
 import { showToast } from '../../../components/overlay/toasts';
-import { rowLimitProblem } from '../../../rules/formReview';
-import { withRow, type RowOf } from '../../../rules/rowEditing';
+import { rowLimitProblem } from '../../../rules/form/formReview';
+import { withRow, type RowOf } from '../../../rules/form/rowEditing';
 import { useEditor } from './editorContext';
 
 /** Adds a row at the end of its section and puts the cursor in that field of it, unless the section is full. */

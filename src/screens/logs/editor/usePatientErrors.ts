@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { FieldErrors } from '../../../rules/formRows';
+import type { FieldErrors } from '../../../rules/form/formRows';
 import { useView } from './editorContext';
 
 const TYPING_PAUSE_MS = 1000;

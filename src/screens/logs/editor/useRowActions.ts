@@ -1,5 +1,5 @@
-import type { RowSection } from '../../../rules/formReview';
-import { changeRow, findRow, rowsOf, withoutRow, withRow, type RowOf } from '../../../rules/rowEditing';
+import type { RowSection } from '../../../rules/form/formReview';
+import { changeRow, findRow, rowsOf, withoutRow, withRow, type RowOf } from '../../../rules/form/rowEditing';
 import { useEditor } from './editorContext';
 import { offerUndoOfRemoval } from './undo';
 

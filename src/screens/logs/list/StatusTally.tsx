@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../../components/Card';
 import { Tappable } from '../../../components/Tappable';
 import { Text, type Ink } from '../../../components/Text';
-import { LOG_STATUS_NAMES, LOG_STATUSES, type LogStatus } from '../../../rules/vocabulary';
+import { LOG_STATUS_NAMES, LOG_STATUSES, type LogStatus } from '../../../rules/log/vocabulary';
 import { RADIUS, SPACE, themed } from '../../../theme';
 
 const CALLS_FOR_ATTENTION: Partial<Record<LogStatus, Ink>> = { queued: 'warning', failed: 'danger' };

@@ -4,7 +4,7 @@ import { ActivityIndicator, Image, useWindowDimensions, View } from 'react-nativ
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
-import type { StoredAttachment } from '../../../rules/log';
+import type { StoredAttachment } from '../../../rules/log/dailyLog';
 import { useOpenedMedia } from '../../../state/media';
 import { RADIUS, themed, usePalette } from '../../../theme';
 import { AudioPlayer } from './AudioPlayer';

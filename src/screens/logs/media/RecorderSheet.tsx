@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
-import { LIMITS } from '../../../rules/limits';
+import { LIMITS } from '../../../rules/values/limits';
 import type { RecordingEnd } from '../../../state/media';
 import { MediaPlayer } from './MediaPlayer';
 import { Stopwatch } from './Stopwatch';

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { askToConfirm } from '../../../components/overlay/dialogs';
-import { LIMITS } from '../../../rules/limits';
+import { LIMITS } from '../../../rules/values/limits';
 import { useAccount } from '../../../state/account';
 import { captureInto, scantSpace, type CaptureTarget } from '../../../state/capture';
 import type { PickSource } from '../../../state/media';
@@ -28,7 +28,7 @@ export function useCapture(logId: string): Capture {
     running.current = true;
     setBusyWith(source);
     try {
-      if (target.newIssue && account.desk.form(logId)?.issues.length === LIMITS.issues) {
+      if (target.newIssue && account.openLogs.form(logId)?.issues.length === LIMITS.issues) {
         throw new Error(`A log can have at most ${LIMITS.issues} issues.`);
       }
       if (source === 'video' && !(await hasRoomOrConsent())) return false;

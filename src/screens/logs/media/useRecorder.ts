@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { askToConfirm } from '../../../components/overlay/dialogs';
-import type { Attachment } from '../../../rules/log';
+import type { Attachment } from '../../../rules/log/dailyLog';
 import { useAccount } from '../../../state/account';
 import {
   discardFile,

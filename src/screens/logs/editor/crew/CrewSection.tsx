@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../../../components/Button';
 import { ButtonRow } from '../../../../components/ButtonRow';
 import { EmptyState } from '../../../../components/EmptyState';
-import type { CrewRow, LogForm } from '../../../../rules/logForm';
+import type { CrewRow, LogForm } from '../../../../rules/form/logForm';
 import { useEditor, useForm } from '../editorContext';
 import { RowList } from '../RowList';
 import { withdrawUndo } from '../undo';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Card } from '../../../../components/Card';
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
-import type { Employee } from '../../../../rules/roster';
-import { SHIFT_NAMES } from '../../../../rules/vocabulary';
+import { SHIFT_NAMES } from '../../../../rules/log/vocabulary';
+import type { Employee } from '../../../../rules/people/roster';
 import { SPACE, themed } from '../../../../theme';
 
 export type Choose = (employeeIds: readonly string[], on: boolean) => void;

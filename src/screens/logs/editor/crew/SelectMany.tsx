@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Pill } from '../../../../components/Pill';
 import { Row } from '../../../../components/Row';
-import type { Employee } from '../../../../rules/roster';
-import { SHIFT_NAMES, type Shift } from '../../../../rules/vocabulary';
+import { SHIFT_NAMES, type Shift } from '../../../../rules/log/vocabulary';
+import type { Employee } from '../../../../rules/people/roster';
 import { SPACE } from '../../../../theme';
 import type { Choose } from './PickerRow';
 

@@ -6,9 +6,9 @@ import { FieldError } from '../../../../components/FieldError';
 import { Row } from '../../../../components/Row';
 import { Text } from '../../../../components/Text';
 import { TextField } from '../../../../components/TextField';
-import { STEP_MINUTES, stepTime, tidyTime, type CrewTimes, type TimeField } from '../../../../rules/crewEditing';
-import type { FieldErrors } from '../../../../rules/formRows';
-import { TIME_FIELD_NAMES } from '../../../../rules/problemPlaces';
+import { STEP_MINUTES, stepTime, tidyTime, type CrewTimes, type TimeField } from '../../../../rules/form/crewEditing';
+import type { FieldErrors } from '../../../../rules/form/formRows';
+import { TIME_FIELD_NAMES } from '../../../../rules/form/problemPlaces';
 import { SPACE } from '../../../../theme';
 import { useWantedField } from '../useWantedField';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { TextField, type TextFieldProps } from '../../../../components/TextField';
-import { logDetailsSchema } from '../../../../rules/log';
-import { tidyName } from '../../../../rules/names';
+import { logDetailsSchema } from '../../../../rules/log/dailyLog';
+import { tidyName } from '../../../../rules/values/names';
 import type { LogSummary } from '../../../../state/logs';
 import { useEditor, useForm } from '../editorContext';
 import { NameField } from '../NameField';

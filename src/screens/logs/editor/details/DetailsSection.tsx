@@ -6,7 +6,7 @@ import { PAGE_CONTENT } from '../../../../components/column';
 import { DateField } from '../../../../components/DateField';
 import { FormScroll } from '../../../../components/FormScroll';
 import { Pills } from '../../../../components/Pills';
-import { SHIFT_NAMES, SHIFTS } from '../../../../rules/vocabulary';
+import { SHIFT_NAMES, SHIFTS } from '../../../../rules/log/vocabulary';
 import { useLogSummary } from '../../../../state/logs';
 import { SPACE } from '../../../../theme';
 import { LogFailure } from '../../../outbox/LogFailure';

@@ -5,7 +5,7 @@ import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { showFailure } from '../../../../components/overlay/toasts';
 import { Text } from '../../../../components/Text';
-import { findPrecedent, startFrom, undoStart, type ShiftPrecedent } from '../../../../rules/lastShift';
+import { findPrecedent, startFrom, undoStart, type ShiftPrecedent } from '../../../../rules/form/lastShift';
 import { useAccount } from '../../../../state/account';
 import { useLogSummaries, useLogSummary, type LogSummary } from '../../../../state/logs';
 import { dayAndShift, shiftName, siteName } from '../../logNames';

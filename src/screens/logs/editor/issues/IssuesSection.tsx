@@ -4,7 +4,7 @@ import { Button } from '../../../../components/Button';
 import { ButtonRow } from '../../../../components/ButtonRow';
 import { EmptyState } from '../../../../components/EmptyState';
 import { SectionTitle } from '../../../../components/SectionTitle';
-import { blankIssue } from '../../../../rules/blankIssue';
+import { blankIssue } from '../../../../rules/form/logForm';
 import { systemClock } from '../../../../services/clock';
 import { useAccount } from '../../../../state/account';
 import { useCapture } from '../../media/useCapture';

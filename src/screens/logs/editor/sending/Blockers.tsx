@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../../components/Icon';
 import { Tappable } from '../../../../components/Tappable';
 import { Text } from '../../../../components/Text';
-import type { PlacedProblem } from '../../../../rules/problemPlaces';
+import type { PlacedProblem } from '../../../../rules/form/problemPlaces';
 import { RADIUS, SPACE, themed } from '../../../../theme';
 import { plural } from '../../../../utils/plural';
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../../../../components/Row';
 import { Text } from '../../../../components/Text';
-import { formMineralTotals } from '../../../../rules/formFigures';
-import type { LogForm } from '../../../../rules/logForm';
-import { formatQuantity } from '../../../../rules/quantity';
-import { UNIT_NAMES } from '../../../../rules/vocabulary';
+import { formMineralTotals } from '../../../../rules/form/formFigures';
+import type { LogForm } from '../../../../rules/form/logForm';
+import { formatQuantity } from '../../../../rules/log/quantity';
+import { UNIT_NAMES } from '../../../../rules/log/vocabulary';
 import { SPACE } from '../../../../theme';
 
 /** What was mined, and which carried-over minerals stay out for want of a quantity. */

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { tell } from '../../../../components/overlay/dialogs';
 import { showToast } from '../../../../components/overlay/toasts';
-import { defaultSubject } from '../../../../rules/email';
+import { defaultSubject } from '../../../../rules/email/email';
 import { useAccount } from '../../../../state/account';
 import { messageOf } from '../../../../utils/messageOf';
 import { useEditor } from '../editorContext';

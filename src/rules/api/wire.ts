@@ -1,0 +1,74 @@
+import * as z from 'zod';
+
+import { userSchema } from '../account/user';
+import { storedLogSchema } from '../log/dailyLog';
+import { idSchema, instantSchema } from '../values/fields';
+
+// The server's replies. The phone takes nothing else for an answer, since captive portals answer too.
+
+export const ERROR_STATUSES = {
+  unauthorized: 401,
+  not_found: 404,
+  revision_conflict: 409,
+  duplicate_log: 409,
+  deleted: 409,
+  too_large: 413,
+  invalid: 422,
+  media_missing: 422,
+  rate_limited: 429,
+  unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export const errorReplySchema = z.object({
+  error: z.object({
+    code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
+    message: z.string(),
+    /** With `revision_conflict` and `duplicate_log`: the log that stands in the way. */
+    current: storedLogSchema.optional(),
+    /** With `deleted`: the last revision that the server held, or 0. */
+    revision: z.int().optional(),
+    /** With `media_missing`. */
+    attachmentIds: z.array(idSchema).optional(),
+  }),
+});
+
+/** The query of `PUT /logs/:id`: what the phone has seen, and what the user chose to overwrite. */
+export const writeTermsSchema = z.object({
+  /** The newest revision that the phone knows the server to hold, 0 for none. A newer one there is a conflict. */
+  base: z.coerce.number().int().nonnegative().optional(),
+  /** Bring a deleted log back, if `base` is the revision at which it was deleted. */
+  restore: z.literal('true').optional(),
+  /** Take the site, date and shift from this other log, if it is still at `replacesRevision`. */
+  replaces: idSchema.optional(),
+  replacesRevision: z.coerce.number().int().positive().optional(),
+});
+
+export const okReplySchema = z.object({ ok: z.literal(true) });
+export const signInReplySchema = z.object({ token: z.string().min(1), user: userSchema });
+export const uploadReplySchema = z.object({ remoteKey: z.string().min(1), attachmentId: idSchema, sizeBytes: z.int() });
+export const writeReplySchema = z.object({ id: idSchema, revision: z.int(), receivedAt: instantSchema });
+export const deleteReplySchema = z.object({ id: idSchema, deleted: z.literal(true) });
+
+export const emailReplySchema = z.object({
+  id: idSchema,
+  delivery: z.enum(['smtp', 'folder']),
+  rejected: z.array(z.string()),
+});
+
+export const changesReplySchema = z.object({
+  logs: z.array(storedLogSchema),
+  deleted: z.array(idSchema),
+  cursor: z.string(),
+  more: z.boolean(),
+});
+
+export type ErrorDetails = z.infer<typeof errorReplySchema>['error'];
+export type WriteTerms = z.infer<typeof writeTermsSchema>;
+export type SignInReply = z.infer<typeof signInReplySchema>;
+export type UploadReply = z.infer<typeof uploadReplySchema>;
+export type WriteReply = z.infer<typeof writeReplySchema>;
+export type DeleteReply = z.infer<typeof deleteReplySchema>;
+export type EmailReply = z.infer<typeof emailReplySchema>;
+export type ChangesReply = z.infer<typeof changesReplySchema>;

@@ -1,0 +1,56 @@
+import * as z from 'zod';
+
+import { draftLogSchema } from '../log/dailyLog';
+import { idSchema, listOf, requiredText } from '../values/fields';
+import { LIMITS } from '../values/limits';
+import { tidyName } from '../values/names';
+
+export const addressSchema = z
+  .email({
+    // What browsers accept in an email field: no spaces, commas, quotes or line breaks.
+    pattern: z.regexes.html5Email,
+    error: ({ input }) => `"${String(input).slice(0, 80)}" is not an email address`,
+    abort: true,
+  })
+  .max(254)
+  .regex(/@.+\./, { error: ({ input }) => `"${String(input)}" lacks its ending, such as .com` });
+
+export const recipientsSchema = listOf(addressSchema, 'recipients', LIMITS.recipients);
+
+export const emailOptionsSchema = z.object({
+  recipients: recipientsSchema.min(1, 'Add at least one recipient'),
+  subject: requiredText('Subject', LIMITS.subjectLength),
+  attachFiles: z.boolean(),
+});
+
+export const emailRequestSchema = emailOptionsSchema.extend({
+  id: idSchema,
+  logId: idSchema,
+  draft: draftLogSchema.optional(),
+});
+
+export type EmailOptions = z.infer<typeof emailOptionsSchema>;
+export type EmailRequest = z.infer<typeof emailRequestSchema>;
+
+export function defaultSubject({ site, date }: { site: string; date: string }): string {
+  return ['Daily log', tidyName(site), date].filter(Boolean).join(' – ');
+}
+
+// "Ruiz, Ana" <ana@mine.example>, as mail programs copy an address.
+const NAMED_ADDRESS = /(?:"[^"]*"\s*|[^,;\n<>@"]*)<([^<>\s]+)>/g;
+
+/** Splits typed or pasted text on commas, semicolons, spaces and line breaks, and drops repeats. */
+export function splitRecipients(text: string): { addresses: string[]; rejected: string[] } {
+  const words = text
+    .normalize('NFKC')
+    .replace(/[^,;\s]+@[^,;\s]+/g, (word) => (word.includes('<') ? word : `${word},`))
+    .replace(NAMED_ADDRESS, ',$1,')
+    .split(/[,;\s]+/)
+    .map((word) => tidyName(word).replace(/^mailto:|^['"]|['".]$/gi, ''))
+    .filter(Boolean);
+  const isAddress = (word: string): boolean => addressSchema.safeParse(word).success;
+  return {
+    addresses: [...new Set(words.filter(isAddress).map((word) => word.toLowerCase()))],
+    rejected: words.filter((word) => !isAddress(word)),
+  };
+}

@@ -1,0 +1,79 @@
+import { EMPTY_LOG_MESSAGE, logDetailsSchema, OVERLAP_MESSAGE, type DraftLog, type LogContent } from '../log/dailyLog';
+import { overlappingRows } from '../log/hours';
+import { LIMITS } from '../values/limits';
+import { tidyName } from '../values/names';
+import { readCrewRow, readIssueRow, readMineralRow, readWith, textOrAbsent, type RowReading } from './formRows';
+import type { LogForm } from './logForm';
+
+export type RowSection = 'crew' | 'minerals' | 'issues';
+export type FormSection = 'details' | RowSection;
+
+/** Something that blocks Submit, and where to find it. */
+export type FormProblem = { section: FormSection; rowId?: string; field?: string; message: string };
+
+export type FormReview = {
+  /** The rows that are whole. With no problems, this is the log that Submit sends. */
+  content: LogContent;
+  problems: FormProblem[];
+};
+
+export function rowLimitProblem(section: RowSection, rowCount: number): string | undefined {
+  return rowCount > LIMITS[section] ? `A log can have at most ${LIMITS[section]} rows of ${section}` : undefined;
+}
+
+export function reviewForm(form: LogForm): FormReview {
+  const problems: FormProblem[] = [];
+
+  function note(section: FormSection, { errors }: RowReading<unknown>, rowId?: string): void {
+    for (const [field, message] of Object.entries(errors)) {
+      if (message) problems.push({ section, rowId, field, message });
+    }
+  }
+
+  function entriesOf<Row extends { id: string }, Entry>(
+    section: RowSection,
+    rows: readonly Row[],
+    read: (row: Row) => RowReading<Entry>,
+  ): Entry[] {
+    const entries = rows.flatMap((row) => {
+      const reading = read(row);
+      note(section, reading, row.id);
+      return reading.entry ? [reading.entry] : [];
+    });
+    const message = rowLimitProblem(section, entries.length);
+    if (message) problems.push({ section, message });
+    return entries;
+  }
+
+  const details = {
+    date: form.date,
+    site: tidyName(form.site),
+    shift: form.shift,
+    conditions: textOrAbsent(form.conditions),
+    notes: textOrAbsent(form.notes),
+  };
+  note('details', readWith(logDetailsSchema, details));
+
+  const crew = entriesOf('crew', form.crew, readCrewRow);
+  for (const position of overlappingRows(crew)) {
+    note('crew', { errors: { hours: OVERLAP_MESSAGE } }, crew[position]?.id);
+  }
+  const minerals = entriesOf('minerals', form.minerals, (row) => readMineralRow(row, form.decimalMark));
+  const issues = entriesOf('issues', form.issues, readIssueRow);
+
+  if (crew.length + minerals.length + issues.length === 0 && !problems.some((problem) => problem.rowId)) {
+    problems.push({ section: 'crew', message: EMPTY_LOG_MESSAGE });
+  }
+  return { content: { ...details, crew, minerals, issues }, problems };
+}
+
+/** The form as a report shows it before Submit. Evidence is kept even where its issue has no title yet. */
+export function draftLogOf(form: LogForm, identity: { id: string; revision: number }): DraftLog {
+  const issues = form.issues.map((row) =>
+    tidyName(row.title) === '' && readIssueRow(row).errors.title ? { ...row, title: 'Untitled issue' } : row,
+  );
+  const { content, problems } = reviewForm({ ...form, issues });
+  const leftOut = problems.filter((problem) => problem.rowId && problem.message !== OVERLAP_MESSAGE);
+  const unfinishedRows = new Set(leftOut.map((problem) => problem.rowId)).size;
+  return { ...identity, ...content, unfinishedRows: unfinishedRows || undefined };
+}

@@ -1,0 +1,83 @@
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+
+import { readWith, type RowReading } from '../form/formRows';
+import { hoursProblem, workedHours, type TimeSpan, type WorkedSpan } from '../log/hours';
+import { daysAfter, localDay, noonOn } from '../values/calendar';
+import { parseTime } from '../values/clockTime';
+import { shiftKey, tidyName } from '../values/names';
+import { plannedShiftSchema, type PlannedShift } from './roster';
+
+export type LoggedShift = { date: string; crew: readonly (WorkedSpan & { employeeId: string })[] };
+export type HoursPair = { plannedHours: number; actualHours: number };
+export type ScheduleDay = HoursPair & { date: string; planned?: PlannedShift };
+export type ScheduleWeek = HoursPair & { days: ScheduleDay[] };
+
+export function mondayOf(day: string): string {
+  return localDay(startOfISOWeek(noonOn(day)));
+}
+
+export function daysOfWeek(monday: string): string[] {
+  return Array.from({ length: 7 }, (_, offset) => daysAfter(monday, offset));
+}
+
+/** A plan has no break, so its hours include any that will be taken. */
+export function plannedHoursOf(span: TimeSpan): number {
+  return workedHours({ ...span, breakMinutes: 0 });
+}
+
+export function addHours(pairs: readonly HoursPair[]): HoursPair {
+  return {
+    plannedHours: pairs.reduce((sum, pair) => sum + pair.plannedHours, 0),
+    actualHours: pairs.reduce((sum, pair) => sum + pair.actualHours, 0),
+  };
+}
+
+/** A draft may duplicate another log's site, date and shift. Someone who is on both counts in the later of `logs` only. */
+export function withoutRepeatedCrew(logs: readonly (LoggedShift & { site: string; shift: string })[]): LoggedShift[] {
+  const countedIn = new Map<string, LoggedShift>();
+  for (const log of logs) {
+    const slot = shiftKey(log);
+    for (const { employeeId } of log.crew) countedIn.set(employeeId + slot, log);
+  }
+  return logs.map((log) => {
+    const slot = shiftKey(log);
+    return { date: log.date, crew: log.crew.filter(({ employeeId }) => countedIn.get(employeeId + slot) === log) };
+  });
+}
+
+/** Gives any employee's week. A plan or a log counts on its own date, the day on which the shift started. */
+export function weekLookup(
+  dates: readonly string[],
+  plans: readonly PlannedShift[],
+  logs: readonly LoggedShift[],
+): (employeeId: string) => ScheduleWeek {
+  const planOn = new Map(plans.map((plan) => [plan.employeeId + plan.date, plan]));
+  const workedOn = new Map<string, number>();
+  for (const { date, crew } of logs) {
+    for (const entry of crew) {
+      const key = entry.employeeId + date;
+      workedOn.set(key, (workedOn.get(key) ?? 0) + workedHours(entry));
+    }
+  }
+
+  return (employeeId) => {
+    const days = dates.map((date) => {
+      const planned = planOn.get(employeeId + date);
+      const actualHours = workedOn.get(employeeId + date) ?? 0;
+      return { date, planned, plannedHours: planned ? plannedHoursOf(planned) : 0, actualHours };
+    });
+    return { days, ...addHours(days) };
+  };
+}
+
+/** Reads a shift as typed. An error under `hours` is about both times together. */
+export function readPlannedShift(typed: Required<PlannedShift>): RowReading<PlannedShift> {
+  const start = parseTime(typed.start);
+  const end = parseTime(typed.end);
+  if (start.value === undefined || end.value === undefined) return { errors: { start: start.error, end: end.error } };
+
+  const span = { start: start.value, end: end.value };
+  const hours = hoursProblem({ ...span, breakMinutes: 0 });
+  if (hours) return { errors: { hours } };
+  return readWith(plannedShiftSchema, { ...typed, ...span, site: tidyName(typed.site) || undefined });
+}

@@ -1,0 +1,167 @@
+import { maySubmit } from '../../../rules/account/entitlement';
+import { emailOptionsSchema, type EmailOptions } from '../../../rules/email/email';
+import { draftLogOf, reviewForm, type FormProblem } from '../../../rules/form/formReview';
+import { formFromLog, type LogForm } from '../../../rules/form/logForm';
+import { draftLogSchema, isTooLarge, LOG_TOO_LARGE_MESSAGE } from '../../../rules/log/dailyLog';
+import type { DecimalMark } from '../../../rules/log/quantity';
+import { countsAsDraft } from '../../../rules/report/source';
+import { localMonth } from '../../../rules/values/calendar';
+import { checked } from '../../../rules/values/fields';
+import type { Clock } from '../../../types/clock';
+import type { OutboxQueue } from '../outbox/outboxQueue';
+import type { Profile } from '../people/profile';
+import type { Warn } from '../storage/environment';
+import { instantNow } from '../storage/environment';
+import type { WriteLock } from '../storage/writeLock';
+import type { FileCleanup } from './fileCleanup';
+import type { LogCleanup } from './logCleanup';
+import type { LogList, LogSummary } from './logList';
+import { LOG_GONE_MESSAGE } from './openLogs';
+import type { OpenLogs } from './openLogs';
+import { newestKnownRevision } from './revisionNumbers';
+import type { ServerCopies } from './serverCopies';
+import { dropUndoneDraft } from './undoneDrafts';
+import type { Uploads } from './uploads';
+import type { WorkingCopies, WorkingCopy } from './workingCopies';
+
+type Needs = {
+  clock: Clock;
+  decimalMark: DecimalMark;
+  warn: Warn;
+  copies: WorkingCopies;
+  queue: OutboxQueue;
+  serverCopies: ServerCopies;
+  uploads: Uploads;
+  profile: Profile;
+  logList: LogList;
+  openLogs: OpenLogs;
+  fileCleanup: FileCleanup;
+  logCleanup: LogCleanup;
+};
+
+export type SubmitResult =
+  | { outcome: 'queued' }
+  /** Nothing new to submit, as after a double tap. Not counted. */
+  | { outcome: 'unchanged' }
+  | { outcome: 'invalid'; problems: FormProblem[] }
+  | { outcome: 'duplicate'; existing: LogSummary }
+  | { outcome: 'over_limit' };
+
+/** What the user does with logs. */
+export class LogActions {
+  constructor(private readonly needs: Needs) {}
+
+  /** Saves, and frees the files of removed attachments. If the save fails it is tried again in the background. */
+  close(lock: WriteLock, logId: string): Promise<void> {
+    const { openLogs } = this.needs;
+    return this.changing(lock, logId, () => this.store(lock, logId).finally(() => openLogs.close(logId)));
+  }
+
+  save(lock: WriteLock, logId: string): Promise<void> {
+    return this.changing(lock, logId, () => this.store(lock, logId));
+  }
+
+  /** The newest revision of each log dated from one day to another, both included. */
+  async between(lock: WriteLock, firstDay: string, lastDay: string): Promise<LogForm[]> {
+    const { logList, copies, serverCopies, decimalMark } = this.needs;
+    const ids = logList.state.getState().flatMap(({ id, date }) => (date >= firstDay && date <= lastDay ? [id] : []));
+    const sent = await serverCopies.read(ids.filter((id) => !copies.latest(id)));
+    return [...ids.flatMap((id) => copies.latest(id)?.form ?? []), ...sent.map((log) => formFromLog(log, decimalMark))];
+  }
+
+  /** Once this resolves `queued`, the log is stored in the outbox and will arrive. On a Failed log it is Retry. */
+  submit(lock: WriteLock, logId: string): Promise<SubmitResult> {
+    const { openLogs, copies, queue, serverCopies } = this.needs;
+    return this.changing(lock, logId, async () => {
+      const copy = copies.latest(logId);
+      if (!copy) {
+        const untouched = serverCopies.outline(logId) ? undefined : openLogs.form(logId);
+        return untouched ? { outcome: 'invalid', problems: reviewForm(untouched).problems } : { outcome: 'unchanged' };
+      }
+
+      const item = queue.submitOf(copy);
+      if (item?.failure) await queue.retry(lock, item);
+      if (item) return { outcome: item.failure ? 'queued' : 'unchanged' };
+
+      openLogs.freezing.add(copy);
+      try {
+        return await this.freeze(lock, copy);
+      } finally {
+        openLogs.freezing.delete(copy);
+      }
+    });
+  }
+
+  /** Queues an email of the log as it stands. One that is neither submitted nor queued goes marked as a draft. */
+  email(lock: WriteLock, logId: string, wanted: EmailOptions): Promise<void> {
+    const { openLogs, logList, copies, queue } = this.needs;
+    return this.changing(lock, logId, async () => {
+      const options = checked(emailOptionsSchema, wanted);
+      const form = await openLogs.read(lock, logId);
+      if (!form) throw new Error(LOG_GONE_MESSAGE);
+
+      const { status = 'draft', revision = 1 } = logList.summary(logId) ?? {};
+      const draft = countsAsDraft(status) ? form : undefined;
+      const copy = copies.latest(logId);
+      if (draft) checked(draftLogSchema, draftLogOf(draft, { id: logId, revision }));
+      if (draft && copy && !queue.submitOf(copy)) await copies.save(lock, Object.assign(copy, { leftThePhone: true }));
+      await queue.add(lock, { kind: 'email', logId, label: form, options, revision, draft });
+    });
+  }
+
+  /** Removes the log here at once, with whatever it had waiting, and from the server when that can be reached. */
+  remove(lock: WriteLock, logId: string): Promise<void> {
+    const { openLogs, logList, copies, queue, serverCopies, uploads, fileCleanup, logCleanup, warn } = this.needs;
+    return this.changing(lock, logId, () =>
+      openLogs.replacing(lock, logId, async () => {
+        const label = logList.summary(logId);
+        const neverLeft =
+          !serverCopies.outline(logId) &&
+          queue.of(logId).length === 0 &&
+          !copies.latest(logId)?.leftThePhone &&
+          !fileCleanup.unsentFiles(logId).some((name) => uploads.has(name));
+        if (neverLeft || !label) return logCleanup.purge(lock, logId);
+        await queue.add(lock, {
+          kind: 'delete',
+          logId,
+          label,
+          terms: { base: newestKnownRevision(this.needs, logId) },
+        });
+        await logCleanup.purge(lock, logId).catch(warn);
+      }),
+    );
+  }
+
+  private async store(lock: WriteLock, logId: string): Promise<void> {
+    const { openLogs, logCleanup, warn } = this.needs;
+    await openLogs.save(lock, logId);
+    await logCleanup.dropSpentCopies(lock, logId).catch(warn);
+    await dropUndoneDraft(lock, this.needs, logId).catch(warn);
+  }
+
+  private async freeze(lock: WriteLock, copy: WorkingCopy): Promise<SubmitResult> {
+    const { openLogs, logList, queue, clock } = this.needs;
+    const { logId, form, revision } = copy;
+    await openLogs.save(lock, logId);
+
+    const { content, problems } = reviewForm(form);
+    if (isTooLarge({ ...content, id: logId, revision, submittedAt: instantNow(this.needs.clock) })) {
+      problems.push({ section: 'details', message: LOG_TOO_LARGE_MESSAGE });
+    }
+    if (problems.length > 0) return { outcome: 'invalid', problems };
+
+    const existing = logList.duplicateOf(logId, form);
+    if (existing) return { outcome: 'duplicate', existing };
+
+    const month = localMonth(clock.now());
+    if (!maySubmit(this.needs.profile.user(), queue.submissionsIn(month), clock.now()))
+      return { outcome: 'over_limit' };
+
+    await queue.add(lock, { kind: 'submit', logId, label: content, copyId: copy.id, month });
+    return { outcome: 'queued' };
+  }
+
+  private changing<Result>(lock: WriteLock, logId: string, change: () => Promise<Result>): Promise<Result> {
+    return this.needs.logCleanup.changing(lock, [logId], change);
+  }
+}

@@ -1,0 +1,95 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { LogStatus, Shift } from '../../../rules/log/vocabulary';
+import { shiftKey } from '../../../rules/values/names';
+import type { OutboxQueue } from '../outbox/outboxQueue';
+import type { LogOutline } from '../storage/formats';
+import { outlineOf } from './outline';
+import { numbersOf } from './revisionNumbers';
+import type { ServerCopies } from './serverCopies';
+import type { WorkingCopies } from './workingCopies';
+
+type Needs = { copies: WorkingCopies; queue: OutboxQueue; serverCopies: ServerCopies };
+
+/** `lastError` is set while any revision of the log stands refused. */
+export type LogSummary = LogOutline & { status: LogStatus; lastError?: string };
+
+const SHIFT_RANKS: Record<Shift, number> = { day: 0, other: 1, night: 2 };
+
+function descending(a: string, b: string): number {
+  return a === b ? 0 : a < b ? 1 : -1;
+}
+
+function newestFirst(a: LogSummary, b: LogSummary): number {
+  return (
+    descending(a.date, b.date) || SHIFT_RANKS[b.shift] - SHIFT_RANKS[a.shift] || descending(a.updatedAt, b.updatedAt)
+  );
+}
+
+/** An autosave changes one log, and must not sort five years of them. */
+function withInserted(sorted: LogSummary[], fresh: LogSummary[]): LogSummary[] {
+  const [only] = fresh;
+  if (!only) return sorted;
+  if (fresh.length > 1) return [...sorted, ...fresh].sort(newestFirst);
+  const position = sorted.findIndex((other) => newestFirst(only, other) <= 0);
+  sorted.splice(position < 0 ? sorted.length : position, 0, only);
+  return sorted;
+}
+
+/** The list of logs with their status. It is never stored: it follows from the copies and the outbox. */
+export class LogList {
+  /** Newest first. */
+  readonly state = createStore<readonly LogSummary[]>(() => []);
+  private readonly byId = new Map<string, LogSummary>();
+
+  constructor(private readonly needs: Needs) {
+    this.refresh([...needs.copies.logIds(), ...[...needs.serverCopies.outlines()].map((outline) => outline.id)]);
+  }
+
+  summary(logId: string): LogSummary | undefined {
+    return this.byId.get(logId);
+  }
+
+  /** Another log of the same site, date and shift. */
+  duplicateOf(logId: string, log: { site: string; date: string; shift: Shift }): LogSummary | undefined {
+    if (log.site.trim() === '') return undefined;
+    const key = shiftKey(log);
+    return this.state
+      .getState()
+      .find((other) => other.date === log.date && other.id !== logId && shiftKey(other) === key);
+  }
+
+  refresh(logIds: readonly string[]): void {
+    const changed = new Map<string, LogSummary | undefined>();
+    for (const logId of logIds) {
+      const before = this.byId.get(logId);
+      const summary = this.summarise(logId);
+      if (before ? JSON.stringify(before) === JSON.stringify(summary) : !summary) continue;
+      if (summary) this.byId.set(logId, summary);
+      else this.byId.delete(logId);
+      changed.set(logId, summary);
+    }
+    if (changed.size === 0) return;
+
+    const kept = this.state.getState().filter(({ id }) => !changed.has(id));
+    const fresh = [...changed.values()].filter((summary) => summary !== undefined);
+    this.state.setState(withInserted(kept, fresh), true);
+  }
+
+  private summarise(id: string): LogSummary | undefined {
+    const { copies, queue, serverCopies } = this.needs;
+    if (queue.isDeleting(id)) return undefined;
+
+    const copy = copies.latest(id);
+    if (!copy) {
+      const outline = serverCopies.outline(id);
+      return outline && { ...outline, status: 'submitted' };
+    }
+
+    const submit = queue.submitOf(copy);
+    const lastError = queue.submitsOf(id).find((item) => item.failure)?.failure?.message;
+    const revision = numbersOf(this.needs, copy).revision;
+    const status = !submit ? 'draft' : lastError === undefined ? 'queued' : 'failed';
+    return { ...outlineOf(copy.form, { id, revision, updatedAt: copy.updatedAt }), status, lastError };
+  }
+}

@@ -1,0 +1,41 @@
+import { blankForm, formFromLog, logFormSchema, type LogForm } from '../../../rules/form/logForm';
+import { localDay } from '../../../rules/values/calendar';
+import type { Clock } from '../../../types/clock';
+import type { OutboxQueue } from '../outbox/outboxQueue';
+import type { WriteLock } from '../storage/writeLock';
+import type { ServerCopies } from './serverCopies';
+import type { WorkingCopies, WorkingCopy } from './workingCopies';
+
+type Needs = { clock: Clock; copies: WorkingCopies; queue: OutboxQueue; serverCopies: ServerCopies };
+
+// Parsing puts the fields in one order.
+const textOf = (form: LogForm): string => JSON.stringify(logFormSchema.safeParse(form).data ?? form);
+
+/** What the log held before this draft was begun, where that is still known. */
+async function formBefore(
+  { copies, queue, serverCopies, clock }: Needs,
+  draft: WorkingCopy,
+): Promise<LogForm | undefined> {
+  const { logId, revision, leftThePhone, form } = draft;
+  const previous = copies.of(logId).at(-2);
+  if (previous) return previous.revision === revision - 1 && queue.submitOf(previous) ? previous.form : undefined;
+  if (serverCopies.revision(logId) !== revision - 1) return undefined;
+  if (revision === 1) return leftThePhone ? undefined : blankForm(localDay(clock.now()), form.decimalMark);
+  const [log] = await serverCopies.read([logId]);
+  return log && formFromLog(log, form.decimalMark);
+}
+
+/** Drops a saved draft whose changes have all been taken back, so the log stands as it did. */
+export async function dropUndoneDraft(lock: WriteLock, needs: Needs, logId: string): Promise<void> {
+  const { copies, queue } = needs;
+  const draft = copies.latest(logId);
+  if (!draft || queue.submitOf(draft)) return;
+
+  const before = await formBefore(needs, draft);
+  const { form } = draft;
+  if (!before || textOf(before) !== textOf(form)) return;
+  await copies.remove(lock, draft);
+
+  // Typing does not wait for storage. Its autosave is already due, and stores the draft again.
+  if (draft.form !== form) copies.add(Object.assign(draft, { savedForm: undefined }));
+}

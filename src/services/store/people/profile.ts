@@ -1,0 +1,63 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { userChangesSchema, type User, type UserChanges } from '../../../rules/account/user';
+import { checked } from '../../../rules/values/fields';
+import { preferencesRecord, profileRecord, type Preferences, type ProfileRecord } from '../storage/formats';
+import type { Records } from '../storage/records';
+import type { WriteLock } from '../storage/writeLock';
+
+/** `user` includes the changes in `unsent`. */
+export type ProfileState = ProfileRecord & { preferences: Preferences };
+
+/** The user record, which the server shares with other phones, and this phone's own preferences. */
+export class Profile {
+  private constructor(
+    private readonly records: Records,
+    readonly state: StoreApi<ProfileState>,
+  ) {}
+
+  static async open(records: Records, userAtSignIn: User): Promise<Profile> {
+    const [profile = { user: userAtSignIn, unsent: {} }, preferences = { recentRecipients: [], emailOnSubmit: false }] =
+      await Promise.all([records.read('profile', profileRecord), records.read('preferences', preferencesRecord)]);
+    return new Profile(
+      records,
+      createStore<ProfileState>(() => ({ ...profile, preferences })),
+    );
+  }
+
+  user(): User {
+    return this.state.getState().user;
+  }
+
+  preferences(): Preferences {
+    return this.state.getState().preferences;
+  }
+
+  /** Takes effect at once, and reaches the server when it can. Rejects with a message fit to show. */
+  async change(lock: WriteLock, wanted: UserChanges): Promise<void> {
+    const changes = checked(userChangesSchema, wanted);
+    return this.store(lock, this.user(), { ...this.state.getState().unsent, ...changes });
+  }
+
+  async prefer(lock: WriteLock, changes: Partial<Preferences>): Promise<void> {
+    const preferences = { ...this.preferences(), ...changes };
+    await this.records.write(lock, 'preferences', preferences);
+    this.state.setState({ preferences });
+  }
+
+  /** Takes the server's record, given after it heard `sent`. What changed here since then stays unsent. */
+  async accept(lock: WriteLock, serverUser: User, sent: UserChanges): Promise<void> {
+    const changedSince = Object.entries(this.state.getState().unsent).filter(
+      ([field, value]) => value !== sent[field as keyof UserChanges],
+    );
+    return this.store(lock, serverUser, Object.fromEntries(changedSince));
+  }
+
+  private async store(lock: WriteLock, base: User, unsent: UserChanges): Promise<void> {
+    const { preferences: _preferences, ...before } = this.state.getState();
+    const profile = { user: { ...base, ...unsent }, unsent };
+    if (JSON.stringify(profile) === JSON.stringify(before)) return;
+    await this.records.write(lock, 'profile', profile);
+    this.state.setState(profile);
+  }
+}

@@ -1,0 +1,103 @@
+import type { StoredLog } from '../../../rules/log/dailyLog';
+import type { LogCleanup } from '../logs/logCleanup';
+import type { OpenLogs } from '../logs/openLogs';
+import type { ServerCopies } from '../logs/serverCopies';
+import type { WorkingCopies } from '../logs/workingCopies';
+import type { OutboxQueue } from '../outbox/outboxQueue';
+import type { Roster } from '../people/roster';
+import { pullRecord, type PullRecord } from '../storage/formats';
+import type { Records } from '../storage/records';
+import type { WriteLock } from '../storage/writeLock';
+
+type Needs = {
+  records: Records;
+  copies: WorkingCopies;
+  queue: OutboxQueue;
+  serverCopies: ServerCopies;
+  roster: Roster;
+  openLogs: OpenLogs;
+  logCleanup: LogCleanup;
+};
+
+const NAME = 'pull';
+
+export type Changes = {
+  logs: readonly StoredLog[];
+  deleted: readonly string[];
+  /** Where the next pull starts. */
+  cursor?: string;
+  /** Logs that were asked for singly, whatever came of it. */
+  caughtUp?: readonly string[];
+};
+
+/** Takes in what other phones wrote. A log that is open, or has unsent work, is passed over and fetched later. */
+export class ServerChanges {
+  private readonly refetched = new Set<string>();
+
+  private constructor(
+    private readonly needs: Needs,
+    private position: PullRecord,
+  ) {}
+
+  static async open(needs: Needs): Promise<ServerChanges> {
+    return new ServerChanges(needs, (await needs.records.read(NAME, pullRecord)) ?? { cursor: '', behind: [] });
+  }
+
+  cursor(): string {
+    return this.position.cursor;
+  }
+
+  /** A log that was passed over or is damaged here, and can be fetched now. */
+  nextToCatchUp(): string | undefined {
+    const damaged = this.needs.serverCopies.unreadableIds().filter((logId) => !this.refetched.has(logId));
+    return [...this.position.behind, ...damaged].find((logId) => !this.isBusy(logId));
+  }
+
+  /** Shows a copy that came with a conflict. It may have changed since, so it is fetched again too. */
+  async adopt(lock: WriteLock, log: StoredLog): Promise<void> {
+    await this.markBehind(lock, log.id);
+    await this.apply(lock, { logs: [log], deleted: [] });
+  }
+
+  markBehind(lock: WriteLock, logId: string): Promise<void> {
+    return this.moveTo(lock, { ...this.position, behind: [...new Set([...this.position.behind, logId])] });
+  }
+
+  async apply(
+    lock: WriteLock,
+    { logs, deleted, cursor = this.position.cursor, caughtUp = [] }: Changes,
+  ): Promise<void> {
+    const { serverCopies, logCleanup } = this.needs;
+    const newer = logs.filter((log) => serverCopies.wants(log));
+    const changedIds = [...newer.map((log) => log.id), ...deleted];
+    const busy = new Set(changedIds.filter((logId) => this.isBusy(logId)));
+
+    await this.needs.roster.rebuildFrom(lock, logs);
+    await logCleanup.changing(lock, changedIds, async () => {
+      await serverCopies.put(
+        lock,
+        newer.filter((log) => !busy.has(log.id)),
+      );
+      for (const logId of deleted) if (!busy.has(logId)) await serverCopies.remove(lock, logId);
+    });
+
+    for (const logId of caughtUp) this.refetched.add(logId);
+    const stillBehind = this.position.behind.filter((logId) => !caughtUp.includes(logId));
+    await this.moveTo(lock, { cursor, behind: [...new Set([...stillBehind, ...busy])] });
+  }
+
+  private isBusy(logId: string): boolean {
+    const { copies, queue, openLogs } = this.needs;
+    return (
+      copies.of(logId).length > 0 ||
+      queue.of(logId).some((item) => item.kind !== 'email') ||
+      openLogs.form(logId) !== undefined
+    );
+  }
+
+  private async moveTo(lock: WriteLock, position: PullRecord): Promise<void> {
+    if (JSON.stringify(position) === JSON.stringify(this.position)) return;
+    await this.needs.records.write(lock, NAME, position);
+    this.position = position;
+  }
+}

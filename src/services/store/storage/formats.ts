@@ -1,0 +1,129 @@
+import * as z from 'zod';
+
+import { DELAYS, type OutboxItem } from '../../../outbox/items';
+import { userChangesSchema, userSchema } from '../../../rules/account/user';
+import { emailReplySchema, writeTermsSchema } from '../../../rules/api/wire';
+import { emailOptionsSchema } from '../../../rules/email/email';
+import { logFormSchema } from '../../../rules/form/logForm';
+import { storedLogSchema } from '../../../rules/log/dailyLog';
+import { SHIFTS } from '../../../rules/log/vocabulary';
+import { employeeSchema, plannedShiftSchema } from '../../../rules/people/roster';
+
+// The shape of every stored record. A change here that old records would not pass needs a new format and a migration.
+
+export const STORE_FORMAT = 1;
+
+const text = z.string();
+const label = z.object({ site: text, date: text, shift: z.enum(SHIFTS) });
+
+export const copyRecord = z.object({
+  id: text,
+  logId: text,
+  /** Orders the copies of one log. */
+  generation: z.int(),
+  revision: z.int(),
+  /** The log was emailed as a draft, or sent and then taken back, so deleting it concerns the server too. */
+  leftThePhone: z.boolean().optional(),
+  updatedAt: text,
+  form: logFormSchema,
+});
+
+const failure = z.discriminatedUnion('cause', [
+  z.object({ cause: z.literal('refused'), message: text }),
+  z.object({ cause: z.literal('file'), message: text, attachmentId: text }),
+  z.object({ cause: z.enum(['revision_conflict', 'duplicate_log']), message: text, current: storedLogSchema }),
+  z.object({ cause: z.literal('deleted'), message: text, revision: z.int() }),
+]);
+
+const item = z.object({
+  id: text,
+  order: z.int(),
+  logId: text,
+  label,
+  createdAt: text,
+  attempts: z.int(),
+  setbacks: z.int(),
+  delay: z.enum(DELAYS).optional(),
+  nextAttemptAt: text.optional(),
+  failure: failure.optional(),
+  dispatched: z.boolean().optional(),
+  omitted: z.array(text).optional(),
+  terms: writeTermsSchema.optional(),
+});
+
+export const itemRecord: z.ZodType<OutboxItem> = z.discriminatedUnion('kind', [
+  item.extend({ kind: z.literal('submit'), copyId: text, month: text }),
+  item.extend({
+    kind: z.literal('email'),
+    options: emailOptionsSchema,
+    revision: z.int(),
+    draft: logFormSchema.optional(),
+  }),
+  item.extend({ kind: z.literal('delete') }),
+]);
+
+const outline = label.extend({
+  id: text,
+  revision: z.int(),
+  updatedAt: text,
+  crewCount: z.int(),
+  violations: z.int(),
+  /** The first few names, for suggestions. */
+  minerals: z.array(text),
+  files: z.array(text),
+});
+
+export const indexRecord = z.array(outline);
+
+const receipt = emailReplySchema
+  .pick({ delivery: true, rejected: true })
+  .partial()
+  .extend({
+    itemId: text,
+    kind: z.enum(['submit', 'email', 'delete']),
+    logId: text,
+    label,
+    /** By the server's clock. */
+    at: text,
+    revision: z.int().optional(),
+    recipients: z.array(text).optional(),
+  });
+
+export const receiptsRecord = z.array(receipt);
+
+/** Ids of the month's submissions that have left the outbox. */
+export const usageRecord = z.array(text);
+export const uploadRecord = text;
+
+/** `behind` holds logs whose changes were passed over, to be fetched singly later. */
+export const pullRecord = z.object({ cursor: text, behind: z.array(text) });
+
+/** `rebuiltFrom` is the date of the log that named this person, until the user edits them. */
+export const employeeRecord = employeeSchema.extend({ updatedAt: text, rebuiltFrom: text.optional() });
+
+export const scheduleRecord = z.array(plannedShiftSchema);
+
+/** The user as this phone has them, and those of the fields that the server has yet to hear of. */
+export const profileRecord = z.object({ user: userSchema, unsent: userChangesSchema });
+
+export const preferencesRecord = z.object({
+  recentRecipients: z.array(text),
+  emailOnSubmit: z.boolean(),
+  /** Where the picture belongs, should the system end the app while the camera is open. */
+  pendingCapture: z.object({ logId: text, issueId: text, newIssue: z.boolean().optional() }).optional(),
+});
+
+export const sessionRecord = z.object({
+  user: userSchema,
+  serverUrl: text,
+  signedIn: z.boolean(),
+});
+
+export type CopyRecord = z.infer<typeof copyRecord>;
+export type LogOutline = z.infer<typeof outline>;
+export type Receipt = z.infer<typeof receipt>;
+export type PullRecord = z.infer<typeof pullRecord>;
+export type EmployeeRecord = z.infer<typeof employeeRecord>;
+export type ProfileRecord = z.infer<typeof profileRecord>;
+export type Preferences = z.infer<typeof preferencesRecord>;
+export type SessionRecord = z.infer<typeof sessionRecord>;
