@@ -68,7 +68,7 @@ test('check 9: offline, the PDF goes to the share sheet with crew, hours total, 
 
   await exportAs('pdf');
   expect(phone.printJobs.map((read) => read())).toEqual([shared.bytes.toString()]);
-  expect(account.queue.submissionsIn(appModule('rules/calendar').localMonth(Date.now()))).toBe(1);
+  expect(account.queue.submissionsIn(appModule('rules/values/calendar').localMonth(Date.now()))).toBe(1);
 });
 
 test('check 10: the spreadsheet has sheets Crew, Minerals and Issues with matching row counts', async () => {
