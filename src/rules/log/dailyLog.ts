@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import * as z from 'zod';
 
 import { utf8Length } from '../../utils/utf8Length';
@@ -24,6 +25,8 @@ export const attachmentSchema = z.object({
   sizeBytes: z.int().nonnegative().max(LIMITS.fileBytes, 'An attachment can be at most 200 MB'),
   durationSec: z.number().nonnegative().optional(),
   mimeType: z.string().max(100).optional(),
+  /** When it was taken or recorded, written with the phone's offset at that moment. */
+  takenAt: instantSchema.optional(),
   /** The file was lost or refused, and the user chose "Send without it". */
   omitted: z.boolean().optional(),
 });
@@ -65,7 +68,16 @@ export const logDetailsSchema = z.object({
   notes: optionalText('Notes').optional(),
 });
 
+/** Who sent a revision, and on what clock. */
+export const filerSchema = z.object({
+  /** The name set on the phone. Supervisors may share an account. */
+  filedBy: optionalText('Your name', LIMITS.nameLength).optional(),
+  /** How far the mine's clock is ahead of UTC. */
+  utcOffsetMinutes: z.int().min(-minutesInDay).max(minutesInDay).optional(),
+});
+
 const logShape = logDetailsSchema.extend({
+  ...filerSchema.shape,
   id: idSchema,
   revision: z.int().min(1).max(1_000_000_000),
   submittedAt: instantSchema,
@@ -78,9 +90,10 @@ export type Attachment = z.infer<typeof attachmentSchema>;
 export type CrewEntry = z.infer<typeof crewEntrySchema>;
 export type MineralEntry = z.infer<typeof mineralEntrySchema>;
 export type Issue = z.infer<typeof issueSchema>;
+export type Filer = z.infer<typeof filerSchema>;
 export type DailyLog = z.infer<typeof logShape>;
-/** What the supervisor wrote, without the id, revision and time that Submit adds. */
-export type LogContent = Omit<DailyLog, 'id' | 'revision' | 'submittedAt'>;
+/** What the supervisor wrote, without what Submit adds. */
+export type LogContent = Omit<DailyLog, 'id' | 'revision' | 'submittedAt' | keyof Filer>;
 
 export const OVERLAP_MESSAGE = 'These hours overlap another row of the same person';
 export const EMPTY_LOG_MESSAGE = 'Add at least one crew, mineral or issue entry';

@@ -8,6 +8,8 @@ export type ReportSource = {
   companyName: string;
   /** The supervisor's email address. */
   filedBy: string;
+  /** Ids of the attachments that had not reached the server when the report was made. */
+  toFollow?: readonly string[];
 };
 
 export const DRAFT_MARK = 'DRAFT';
