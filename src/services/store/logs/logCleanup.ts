@@ -74,8 +74,9 @@ export class LogCleanup {
       const { logId } = item;
       if (this.isOrphan(item)) await this.changing(lock, [logId], () => queue.remove(lock, item));
       else if (item.kind === 'delete') await this.changing(lock, [logId], () => this.purge(lock, logId));
-      else if (item.failure && copies.of(logId).length > 1)
-        await this.changing(lock, [logId], () => this.dropSpentCopies(lock, logId));
+    }
+    for (const logId of copies.logIds()) {
+      if (copies.of(logId).length > 1) await this.changing(lock, [logId], () => this.dropSpentCopies(lock, logId));
     }
   }
 }
