@@ -1,11 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { reviewForm } from '../rules/form/formReview';
 import {
   daysOfWeek,
   weekLookup,
-  withoutRepeatedCrew,
   type LoggedShift,
   type ScheduleWeek,
 } from '../rules/people/schedule';
@@ -32,9 +30,8 @@ export function useScheduleWeek(
   useEffect(() => {
     if (!shown) return;
     let wanted = true;
-    Promise.all([logs.between(monday, daysAfter(monday, 6)), schedule.load(daysOfWeek(monday))]).then(([forms]) => {
-      // Drafts come first, so a filed log's hours win over its duplicate's.
-      if (wanted) setLogged({ monday, shifts: withoutRepeatedCrew(forms.map((form) => reviewForm(form).content)) });
+    Promise.all([logs.filedBetween(monday, daysAfter(monday, 6)), schedule.load(daysOfWeek(monday))]).then(([filed]) => {
+      if (wanted) setLogged({ monday, shifts: filed.logs });
     }, onFailure);
     return () => {
       wanted = false;

@@ -4,7 +4,7 @@ import { readWith, type RowReading } from '../form/formRows';
 import { hoursProblem, workedHours, type TimeSpan, type WorkedSpan } from '../log/hours';
 import { daysAfter, localDay, noonOn } from '../values/calendar';
 import { parseTime } from '../values/clockTime';
-import { shiftKey, tidyName } from '../values/names';
+import { tidyName } from '../values/names';
 import { plannedShiftSchema, type PlannedShift } from './roster';
 
 export type LoggedShift = { date: string; crew: readonly (WorkedSpan & { employeeId: string })[] };
@@ -30,19 +30,6 @@ export function addHours(pairs: readonly HoursPair[]): HoursPair {
     plannedHours: pairs.reduce((sum, pair) => sum + pair.plannedHours, 0),
     actualHours: pairs.reduce((sum, pair) => sum + pair.actualHours, 0),
   };
-}
-
-/** A draft may duplicate another log's site, date and shift. Someone who is on both counts in the later of `logs` only. */
-export function withoutRepeatedCrew(logs: readonly (LoggedShift & { site: string; shift: string })[]): LoggedShift[] {
-  const countedIn = new Map<string, LoggedShift>();
-  for (const log of logs) {
-    const slot = shiftKey(log);
-    for (const { employeeId } of log.crew) countedIn.set(employeeId + slot, log);
-  }
-  return logs.map((log) => {
-    const slot = shiftKey(log);
-    return { date: log.date, crew: log.crew.filter(({ employeeId }) => countedIn.get(employeeId + slot) === log) };
-  });
 }
 
 /** Gives any employee's week. A plan or a log counts on its own date, the day on which the shift started. */

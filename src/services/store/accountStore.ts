@@ -4,6 +4,7 @@ import type { KeyValue } from '../../types/keyValue';
 import { Attachments } from './logs/attachments';
 import { AutosaveTimers } from './logs/autosaveTimers';
 import { FileCleanup } from './logs/fileCleanup';
+import { FiledLogs } from './logs/filedLogs';
 import { LogActions } from './logs/logActions';
 import { LogCleanup } from './logs/logCleanup';
 import { LogList } from './logs/logList';
@@ -54,7 +55,8 @@ async function assemble(storage: KeyValue, user: User, environment: StoreEnviron
 
   const logs = {
     ...keeper.expose(openLogs, { free: ['create', 'edit'], locked: ['open', 'read'] }),
-    ...keeper.expose(new LogActions(parts), { locked: ['close', 'save', 'between', 'submit', 'email', 'remove'] }),
+    ...keeper.expose(new LogActions(parts), { locked: ['close', 'save', 'submit', 'email', 'remove'] }),
+    ...keeper.expose(new FiledLogs(parts), { locked: ['filedBetween'] }),
     ...keeper.expose(new Attachments(parts), { locked: ['attach', 'detach'] }),
     async saveAll(): Promise<void> {
       await Promise.all(copies.unsavedLogIds().map((logId) => logs.save(logId)));

@@ -1,9 +1,7 @@
 import { maySubmit } from '../../../rules/account/entitlement';
 import { emailOptionsSchema, type EmailOptions } from '../../../rules/email/email';
 import { draftLogOf, reviewForm, type FormProblem } from '../../../rules/form/formReview';
-import { formFromLog, type LogForm } from '../../../rules/form/logForm';
 import { draftLogSchema, isTooLarge, LOG_TOO_LARGE_MESSAGE } from '../../../rules/log/dailyLog';
-import type { DecimalMark } from '../../../rules/log/quantity';
 import { countsAsDraft } from '../../../rules/report/source';
 import { localMonth } from '../../../rules/values/calendar';
 import { checked } from '../../../rules/values/fields';
@@ -26,7 +24,6 @@ import type { WorkingCopies, WorkingCopy } from './workingCopies';
 
 type Needs = {
   clock: Clock;
-  decimalMark: DecimalMark;
   warn: Warn;
   copies: WorkingCopies;
   queue: OutboxQueue;
@@ -59,14 +56,6 @@ export class LogActions {
 
   save(lock: WriteLock, logId: string): Promise<void> {
     return this.changing(lock, logId, () => this.store(lock, logId));
-  }
-
-  /** The newest revision of each log dated from one day to another, both included. */
-  async between(lock: WriteLock, firstDay: string, lastDay: string): Promise<LogForm[]> {
-    const { logList, copies, serverCopies, decimalMark } = this.needs;
-    const ids = logList.state.getState().flatMap(({ id, date }) => (date >= firstDay && date <= lastDay ? [id] : []));
-    const sent = await serverCopies.read(ids.filter((id) => !copies.latest(id)));
-    return [...ids.flatMap((id) => copies.latest(id)?.form ?? []), ...sent.map((log) => formFromLog(log, decimalMark))];
   }
 
   /** Once this resolves `queued`, the log is stored in the outbox and will arrive. On a Failed log it is Retry. */
