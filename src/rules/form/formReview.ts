@@ -2,7 +2,15 @@ import { EMPTY_LOG_MESSAGE, logDetailsSchema, OVERLAP_MESSAGE, type DraftLog, ty
 import { overlappingRows } from '../log/hours';
 import { LIMITS } from '../values/limits';
 import { tidyName } from '../values/names';
-import { readCrewRow, readIssueRow, readMineralRow, readWith, textOrAbsent, type RowReading } from './formRows';
+import {
+  readCrewRow,
+  readEarlierIssueRow,
+  readIssueRow,
+  readMineralRow,
+  readWith,
+  textOrAbsent,
+  type RowReading,
+} from './formRows';
 import type { LogForm } from './logForm';
 
 export type RowSection = 'crew' | 'minerals' | 'issues';
@@ -64,7 +72,14 @@ export function reviewForm(form: LogForm): FormReview {
   if (crew.length + minerals.length + issues.length === 0 && !problems.some((problem) => problem.rowId)) {
     problems.push({ section: 'crew', message: EMPTY_LOG_MESSAGE });
   }
-  return { content: { ...details, crew, minerals, issues }, problems };
+
+  const earlierIssues = form.earlierIssues?.flatMap((row) => {
+    const reading = readEarlierIssueRow(row);
+    note('issues', reading, row.id);
+    return reading.entry ?? [];
+  });
+  const { unlistedOpenIssues } = form;
+  return { content: { ...details, crew, minerals, issues, earlierIssues, unlistedOpenIssues }, problems };
 }
 
 /** The form as a report shows it before Submit. Evidence is kept even where its issue has no title yet. */

@@ -2,16 +2,19 @@ import type * as z from 'zod';
 
 import {
   crewEntrySchema,
+  earlierIssueSchema,
+  fixSchema,
   issueSchema,
   mineralEntrySchema,
   type CrewEntry,
+  type EarlierIssue,
   type Issue,
   type MineralEntry,
 } from '../log/dailyLog';
 import { parseQuantity, type DecimalMark } from '../log/quantity';
 import { parseBreak, parseTime } from '../values/clockTime';
 import { tidyName } from '../values/names';
-import type { CrewRow, IssueRow, MineralRow } from './logForm';
+import type { CrewRow, EarlierIssueRow, FixRow, IssueRow, MineralRow } from './logForm';
 
 /** Messages by field name. A crew row's `hours` is about its three fields together. */
 export type FieldErrors = Partial<Record<string, string>>;
@@ -49,9 +52,24 @@ export function readMineralRow(row: MineralRow, decimalMark: DecimalMark): RowRe
   return quantity.error ? { errors: { ...reading.errors, quantity: quantity.error } } : reading;
 }
 
+/** The time and the action of an issue or a fix. Either may be left empty. */
+function readTimed<Entry>(schema: z.ZodType<Entry>, row: FixRow): RowReading<Entry> {
+  const time = row.time?.trim() ? parseTime(row.time) : undefined;
+  const reading = readWith(schema, { ...row, time: time?.value, actionTaken: textOrAbsent(row.actionTaken) });
+  return time?.error ? { errors: { ...reading.errors, time: time.error } } : reading;
+}
+
+export function isBlankIssue({ title, description = '', actionTaken = '', attachments }: IssueRow): boolean {
+  return (title + description + actionTaken).trim() === '' && attachments.length === 0;
+}
+
 export function readIssueRow(row: IssueRow): RowReading<Issue> {
-  const title = row.title.trim();
-  const description = textOrAbsent(row.description);
-  if (title === '' && !description && row.attachments.length === 0) return { errors: {} };
-  return readWith(issueSchema, { ...row, title, description });
+  if (isBlankIssue(row)) return { errors: {} };
+  const tidied = { ...row, title: row.title.trim(), description: textOrAbsent(row.description) };
+  return readTimed(issueSchema, tidied);
+}
+
+export function readEarlierIssueRow(row: EarlierIssueRow): RowReading<EarlierIssue> {
+  const fix = row.fix && readTimed(fixSchema, row.fix);
+  return fix && !fix.entry ? { errors: fix.errors } : readWith(earlierIssueSchema, { ...row, fix: fix?.entry });
 }

@@ -56,8 +56,25 @@ export const issueSchema = z.object({
   type: z.enum(ISSUE_TYPES),
   severity: z.enum(SEVERITIES),
   description: optionalText('Description').optional(),
+  /** When it was found, on the mine's clock. */
+  time: timeSchema.optional(),
+  actionTaken: optionalText('Action taken').optional(),
+  /** Still open when the shift ended. An issue without the field is not open. */
+  open: z.boolean().optional(),
   createdAt: instantSchema,
   attachments: listOf(attachmentSchema, 'attachments on an issue', LIMITS.attachmentsPerIssue),
+});
+
+export const fixSchema = issueSchema.pick({ time: true, actionTaken: true });
+
+/** An issue that an earlier log of the site left open, with that log's id, site, date and shift. */
+export const earlierIssueSchema = issueSchema.omit({ open: true, createdAt: true, attachments: true }).extend({
+  logId: idSchema,
+  site: optionalText('Site', LIMITS.nameLength),
+  date: daySchema,
+  shift: z.enum(SHIFTS),
+  /** How this log's shift put it right. Without one it is still open. */
+  fix: fixSchema.optional(),
 });
 
 export const logDetailsSchema = z.object({
@@ -84,12 +101,16 @@ const logShape = logDetailsSchema.extend({
   crew: listOf(crewEntrySchema, 'crew rows', LIMITS.crew),
   minerals: listOf(mineralEntrySchema, 'minerals', LIMITS.minerals),
   issues: listOf(issueSchema, 'issues', LIMITS.issues),
+  earlierIssues: listOf(earlierIssueSchema, 'earlier issues', LIMITS.earlierIssues).optional(),
+  /** How many more are still open than `earlierIssues` has room for. */
+  unlistedOpenIssues: z.int().positive().optional(),
 });
 
 export type Attachment = z.infer<typeof attachmentSchema>;
 export type CrewEntry = z.infer<typeof crewEntrySchema>;
 export type MineralEntry = z.infer<typeof mineralEntrySchema>;
 export type Issue = z.infer<typeof issueSchema>;
+export type EarlierIssue = z.infer<typeof earlierIssueSchema>;
 export type Filer = z.infer<typeof filerSchema>;
 export type DailyLog = z.infer<typeof logShape>;
 /** What the supervisor wrote, without what Submit adds. */

@@ -12,6 +12,10 @@ export function localMonth(instant: Date | number): string {
   return format(instant, 'yyyy-MM');
 }
 
+export function localTime(instant: Date | number): string {
+  return format(instant, 'HH:mm');
+}
+
 /** Noon on that day in the phone's zone, for pickers and formatting; noon exists on every day. */
 export function noonOn(day: string): Date {
   return parseISO(`${day}T12:00`);

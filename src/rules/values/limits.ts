@@ -3,6 +3,7 @@ export const LIMITS = {
   crew: 500,
   minerals: 200,
   issues: 100,
+  earlierIssues: 200,
   attachmentsPerIssue: 20,
   recipients: 20,
   textLength: 10_000,
