@@ -1,12 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import {
-  daysOfWeek,
-  weekLookup,
-  type LoggedShift,
-  type ScheduleWeek,
-} from '../rules/people/schedule';
+import { daysOfWeek, weekLookup, type LoggedShift, type ScheduleWeek } from '../rules/people/schedule';
 import { daysAfter } from '../rules/values/calendar';
 import { useAccount } from './account';
 import { useLogSummaries } from './logs';
@@ -30,9 +25,12 @@ export function useScheduleWeek(
   useEffect(() => {
     if (!shown) return;
     let wanted = true;
-    Promise.all([logs.filedBetween(monday, daysAfter(monday, 6)), schedule.load(daysOfWeek(monday))]).then(([filed]) => {
-      if (wanted) setLogged({ monday, shifts: filed.logs });
-    }, onFailure);
+    Promise.all([logs.filedBetween(monday, daysAfter(monday, 6)), schedule.load(daysOfWeek(monday))]).then(
+      ([filed]) => {
+        if (wanted) setLogged({ monday, shifts: filed.logs });
+      },
+      onFailure,
+    );
     return () => {
       wanted = false;
     };
