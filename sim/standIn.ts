@@ -155,7 +155,15 @@ export class StandIn {
     const request = emailRequestSchema.safeParse(json).data;
     if (!request) return errorReply('invalid');
     if (!this.emails.has(request.id)) {
-      const log = request.draft ?? this.current(request.logId);
+      const { logId, draft, revision, submittedAt } = request;
+      const history = this.histories.get(logId);
+      const named = history?.revisions.find(
+        ({ log }) => log.revision === revision && log.submittedAt === (submittedAt ?? log.submittedAt),
+      );
+      if (!draft && revision && !named && !history?.deleted) {
+        return errorReply('revision_missing', { revision: history?.revision ?? 0 });
+      }
+      const log = draft ?? named?.log ?? this.current(logId);
       const refusal = log ? this.missingMedia(log) : this.read(request.logId);
       if (refusal) return refusal;
       this.emails.set(request.id, request);

@@ -1,26 +1,15 @@
 import type { EmailRequest } from '../../src/rules/email/email';
-import { attachmentsOf, type Attachment, type DraftLog } from '../../src/rules/log/dailyLog';
+import { attachmentsOf, type Attachment } from '../../src/rules/log/dailyLog';
 import type { ReportSource } from '../../src/rules/report/source';
 import type { ServerContext } from '../context';
 import type { MediaRow } from '../db/tables';
 import { Refusal } from '../errors';
 import { requireMedia } from '../services/media';
-import { readLog } from '../services/storedLogs';
 import { readUser } from '../services/users';
+import { logToSend } from './logToSend';
 
 /** What an email is made from. */
 export type Materials = { source: ReportSource; files: MediaRow[] };
-
-/** The draft, unless its log has been deleted; else the server's copy. */
-async function logToSend({ db }: ServerContext, accountId: string, { logId, draft }: EmailRequest): Promise<DraftLog> {
-  try {
-    const stored = await readLog(db, accountId, logId);
-    return draft ?? stored;
-  } catch (error) {
-    if (draft && error instanceof Refusal && error.details.code === 'not_found') return draft;
-    throw error;
-  }
-}
 
 /** The phone may have freed its copy of a submitted file, so one that the server has lost does not stop the email. */
 async function survivingMedia(context: ServerContext, accountId: string, files: Attachment[]): Promise<MediaRow[]> {
@@ -34,15 +23,15 @@ async function survivingMedia(context: ServerContext, accountId: string, files: 
   }
 }
 
-/** Refuses with `not_found`, `deleted` or `media_missing`. */
+/** Refuses with `not_found`, `deleted`, `revision_missing` or `media_missing`. */
 export async function gatherMaterials(
   context: ServerContext,
   accountId: string,
   request: EmailRequest,
 ): Promise<Materials> {
-  const log = await logToSend(context, accountId, request);
+  const log = await logToSend(context.db, accountId, request);
   const isDraft = request.draft !== undefined;
   const files = await (isDraft ? requireMedia : survivingMedia)(context, accountId, attachmentsOf(log));
   const { companyName, email } = await readUser(context.db, accountId);
-  return { source: { log, isDraft, companyName, filedBy: email }, files };
+  return { source: { log, isDraft, companyName: request.companyName ?? companyName, filedBy: email }, files };
 }

@@ -18,6 +18,9 @@ export type Delay = (typeof DELAYS)[number];
 /** Names the log on screen, also once it has been deleted. */
 export type LogLabel = { site: string; date: string; shift: Shift };
 
+/** The revision that an email's requests ask for, and the subject that goes with it. */
+export type NamedRevision = { revision: number; submittedAt: string; subject: string };
+
 export type ItemProgress = {
   attempts: number;
   /** Tries in a row that went wrong in a way that may be this item's own fault. */
@@ -30,6 +33,8 @@ export type ItemProgress = {
   /** Attachments that the user chose to send without. */
   omitted?: string[];
   terms?: WriteTerms;
+  /** Set at an email's first request. From then on it no longer follows its log. */
+  named?: NamedRevision;
 };
 
 type ItemBase = ItemProgress & {
@@ -44,8 +49,15 @@ type ItemBase = ItemProgress & {
 /** Points at the working copy that it froze; `month` is the month in which it counts. */
 export type SubmitItem = ItemBase & { kind: 'submit'; copyId: string; month: string };
 
-/** Carries the log as it stood (`draft`), or has the server send its own copy once that reaches `revision`. */
-export type EmailItem = ItemBase & { kind: 'email'; options: EmailOptions; revision: number; draft?: LogForm };
+/** Carries the log as it stood (`draft`), or has the server send the newest Submit, which is at least `revision`. */
+export type EmailItem = ItemBase & {
+  kind: 'email';
+  options: EmailOptions;
+  revision: number;
+  draft?: LogForm;
+  /** It came with a Submit, and the user did not ask for it singly. */
+  automatic?: boolean;
+};
 
 export type DeleteItem = ItemBase & { kind: 'delete' };
 

@@ -15,6 +15,7 @@ export const ERROR_STATUSES = {
   too_large: 413,
   invalid: 422,
   media_missing: 422,
+  revision_missing: 422,
   rate_limited: 429,
   unavailable: 503,
 } as const;
@@ -27,7 +28,7 @@ export const errorReplySchema = z.object({
     message: z.string(),
     /** With `revision_conflict` and `duplicate_log`: the log that stands in the way. */
     current: storedLogSchema.optional(),
-    /** With `deleted`: the last revision that the server held, or 0. */
+    /** With `deleted` and `revision_missing`: the last revision that the server held, or 0. */
     revision: z.int().optional(),
     /** With `media_missing`. */
     attachmentIds: z.array(idSchema).optional(),

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { draftLogSchema } from '../log/dailyLog';
-import { idSchema, listOf, requiredText } from '../values/fields';
+import { idSchema, instantSchema, listOf, optionalText, requiredText } from '../values/fields';
 import { LIMITS } from '../values/limits';
 import { tidyName } from '../values/names';
 
@@ -26,6 +26,13 @@ export const emailOptionsSchema = z.object({
 export const emailRequestSchema = emailOptionsSchema.extend({
   id: idSchema,
   logId: idSchema,
+  /** The revision to send, and when it was submitted. Without it, the newest. */
+  revision: z.int().positive().optional(),
+  submittedAt: instantSchema.optional(),
+  /** Pass over those recipients who have already been sent this revision. */
+  once: z.boolean().optional(),
+  /** Heads the report in place of the account's, which the phone has changed but not yet sent. */
+  companyName: optionalText('Company name', LIMITS.nameLength).optional(),
   draft: draftLogSchema.optional(),
 });
 

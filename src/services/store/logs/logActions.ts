@@ -1,3 +1,4 @@
+import type { SubmitItem } from '../../../outbox/items';
 import { maySubmit } from '../../../rules/account/entitlement';
 import { emailOptionsSchema, type EmailOptions } from '../../../rules/email/email';
 import { draftLogOf, reviewForm, type FormProblem } from '../../../rules/form/formReview';
@@ -6,7 +7,8 @@ import { countsAsDraft } from '../../../rules/report/source';
 import { localMonth } from '../../../rules/values/calendar';
 import { checked } from '../../../rules/values/fields';
 import type { Clock } from '../../../types/clock';
-import type { OutboxQueue } from '../outbox/outboxQueue';
+import type { NewEmail, OutboxQueue } from '../outbox/outboxQueue';
+import { automaticEmail } from '../outbox/waitingEmails';
 import type { Profile } from '../people/profile';
 import type { Warn } from '../storage/environment';
 import { instantNow } from '../storage/environment';
@@ -37,7 +39,7 @@ type Needs = {
 };
 
 export type SubmitResult =
-  | { outcome: 'queued' }
+  | { outcome: 'queued'; emailedTo?: string[] }
   /** Nothing new to submit, as after a double tap. Not counted. */
   | { outcome: 'unchanged' }
   | { outcome: 'invalid'; problems: FormProblem[] }
@@ -58,7 +60,7 @@ export class LogActions {
     return this.changing(lock, logId, () => this.store(lock, logId));
   }
 
-  /** Once this resolves `queued`, the log is stored in the outbox and will arrive. On a Failed log it is Retry. */
+  /** Once this resolves `queued`, the log is in the outbox, with its email if that is on. On a Failed log it is Retry. */
   submit(lock: WriteLock, logId: string): Promise<SubmitResult> {
     const { openLogs, copies, queue, serverCopies } = this.needs;
     return this.changing(lock, logId, async () => {
@@ -69,8 +71,7 @@ export class LogActions {
       }
 
       const item = queue.submitOf(copy);
-      if (item?.failure) await queue.retry(lock, item);
-      if (item) return { outcome: item.failure ? 'queued' : 'unchanged' };
+      if (item) return item.failure ? this.retry(lock, item, copy) : { outcome: 'unchanged' };
 
       openLogs.freezing.add(copy);
       try {
@@ -146,8 +147,23 @@ export class LogActions {
     if (!maySubmit(this.needs.profile.user(), queue.submissionsIn(month), clock.now()))
       return { outcome: 'over_limit' };
 
-    await queue.add(lock, { kind: 'submit', logId, label: content, copyId: copy.id, month });
-    return { outcome: 'queued' };
+    const email = automaticEmail(this.needs, { logId, revision, label: content });
+    await queue.add(lock, { kind: 'submit', logId, label: content, copyId: copy.id, month }, email);
+    return this.queued(lock, logId, email);
+  }
+
+  /** The email comes first: it waits behind the failed item, so a kill between the two writes sends nothing. */
+  private async retry(lock: WriteLock, item: SubmitItem, { logId, revision }: WorkingCopy): Promise<SubmitResult> {
+    const { queue } = this.needs;
+    const email = automaticEmail(this.needs, { logId, revision, label: item.label });
+    if (email) await queue.add(lock, email);
+    await queue.retry(lock, item);
+    return this.queued(lock, logId, email);
+  }
+
+  private async queued(lock: WriteLock, logId: string, email: NewEmail | undefined): Promise<SubmitResult> {
+    await this.needs.logCleanup.dropSpentEmails(lock, logId).catch(this.needs.warn);
+    return { outcome: 'queued', emailedTo: email?.options.recipients };
   }
 
   private changing<Result>(lock: WriteLock, logId: string, change: () => Promise<Result>): Promise<Result> {

@@ -1,5 +1,6 @@
 import { isConflict, type OutboxItem } from '../../../outbox/items';
 import type { OutboxQueue } from '../outbox/outboxQueue';
+import { isSpentEmail } from '../outbox/waitingEmails';
 import type { Records } from '../storage/records';
 import type { WriteLock } from '../storage/writeLock';
 import type { FileCleanup } from './fileCleanup';
@@ -52,6 +53,14 @@ export class LogCleanup {
           (other.revision === copy.revision || (!isConflict(item.failure) && queue.submitOf(other) !== undefined)));
       if (later.some(isReplaced)) await this.discard(lock, copy);
     }
+    await this.dropSpentEmails(lock, logId);
+  }
+
+  /** Removes the automatic emails that would repeat a later one, or whose Submit has been taken back. */
+  async dropSpentEmails(lock: WriteLock, logId: string): Promise<void> {
+    for (const item of this.needs.queue.of(logId)) {
+      if (item.kind === 'email' && isSpentEmail(this.needs, item)) await this.needs.queue.remove(lock, item);
+    }
   }
 
   /** Removes all that the phone holds of a log, but for its delete item. */
@@ -73,6 +82,7 @@ export class LogCleanup {
     for (const item of queue.items()) {
       const { logId } = item;
       if (this.isOrphan(item)) await this.changing(lock, [logId], () => queue.remove(lock, item));
+      else if (item.kind === 'email') await this.dropSpentEmails(lock, logId);
       else if (item.kind === 'delete') await this.changing(lock, [logId], () => this.purge(lock, logId));
     }
     for (const logId of copies.logIds()) {

@@ -12,11 +12,13 @@ import { numbersOf } from '../logs/revisionNumbers';
 import type { ServerCopies } from '../logs/serverCopies';
 import type { Uploads } from '../logs/uploads';
 import type { WorkingCopies } from '../logs/workingCopies';
+import type { Profile } from '../people/profile';
 import type { Warn } from '../storage/environment';
 import type { WriteLock } from '../storage/writeLock';
 import { formToSend } from './formToSend';
 import type { OutboxQueue } from './outboxQueue';
 import type { Receipts } from './receipts';
+import { awaitsItsLog, revisionToName } from './waitingEmails';
 
 type Needs = {
   media: MediaFolder;
@@ -26,6 +28,7 @@ type Needs = {
   serverCopies: ServerCopies;
   uploads: Uploads;
   receipts: Receipts;
+  profile: Profile;
   logList: LogList;
   logCleanup: LogCleanup;
 };
@@ -44,8 +47,8 @@ export class RunnerStorage {
     return this.needs.queue.state.subscribe(listener);
   }
 
-  awaitsItsLog({ logId, revision }: EmailItem): boolean {
-    return revision > this.needs.serverCopies.revision(logId) && this.needs.copies.of(logId).length > 0;
+  awaitsItsLog(item: EmailItem): boolean {
+    return awaitsItsLog(this.needs, item);
   }
 
   filesOf(item: OutboxItem): ItemFile[] {
@@ -76,9 +79,13 @@ export class RunnerStorage {
       return undefined;
     }
 
-    const delivery = this.deliveryOf(item);
+    // A Submit may have come since the runner chose this email.
+    if (item.kind === 'email' && !item.draft && this.awaitsItsLog(item)) return undefined;
+
+    const named = item.kind === 'email' ? revisionToName(this.needs, item) : undefined;
+    const delivery = this.deliveryOf({ ...item, named });
     if (!delivery) await this.note(lock, item, { failure: { cause: 'refused', message: UNREADABLE } });
-    else if (!item.dispatched) await this.note(lock, item, { dispatched: true });
+    else if (!item.dispatched || named !== item.named) await this.note(lock, item, { dispatched: true, named });
     return delivery;
   }
 
@@ -87,7 +94,7 @@ export class RunnerStorage {
     const item = queue.find(itemId);
     if (!item) return;
     const { kind, logId, label } = item;
-    const revision = delivery.kind === 'submit' ? delivery.log.revision : undefined;
+    const revision = delivery.kind === 'submit' ? delivery.log.revision : item.named?.revision;
     const recipients = item.kind === 'email' ? item.options.recipients : undefined;
 
     await logCleanup.changing(lock, [logId], async () => {
@@ -139,7 +146,9 @@ export class RunnerStorage {
     const form = formToSend(this.needs.copies, item);
     if (item.kind === 'email') {
       const draft = form && draftLogOf(form, { id: logId, revision: item.revision });
-      return { kind: 'email', request: { id: item.id, logId, ...item.options, draft } };
+      const { companyName } = this.needs.profile.state.getState().unsent;
+      const { id, options, named, automatic: once } = item;
+      return { kind: 'email', request: { id, logId, ...options, ...named, once, companyName, draft } };
     }
 
     const copy = this.needs.copies.find(logId, item.copyId);

@@ -17,7 +17,7 @@ export class Profile {
   ) {}
 
   static async open(records: Records, userAtSignIn: User): Promise<Profile> {
-    const [profile = { user: userAtSignIn, unsent: {} }, preferences = { recentRecipients: [], emailOnSubmit: false }] =
+    const [profile = { user: userAtSignIn, unsent: {} }, preferences = { recentRecipients: [], emailOnSubmit: true }] =
       await Promise.all([records.read('profile', profileRecord), records.read('preferences', preferencesRecord)]);
     return new Profile(
       records,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { DELAYS, type OutboxItem } from '../../../outbox/items';
+import { DELAYS, type EmailItem, type OutboxItem } from '../../../outbox/items';
 import { userChangesSchema, userSchema } from '../../../rules/account/user';
 import { emailReplySchema, writeTermsSchema } from '../../../rules/api/wire';
 import { emailOptionsSchema } from '../../../rules/email/email';
@@ -49,16 +49,21 @@ const item = z.object({
   dispatched: z.boolean().optional(),
   omitted: z.array(text).optional(),
   terms: writeTermsSchema.optional(),
+  named: z.object({ revision: z.int(), submittedAt: text, subject: text }).optional(),
 });
 
-export const itemRecord: z.ZodType<OutboxItem> = z.discriminatedUnion('kind', [
-  item.extend({ kind: z.literal('submit'), copyId: text, month: text }),
-  item.extend({
-    kind: z.literal('email'),
-    options: emailOptionsSchema,
-    revision: z.int(),
-    draft: logFormSchema.optional(),
-  }),
+const emailItem = item.extend({
+  kind: z.literal('email'),
+  options: emailOptionsSchema,
+  revision: z.int(),
+  draft: logFormSchema.optional(),
+  automatic: z.boolean().optional(),
+});
+
+/** A Submit's record holds its `email` too, until either of them changes. */
+export const itemRecord: z.ZodType<OutboxItem & { email?: EmailItem }> = z.discriminatedUnion('kind', [
+  item.extend({ kind: z.literal('submit'), copyId: text, month: text, email: emailItem.optional() }),
+  emailItem,
   item.extend({ kind: z.literal('delete') }),
 ]);
 

@@ -1,0 +1,65 @@
+import type { EmailItem, LogLabel, NamedRevision } from '../../../outbox/items';
+import { defaultSubject } from '../../../rules/email/email';
+import type { ServerCopies } from '../logs/serverCopies';
+import type { WorkingCopies } from '../logs/workingCopies';
+import type { Profile } from '../people/profile';
+import type { NewEmail, OutboxQueue } from './outboxQueue';
+
+// Which revision an email is for. It follows its log to the newest Submit, until a request has named one.
+
+type Needs = { copies: WorkingCopies; queue: OutboxQueue; serverCopies: ServerCopies };
+
+const isFollowing = (item: EmailItem): boolean => !item.draft && (!item.named || item.failure !== undefined);
+
+function followingAutomatic(queue: OutboxQueue, logId: string): EmailItem[] {
+  return queue.of(logId).flatMap((item) => (item.kind === 'email' && item.automatic && isFollowing(item) ? item : []));
+}
+
+function lacksItsRevision({ copies, serverCopies }: Needs, { logId, revision }: EmailItem): boolean {
+  return revision > serverCopies.revision(logId) && copies.of(logId).length > 0;
+}
+
+/** Whether the revision that this email is for has yet to reach the server. */
+export function awaitsItsLog(needs: Needs, item: EmailItem): boolean {
+  if (item.named) return false;
+  return lacksItsRevision(needs, item) || needs.queue.submitsOf(item.logId).some((submit) => !submit.failure);
+}
+
+/** The email that goes with a Submit while the switch is on. It takes over from any earlier one that still waits. */
+export function automaticEmail(
+  { queue, profile }: { queue: OutboxQueue; profile: Profile },
+  { logId, revision, label }: { logId: string; revision: number; label: LogLabel },
+): NewEmail | undefined {
+  const recipients = profile.user().defaultRecipients;
+  if (!profile.preferences().emailOnSubmit || recipients.length === 0) return undefined;
+  return {
+    kind: 'email',
+    logId,
+    label,
+    options: { recipients, subject: defaultSubject(label), attachFiles: true },
+    revision: Math.min(revision, ...followingAutomatic(queue, logId).map((earlier) => earlier.revision)),
+    automatic: true,
+  };
+}
+
+/** Whether an automatic email has been taken over by a later one, or its Submit has been taken back. */
+export function isSpentEmail(needs: Needs, item: EmailItem): boolean {
+  const waiting = followingAutomatic(needs.queue, item.logId);
+  if (!waiting.includes(item)) return false;
+  const isLast = !needs.queue.of(item.logId).some((o) => o.kind === 'email' && o.automatic && o.order > item.order);
+  return !isLast || (lacksItsRevision(needs, item) && needs.queue.submitsOf(item.logId).length === 0);
+}
+
+/** A prefilled subject follows a corrected site or date. One that the user typed stays. */
+export function subjectFor({ options, label }: EmailItem, log: LogLabel): string {
+  return options.subject === defaultSubject(label) ? defaultSubject(log) : options.subject;
+}
+
+/** What the email's requests name: the server's copy as it stood at the first of them. */
+export function revisionToName({ serverCopies }: Needs, item: EmailItem): NamedRevision | undefined {
+  const filed = item.draft ? undefined : serverCopies.outline(item.logId);
+  return (
+    item.named ??
+    (filed && { revision: filed.revision, submittedAt: filed.updatedAt, subject: subjectFor(item, filed) })
+  );
+}

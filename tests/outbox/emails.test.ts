@@ -1,0 +1,111 @@
+import { expect, test } from 'vitest';
+
+import { errorReply } from '../../sim/standIn';
+import { HOUR, isWrite, MINUTE, SECOND, startRig, TO_OFFICE } from './rig';
+
+const OFFICE = ['office@mine.example'];
+const REFUSAL = { kind: 'answer', reply: errorReply('invalid') } as const;
+
+/** A phone with default recipients and no signal. */
+async function startOffline() {
+  const rig = await startRig();
+  await rig.phone.run(rig.phone.account.profile.change({ defaultRecipients: OFFICE }));
+  await rig.phone.sync();
+  rig.phone.setOnline(false);
+  async function reconnect() {
+    rig.phone.setOnline(true);
+    await rig.clock.advance(HOUR);
+  }
+  const kinds = () => rig.phone.entries().map(({ item }) => item.kind);
+  return { ...rig, reconnect, kinds };
+}
+
+test('Submit emails the default recipients unless the switch has been turned off', async () => {
+  const { phone, mailer, reconnect } = await startOffline();
+  expect(await phone.submit(await phone.draft())).toEqual({ outcome: 'queued', emailedTo: OFFICE });
+  await phone.run(phone.account.profile.prefer({ emailOnSubmit: false }));
+  expect(await phone.submit(await phone.draft())).toEqual({ outcome: 'queued' });
+  await phone.restart();
+  await reconnect();
+  expect(mailer.sent).toMatchObject([{ to: OFFICE }]);
+});
+
+test('Submit, Cancel and Submit send one email, and Cancel alone sends none', async () => {
+  const { phone, mailer, reconnect, kinds } = await startOffline();
+  const logId = await phone.file();
+  await phone.run(phone.account.outbox.cancel(phone.entries()[0]!.item.id));
+  await phone.restart();
+  expect(kinds()).toEqual([]);
+
+  await phone.submit(logId);
+  await reconnect();
+  expect(mailer.sent).toHaveLength(1);
+});
+
+test('a refusal, Retry, another refusal, Edit and Submit send one email, of the mended log', async () => {
+  const { phone, clock, mailer, reconnect } = await startOffline();
+  phone.strike(isWrite, REFUSAL, 2);
+  const logId = await phone.file();
+  await reconnect();
+  await phone.submit(logId);
+  await clock.advance(SECOND);
+  await phone.edit(logId, { site: 'South Pit' });
+  await phone.submit(logId);
+  await clock.advance(HOUR);
+  expect(mailer.sent).toMatchObject([{ subject: expect.stringContaining('South Pit') }]);
+});
+
+test('a cancelled email of a Submit stays cancelled after a restart', async () => {
+  const { phone, kinds } = await startOffline();
+  await phone.file();
+  await phone.run(phone.account.outbox.cancel(phone.entries()[1]!.item.id));
+  await phone.restart();
+  expect(kinds()).toEqual(['submit']);
+});
+
+test('a waiting email follows its log to the newest Submit, and its prefilled subject too', async () => {
+  const { phone, mailer, reconnect } = await startOffline();
+  const logId = await phone.file([], { site: 'Wrong Pit' });
+  await phone.run(phone.account.profile.prefer({ emailOnSubmit: false }));
+  await phone.edit(logId, { site: 'South Pit' });
+  await phone.submit(logId);
+  await reconnect();
+  expect(mailer.sent).toMatchObject([
+    { subject: expect.stringContaining('South Pit'), text: expect.stringContaining('South Pit') },
+  ]);
+});
+
+test('a second Submit offline emails the recipients as they are then, once', async () => {
+  const { phone, mailer, reconnect } = await startOffline();
+  const logId = await phone.file();
+  await phone.run(phone.account.profile.change({ defaultRecipients: ['manager@mine.example'] }));
+  await phone.edit(logId, { notes: 'Second' });
+  await phone.submit(logId);
+  await reconnect();
+  expect(mailer.sent).toMatchObject([{ to: ['manager@mine.example'] }]);
+});
+
+test('once its request has left, an email stays with its revision', async () => {
+  const { phone, clock, mailer, addPhone } = await startRig();
+  const logId = await phone.file([], { site: 'First Pit' });
+  mailer.isDown = true;
+  await phone.run(phone.account.logs.email(logId, TO_OFFICE));
+  await clock.advance(SECOND);
+  const other = await addPhone();
+  await other.edit(logId, { site: 'Second Pit' });
+  await other.submit(logId);
+  await clock.advance(10 * MINUTE);
+  await phone.restart();
+  mailer.isDown = false;
+  await phone.sync();
+  expect(mailer.sent).toMatchObject([{ text: expect.stringContaining('First Pit') }]);
+  expect(mailer.sent[0]?.text).not.toContain('Second Pit');
+});
+
+test('a company name that was set offline heads the first report', async () => {
+  const { phone, mailer, reconnect } = await startOffline();
+  await phone.run(phone.account.profile.change({ companyName: 'Kestrel Gold' }));
+  await phone.file();
+  await reconnect();
+  expect(mailer.sent[0]?.text).toContain('Kestrel Gold');
+});
