@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { userSchema } from '../account/user';
 import { storedLogSchema } from '../log/dailyLog';
+import { receivedLogSchema } from '../log/newerFields';
 import { idSchema, instantSchema } from '../values/fields';
 
 // The server's replies. The phone takes nothing else for an answer, since captive portals answer too.
@@ -26,8 +27,8 @@ export const errorReplySchema = z.object({
   error: z.object({
     code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
     message: z.string(),
-    /** With `revision_conflict` and `duplicate_log`: the log that stands in the way. */
-    current: storedLogSchema.optional(),
+    /** With `revision_conflict` and `duplicate_log`: the log that stands in the way, if this version can read it. */
+    current: receivedLogSchema.optional().catch(undefined),
     /** With `deleted` and `revision_missing`: the last revision that the server held, or 0. */
     revision: z.int().optional(),
     /** With `media_missing`. */

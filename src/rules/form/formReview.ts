@@ -1,5 +1,6 @@
 import { EMPTY_LOG_MESSAGE, logDetailsSchema, OVERLAP_MESSAGE, type DraftLog, type LogContent } from '../log/dailyLog';
 import { overlappingRows } from '../log/hours';
+import { withNewerFields } from '../log/newerFields';
 import { LIMITS } from '../values/limits';
 import { tidyName } from '../values/names';
 import {
@@ -7,6 +8,7 @@ import {
   readEarlierIssueRow,
   readIssueRow,
   readMineralRow,
+  readUnchecked,
   readWith,
   textOrAbsent,
   type RowReading,
@@ -30,6 +32,16 @@ export function rowLimitProblem(section: RowSection, rowCount: number): string |
 }
 
 export function reviewForm(form: LogForm): FormReview {
+  return readForm(form, readWith);
+}
+
+/** What a submitted form says, whatever the rules have become since. Undefined only if a time or figure is unreadable. */
+export function submittedContent(form: LogForm): LogContent | undefined {
+  const { content, problems } = readForm(form, readUnchecked);
+  return problems.some(({ rowId, message }) => rowId && message !== OVERLAP_MESSAGE) ? undefined : content;
+}
+
+function readForm(form: LogForm, read: typeof readWith): FormReview {
   const problems: FormProblem[] = [];
 
   function note(section: FormSection, { errors }: RowReading<unknown>, rowId?: string): void {
@@ -41,10 +53,10 @@ export function reviewForm(form: LogForm): FormReview {
   function entriesOf<Row extends { id: string }, Entry>(
     section: RowSection,
     rows: readonly Row[],
-    read: (row: Row) => RowReading<Entry>,
+    readRow: (row: Row) => RowReading<Entry>,
   ): Entry[] {
     const entries = rows.flatMap((row) => {
-      const reading = read(row);
+      const reading = readRow(row);
       note(section, reading, row.id);
       return reading.entry ? [reading.entry] : [];
     });
@@ -62,24 +74,25 @@ export function reviewForm(form: LogForm): FormReview {
   };
   note('details', readWith(logDetailsSchema, details));
 
-  const crew = entriesOf('crew', form.crew, readCrewRow);
+  const crew = entriesOf('crew', form.crew, (row) => readCrewRow(row, read));
   for (const position of overlappingRows(crew)) {
     note('crew', { errors: { hours: OVERLAP_MESSAGE } }, crew[position]?.id);
   }
-  const minerals = entriesOf('minerals', form.minerals, (row) => readMineralRow(row, form.decimalMark));
-  const issues = entriesOf('issues', form.issues, readIssueRow);
+  const minerals = entriesOf('minerals', form.minerals, (row) => readMineralRow(row, form.decimalMark, read));
+  const issues = entriesOf('issues', form.issues, (row) => readIssueRow(row, read));
 
   if (crew.length + minerals.length + issues.length === 0 && !problems.some((problem) => problem.rowId)) {
     problems.push({ section: 'crew', message: EMPTY_LOG_MESSAGE });
   }
 
   const earlierIssues = form.earlierIssues?.flatMap((row) => {
-    const reading = readEarlierIssueRow(row);
+    const reading = readEarlierIssueRow(row, read);
     note('issues', reading, row.id);
     return reading.entry ?? [];
   });
   const { unlistedOpenIssues } = form;
-  return { content: { ...details, crew, minerals, issues, earlierIssues, unlistedOpenIssues }, problems };
+  const content = { ...details, crew, minerals, issues, earlierIssues, unlistedOpenIssues };
+  return { content: withNewerFields(content, form.newerFields), problems };
 }
 
 /** The form as a report shows it before Submit. Evidence is kept even where its issue has no title yet. */

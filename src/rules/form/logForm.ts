@@ -1,9 +1,11 @@
 import * as z from 'zod';
 
 import { storedAttachmentSchema, type StoredLog } from '../log/dailyLog';
+import { newerFieldsOf, newerFieldsSchema } from '../log/newerFields';
 import { formatQuantity, type DecimalMark } from '../log/quantity';
 import { ISSUE_TYPES, SEVERITIES, SHIFTS, UNITS } from '../log/vocabulary';
 import { localTime } from '../values/calendar';
+import { knownFields } from '../values/knownFields';
 
 // A log as it is typed and stored on the phone. Times and numbers stay text, so that half-filled rows can be saved.
 
@@ -61,6 +63,7 @@ export const logFormSchema = z.object({
   /** The fixes as they are typed. Those still open are filled in when the log is submitted, emailed or exported. */
   earlierIssues: z.array(earlierIssueRowSchema).optional(),
   unlistedOpenIssues: z.int().optional(),
+  newerFields: newerFieldsSchema.optional(),
   /** The phone's mark when the form was begun, so that a change of language never changes a quantity. */
   decimalMark: z.enum(['.', ',']),
 });
@@ -77,7 +80,7 @@ export function blankForm(date: string, decimalMark: DecimalMark): LogForm {
 }
 
 export function formFromLog(log: StoredLog, decimalMark: DecimalMark): LogForm {
-  return {
+  return knownFields(logFormSchema, {
     date: log.date,
     site: log.site,
     shift: log.shift,
@@ -88,8 +91,9 @@ export function formFromLog(log: StoredLog, decimalMark: DecimalMark): LogForm {
     issues: log.issues,
     earlierIssues: log.earlierIssues,
     unlistedOpenIssues: log.unlistedOpenIssues,
+    newerFields: newerFieldsOf(log),
     decimalMark,
-  };
+  } satisfies LogForm);
 }
 
 export function blankIssue(id: string, now: number): IssueRow {

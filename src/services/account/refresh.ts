@@ -15,7 +15,9 @@ export function refreshing(api: ServerApi, { profile, serverChanges }: AccountSt
     if (behindId) {
       const log = await api.log(behindId, options);
       const logs = typeof log === 'string' ? [] : [log];
-      await serverChanges.apply({ logs, deleted: log === 'deleted' ? [behindId] : [], caughtUp: [behindId] });
+      const deleted = log === 'deleted' ? [behindId] : [];
+      const unreadable = log === 'unreadable' ? [behindId] : [];
+      await serverChanges.apply({ logs, deleted, unreadable, caughtUp: [behindId] });
       midway = true;
     } else {
       const page = await api.changesSince(serverChanges.cursor(), options);

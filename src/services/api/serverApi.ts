@@ -1,8 +1,11 @@
+import * as z from 'zod';
+
 import type { Acknowledgement, CallOptions, Delivery, OutboxApi } from '../../outbox/ports';
 import { userSchema, type User, type UserChanges } from '../../rules/account/user';
 import * as wire from '../../rules/api/wire';
-import { storedLogSchema, type Attachment, type StoredLog } from '../../rules/log/dailyLog';
+import type { Attachment, StoredLog } from '../../rules/log/dailyLog';
 import { mediaFileName, mediaType } from '../../rules/log/mediaTypes';
+import { receivedLogSchema } from '../../rules/log/newerFields';
 import type { Clock } from '../../types/clock';
 import type { HttpReply, JsonExchange, Transport } from '../../types/transport';
 import { errorFrom, readReply } from './readReply';
@@ -18,6 +21,12 @@ const SLOWEST_BYTES_PER_MS = 10;
 export type ApiInputs = { transport: Transport; clock: Clock; serverUrl: string; token?: () => string | undefined };
 
 type Call = CallOptions & { body?: object; patienceMs?: number };
+
+/** `unreadable` names the logs that this version of the app cannot read, which must not hold up the rest. */
+export type ChangesPage = wire.ChangesReply & { unreadable: string[] };
+
+const anyLogSchema = z.looseObject({ id: z.string() });
+const anyPageSchema = wire.changesReplySchema.extend({ logs: z.array(anyLogSchema) });
 
 function queryOf(fields: Record<string, string | number | undefined>): string {
   return Object.entries(fields)
@@ -49,19 +58,23 @@ export class ServerApi implements OutboxApi {
     return readReply(await this.send('PATCH', '/me', { ...options, body: changes }), userSchema);
   }
 
-  async changesSince(cursor: string, options: CallOptions = {}): Promise<wire.ChangesReply> {
+  async changesSince(cursor: string, options: CallOptions = {}): Promise<ChangesPage> {
     const path = `/logs?cursor=${encodeURIComponent(cursor)}`;
-    return readReply(
-      await this.send('GET', path, { ...options, patienceMs: LONG_PATIENCE_MS }),
-      wire.changesReplySchema,
-    );
+    const page = readReply(await this.send('GET', path, { ...options, patienceMs: LONG_PATIENCE_MS }), anyPageSchema);
+    const read = page.logs.map((log) => receivedLogSchema.safeParse(log).data ?? log.id);
+    return {
+      ...page,
+      logs: read.filter((log) => typeof log !== 'string'),
+      unreadable: read.filter((log) => typeof log === 'string'),
+    };
   }
 
-  async log(logId: string, options: CallOptions = {}): Promise<StoredLog | 'deleted' | 'not_found'> {
+  async log(logId: string, options: CallOptions = {}): Promise<StoredLog | 'deleted' | 'not_found' | 'unreadable'> {
     const reply = await this.send('GET', `/logs/${logId}`, options);
     const code = reply.status === 200 ? undefined : errorFrom(reply).details?.code;
     if (code === 'deleted' || code === 'not_found') return code;
-    return readReply(reply, storedLogSchema, (log) => log.id === logId);
+    const log = readReply(reply, anyLogSchema, ({ id }) => id === logId);
+    return receivedLogSchema.safeParse(log).data ?? 'unreadable';
   }
 
   async upload(logId: string, attachment: Attachment, options: CallOptions = {}): Promise<string> {

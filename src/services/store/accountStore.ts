@@ -93,6 +93,7 @@ async function assemble(storage: KeyValue, user: User, environment: StoreEnviron
     queue: keeper.expose(queue, { free: ['state', 'items', 'of', 'submissionsIn'] }),
     receipts: keeper.expose(receipts, { free: ['state'] }),
     serverChanges: keeper.expose(serverChanges, { free: ['cursor', 'nextToCatchUp'], locked: ['apply'] }),
+    pullNotes: keeper.expose(serverChanges.notes, { free: ['state', 'changeElsewhere'] }),
     roster: keeper.expose(roster, { free: ['state'], locked: ['save'] }),
     schedule: keeper.expose(new Schedule(records), { free: ['state'], locked: ['load', 'set', 'clear'] }),
     profile: keeper.expose(profile, { free: ['state', 'user', 'preferences'], locked: ['change', 'prefer', 'accept'] }),

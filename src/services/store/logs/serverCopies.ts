@@ -1,4 +1,5 @@
-import { storedLogSchema, type StoredLog } from '../../../rules/log/dailyLog';
+import type { StoredLog } from '../../../rules/log/dailyLog';
+import { receivedLogSchema } from '../../../rules/log/newerFields';
 import type { Warn } from '../storage/environment';
 import { indexRecord, type LogOutline } from '../storage/formats';
 import type { Records } from '../storage/records';
@@ -90,7 +91,7 @@ export class ServerCopies {
 
   private async readNamed(names: readonly string[]): Promise<StoredLog[]> {
     const { records } = this.needs;
-    const logs = await records.readMany(names, storedLogSchema);
+    const logs = await records.readMany(names, receivedLogSchema);
     for (const name of names) if (records.isDamaged(name)) this.unreadable.add(name.split('/')[1] ?? '');
     return [...logs.values()];
   }

@@ -8,6 +8,7 @@ import type { Roster } from '../people/roster';
 import { pullRecord, type PullRecord } from '../storage/formats';
 import type { Records } from '../storage/records';
 import type { WriteLock } from '../storage/writeLock';
+import { PullNotes } from './pullNotes';
 
 type Needs = {
   records: Records;
@@ -24,8 +25,11 @@ const NAME = 'pull';
 export type Changes = {
   logs: readonly StoredLog[];
   deleted: readonly string[];
+  /** Logs that this version of the app cannot read. They are asked for again at each start, since an update may. */
+  unreadable?: readonly string[];
   /** Where the next pull starts. */
   cursor?: string;
+  more?: boolean;
   /** Logs that were asked for singly, whatever came of it. */
   caughtUp?: readonly string[];
 };
@@ -37,10 +41,12 @@ export class ServerChanges {
   private constructor(
     private readonly needs: Needs,
     private position: PullRecord,
+    readonly notes: PullNotes,
   ) {}
 
   static async open(needs: Needs): Promise<ServerChanges> {
-    return new ServerChanges(needs, (await needs.records.read(NAME, pullRecord)) ?? { cursor: '', behind: [] });
+    const position = (await needs.records.read(NAME, pullRecord)) ?? { cursor: '', behind: [] };
+    return new ServerChanges(needs, position, await PullNotes.open(needs, position.cursor !== ''));
   }
 
   cursor(): string {
@@ -49,7 +55,8 @@ export class ServerChanges {
 
   /** A log that was passed over or is damaged here, and can be fetched now. */
   nextToCatchUp(): string | undefined {
-    const damaged = this.needs.serverCopies.unreadableIds().filter((logId) => !this.refetched.has(logId));
+    const unread = [...this.needs.serverCopies.unreadableIds(), ...this.notes.state.getState().unreadable];
+    const damaged = unread.filter((logId) => !this.refetched.has(logId));
     return [...this.position.behind, ...damaged].find((logId) => !this.isBusy(logId));
   }
 
@@ -65,7 +72,7 @@ export class ServerChanges {
 
   async apply(
     lock: WriteLock,
-    { logs, deleted, cursor = this.position.cursor, caughtUp = [] }: Changes,
+    { logs, deleted, unreadable = [], cursor = this.position.cursor, more, caughtUp = [] }: Changes,
   ): Promise<void> {
     const { serverCopies, logCleanup } = this.needs;
     const newer = logs.filter((log) => serverCopies.wants(log));
@@ -81,7 +88,13 @@ export class ServerChanges {
       for (const logId of deleted) if (!busy.has(logId)) await serverCopies.remove(lock, logId);
     });
 
-    for (const logId of caughtUp) this.refetched.add(logId);
+    await this.notes.update(lock, {
+      settled: [...logs.map((log) => log.id), ...deleted, ...caughtUp],
+      unreadable,
+      passedOver: [...busy].map((logId) => [logId, deleted.includes(logId) ? 'deleted' : 'corrected']),
+      reachedEnd: more === false,
+    });
+    for (const logId of [...caughtUp, ...unreadable]) this.refetched.add(logId);
     const stillBehind = this.position.behind.filter((logId) => !caughtUp.includes(logId));
     await this.moveTo(lock, { cursor, behind: [...new Set([...stillBehind, ...busy])] });
   }

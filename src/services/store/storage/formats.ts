@@ -5,7 +5,7 @@ import { userChangesSchema, userSchema } from '../../../rules/account/user';
 import { emailReplySchema, writeTermsSchema } from '../../../rules/api/wire';
 import { emailOptionsSchema } from '../../../rules/email/email';
 import { logFormSchema } from '../../../rules/form/logForm';
-import { storedLogSchema } from '../../../rules/log/dailyLog';
+import { receivedLogSchema } from '../../../rules/log/newerFields';
 import { SHIFTS } from '../../../rules/log/vocabulary';
 import { employeeSchema, plannedShiftSchema } from '../../../rules/people/roster';
 
@@ -24,14 +24,16 @@ export const copyRecord = z.object({
   revision: z.int(),
   /** The log was emailed as a draft, or sent and then taken back, so deleting it concerns the server too. */
   leftThePhone: z.boolean().optional(),
+  /** Why the server refused the revision that this one is mending. */
+  refusal: text.optional(),
   updatedAt: text,
   form: logFormSchema,
 });
 
 const failure = z.discriminatedUnion('cause', [
-  z.object({ cause: z.literal('refused'), message: text }),
+  z.object({ cause: z.literal('refused'), message: text, current: receivedLogSchema.optional() }),
   z.object({ cause: z.literal('file'), message: text, attachmentId: text }),
-  z.object({ cause: z.enum(['revision_conflict', 'duplicate_log']), message: text, current: storedLogSchema }),
+  z.object({ cause: z.enum(['revision_conflict', 'duplicate_log']), message: text, current: receivedLogSchema }),
   z.object({ cause: z.literal('deleted'), message: text, revision: z.int() }),
 ]);
 
@@ -103,6 +105,14 @@ export const uploadRecord = text;
 /** `behind` holds logs whose changes were passed over, to be fetched singly later. */
 export const pullRecord = z.object({ cursor: text, behind: z.array(text) });
 
+export const pullNotesRecord = z.object({
+  /** The phone has yet to hear of all the account's logs. */
+  firstPullDue: z.boolean(),
+  unreadable: z.array(text),
+  /** Changes that were not taken in, by log, each with the revision that this phone had then. */
+  passedOver: z.record(text, z.object({ change: z.enum(['corrected', 'deleted']), overRevision: z.int() })),
+});
+
 /** `rebuiltFrom` is the date of the log that named this person, until the user edits them. */
 export const employeeRecord = employeeSchema.extend({ updatedAt: text, rebuiltFrom: text.optional() });
 
@@ -128,6 +138,7 @@ export type CopyRecord = z.infer<typeof copyRecord>;
 export type LogOutline = z.infer<typeof outline>;
 export type Receipt = z.infer<typeof receipt>;
 export type PullRecord = z.infer<typeof pullRecord>;
+export type PullNotesRecord = z.infer<typeof pullNotesRecord>;
 export type EmployeeRecord = z.infer<typeof employeeRecord>;
 export type ProfileRecord = z.infer<typeof profileRecord>;
 export type Preferences = z.infer<typeof preferencesRecord>;
