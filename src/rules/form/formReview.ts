@@ -11,6 +11,7 @@ import {
   readUnchecked,
   readWith,
   textOrAbsent,
+  UNTITLED_ISSUE,
   type RowReading,
 } from './formRows';
 import type { LogForm } from './logForm';
@@ -98,7 +99,7 @@ function readForm(form: LogForm, read: typeof readWith): FormReview {
 /** The form as a report shows it before Submit. Evidence is kept even where its issue has no title yet. */
 export function draftLogOf(form: LogForm, identity: { id: string; revision: number }): DraftLog {
   const issues = form.issues.map((row) =>
-    tidyName(row.title) === '' && readIssueRow(row).errors.title ? { ...row, title: 'Untitled issue' } : row,
+    tidyName(row.title) === '' && readIssueRow(row).errors.title ? { ...row, title: UNTITLED_ISSUE } : row,
   );
   const { content, problems } = reviewForm({ ...form, issues });
   const leftOut = problems.filter((problem) => problem.rowId && problem.message !== OVERLAP_MESSAGE);

@@ -66,6 +66,8 @@ function readTimed<Entry>(schema: z.ZodType<Entry>, row: FixRow, read: typeof re
   return time?.error ? { errors: { ...reading.errors, time: time.error } } : reading;
 }
 
+export const UNTITLED_ISSUE = 'Untitled issue';
+
 export function isBlankIssue({ title, description = '', actionTaken = '', attachments }: IssueRow): boolean {
   return (title + description + actionTaken).trim() === '' && attachments.length === 0;
 }

@@ -9,6 +9,7 @@ import { LogActions } from './logs/logActions';
 import { LogCleanup } from './logs/logCleanup';
 import { LogList } from './logs/logList';
 import { OpenLogs } from './logs/openLogs';
+import { SearchIndex } from './logs/searchIndex';
 import { ServerCopies } from './logs/serverCopies';
 import { Uploads } from './logs/uploads';
 import { WorkingCopies } from './logs/workingCopies';
@@ -82,7 +83,8 @@ async function assemble(storage: KeyValue, user: User, environment: StoreEnviron
       free: ['formToSend'],
       locked: ['retry', 'cancel', 'sendWithout', 'keepMine', 'takeOther'],
     }),
-    logList: keeper.expose(logList, { free: ['state', 'summary', 'duplicateOf'] }),
+    logList: keeper.expose(logList, { free: ['state', 'summary', 'duplicateOf', 'openIssues', 'withOpenIssues'] }),
+    search: keeper.expose(new SearchIndex(parts), { free: ['state'], locked: ['readMore'] }),
     openLogs: keeper.expose(openLogs, { free: ['state', 'form'] }),
     autosaves: keeper.expose(autosaves, { free: ['cancelAll'] }),
     uploads: keeper.expose(uploads, { free: ['remoteKeyOf'] }),

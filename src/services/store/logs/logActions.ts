@@ -91,7 +91,7 @@ export class LogActions {
       if (!form) throw new Error(LOG_GONE_MESSAGE);
 
       const { status = 'draft', revision = 1 } = logList.summary(logId) ?? {};
-      const draft = countsAsDraft(status) ? form : undefined;
+      const draft = countsAsDraft(status) ? logList.withOpenIssues(logId, form) : undefined;
       const copy = copies.latest(logId);
       if (draft) checked(draftLogSchema, draftLogOf(draft, { id: logId, revision }));
       if (draft && copy && !queue.submitOf(copy)) await copies.save(lock, Object.assign(copy, { leftThePhone: true }));
@@ -131,9 +131,10 @@ export class LogActions {
 
   private async freeze(lock: WriteLock, copy: WorkingCopy): Promise<SubmitResult> {
     const { openLogs, logList, queue, clock } = this.needs;
-    const { logId, form, revision } = copy;
+    const { logId, revision } = copy;
     await openLogs.save(lock, logId);
 
+    const form = logList.withOpenIssues(logId, copy.form);
     const { content, problems } = reviewForm(form);
     if (isTooLarge({ ...content, id: logId, revision, submittedAt: instantNow(this.needs.clock) })) {
       problems.push({ section: 'details', message: LOG_TOO_LARGE_MESSAGE });
@@ -147,6 +148,7 @@ export class LogActions {
     if (!maySubmit(this.needs.profile.user(), queue.submissionsIn(month), clock.now()))
       return { outcome: 'over_limit' };
 
+    await openLogs.complete(lock, copy, form);
     const email = automaticEmail(this.needs, { logId, revision, label: content });
     await queue.add(lock, { kind: 'submit', logId, label: content, copyId: copy.id, month }, email);
     return this.queued(lock, logId, email);

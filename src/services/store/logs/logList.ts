@@ -1,5 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
+import { withEarlierIssues } from '../../../rules/form/earlierIssues';
+import type { LogForm } from '../../../rules/form/logForm';
+import { OpenIssues } from '../../../rules/log/openIssues';
 import type { LogStatus, Shift } from '../../../rules/log/vocabulary';
 import { shiftKey } from '../../../rules/values/names';
 import type { OutboxQueue } from '../outbox/outboxQueue';
@@ -41,6 +44,7 @@ export class LogList {
   /** Newest first. */
   readonly state = createStore<readonly LogSummary[]>(() => []);
   private readonly byId = new Map<string, LogSummary>();
+  private issues: OpenIssues | undefined;
 
   constructor(private readonly needs: Needs) {
     this.refresh([...needs.copies.logIds(), ...[...needs.serverCopies.outlines()].map((outline) => outline.id)]);
@@ -59,6 +63,16 @@ export class LogList {
       .find((other) => other.date === log.date && other.id !== logId && shiftKey(other) === key);
   }
 
+  /** The same object until the list changes. */
+  openIssues(): OpenIssues {
+    return (this.issues ??= new OpenIssues(this.state.getState()));
+  }
+
+  /** A draft as it would leave the phone now, with what is still open at its site. */
+  withOpenIssues(logId: string, form: LogForm): LogForm {
+    return withEarlierIssues(form, this.openIssues().before(logId, form));
+  }
+
   refresh(logIds: readonly string[]): void {
     const changed = new Map<string, LogSummary | undefined>();
     for (const logId of logIds) {
@@ -73,6 +87,7 @@ export class LogList {
 
     const kept = this.state.getState().filter(({ id }) => !changed.has(id));
     const fresh = [...changed.values()].filter((summary) => summary !== undefined);
+    this.issues = undefined;
     this.state.setState(withInserted(kept, fresh), true);
   }
 
@@ -90,6 +105,23 @@ export class LogList {
     const lastError = queue.submitsOf(id).find((item) => item.failure)?.failure?.message;
     const revision = numbersOf(this.needs, copy).revision;
     const status = !submit ? 'draft' : lastError === undefined ? 'queued' : 'failed';
-    return { ...outlineOf(copy.form, { id, revision, updatedAt: copy.updatedAt }), status, lastError };
+    const outline = outlineOf(copy.form, { id, revision, updatedAt: copy.updatedAt });
+    return { ...outline, ...(status !== 'queued' && this.unfiledHandover(outline)), status, lastError };
+  }
+
+  /** A draft or a Failed log can raise an issue but never close one: the office has not been told. */
+  private unfiledHandover(unfiled: LogOutline): Pick<LogOutline, 'openIssues' | 'fixedIssues'> {
+    const { copies, queue, serverCopies } = this.needs;
+    const { id, revision, updatedAt } = unfiled;
+    const submit = queue
+      .submitsOf(id)
+      .filter((item) => !item.failure)
+      .at(-1);
+    const queued = submit && copies.find(id, submit.copyId);
+    const filed = queued ? outlineOf(queued.form, { id, revision, updatedAt }) : serverCopies.outline(id);
+
+    const standing = filed?.openIssues ?? [];
+    const raised = unfiled.openIssues?.filter((issue) => !standing.some((other) => other.id === issue.id)) ?? [];
+    return { openIssues: [...standing, ...raised], fixedIssues: filed?.fixedIssues };
   }
 }

@@ -115,6 +115,14 @@ export class OpenLogs {
     }
   }
 
+  /** Stores what Submit adds to a copy that it is freezing. That is no edit, so no new revision begins. */
+  async complete(lock: WriteLock, copy: WorkingCopy, form: LogForm): Promise<void> {
+    if (form === copy.form) return;
+    const open = this.state.getState()[copy.logId];
+    if (open?.form === copy.form) this.show(copy.logId, { ...open, form });
+    await this.needs.copies.save(lock, Object.assign(copy, { form }));
+  }
+
   /** Throws away or swaps a log's content, taking no edits meanwhile, then shows what is left. */
   async replacing(lock: WriteLock, logId: string, change: () => Promise<void>): Promise<void> {
     this.locked.add(logId);

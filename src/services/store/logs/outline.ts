@@ -1,3 +1,5 @@
+import { fixedEarlierIssues, issuesLeftOpen } from '../../../rules/form/earlierIssues';
+import { isBlankIssue } from '../../../rules/form/formRows';
 import type { LogForm } from '../../../rules/form/logForm';
 import { attachmentsOf, countViolations, type StoredLog } from '../../../rules/log/dailyLog';
 import { mediaFileName } from '../../../rules/log/mediaTypes';
@@ -9,12 +11,16 @@ export function fileNamesOf(log: LogForm | StoredLog): string[] {
   return attachmentsOf(log).map(mediaFileName);
 }
 
-/** As much of a log as lists, suggestions and the media sweep need. */
+function someOrNone<Item>(items: Item[]): Item[] | undefined {
+  return items.length > 0 ? items : undefined;
+}
+
+/** As much of a log as lists, suggestions, later logs and the media sweep need. */
 export function outlineOf(
   log: LogForm | StoredLog,
   identity: Pick<LogOutline, 'id' | 'revision' | 'updatedAt'>,
 ): LogOutline {
-  const begunIssues = log.issues.filter((issue) => issue.title || issue.description || issue.attachments.length > 0);
+  const begunIssues = log.issues.filter((issue) => !isBlankIssue(issue));
   return {
     ...identity,
     site: log.site,
@@ -22,6 +28,9 @@ export function outlineOf(
     shift: log.shift,
     crewCount: log.crew.length,
     violations: countViolations({ issues: begunIssues }),
+    highIssues: begunIssues.filter((issue) => issue.severity === 'high').length,
+    openIssues: someOrNone(issuesLeftOpen(identity.id, log)),
+    fixedIssues: someOrNone(fixedEarlierIssues(log).map((issue) => issue.id)),
     minerals: log.minerals.slice(0, MINERALS_TO_SUGGEST).map((entry) => entry.mineral),
     files: fileNamesOf(log),
   };

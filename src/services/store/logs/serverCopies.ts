@@ -3,8 +3,10 @@ import { receivedLogSchema } from '../../../rules/log/newerFields';
 import type { Warn } from '../storage/environment';
 import { indexRecord, type LogOutline } from '../storage/formats';
 import type { Records } from '../storage/records';
+import { fittingOneValue } from '../storage/valueLimit';
 import type { WriteLock } from '../storage/writeLock';
 import { outlineOf } from './outline';
+import { wordsPartOf } from './searchIndex';
 
 type Needs = { records: Records; warn: Warn };
 
@@ -13,7 +15,7 @@ const LOGS_PER_READ = 200;
 
 const nameOf = ({ id, revision }: { id: string; revision: number }): string => `${FOLDER}${id}/${revision}`;
 
-// Sixteen parts by the id's first digit keep years of logs far below Android's limit on one value.
+// Sixteen parts by the id's first digit each fit one value, even with years of logs.
 const indexPartOf = (logId: string): string => `index/${logId.charAt(0).toLowerCase()}`;
 
 /**
@@ -79,6 +81,7 @@ export class ServerCopies {
     const { records } = this.needs;
     this.unreadable.delete(logId);
     if (!this.index.has(logId)) return;
+    await records.remove(lock, wordsPartOf(logId));
     for (const name of records.names(`${FOLDER}${logId}/`)) await records.remove(lock, name);
     this.index.delete(logId);
     await this.storeIndex(lock, [logId]);
@@ -130,6 +133,7 @@ export class ServerCopies {
     if (changedIds.length === 0) return;
     const parts = new Map(changedIds.map((id): [string, LogOutline[]] => [indexPartOf(id), []]));
     for (const outline of this.index.values()) parts.get(indexPartOf(outline.id))?.push(outline);
-    await this.needs.records.writeMany(lock, [...parts]).catch(this.needs.warn);
+    const fitted = [...parts].map(([name, outlines]) => [name, fittingOneValue(outlines)] as const);
+    await this.needs.records.writeMany(lock, fitted).catch(this.needs.warn);
   }
 }

@@ -1,3 +1,4 @@
+import { fixedEarlierIssues } from '../../../rules/form/earlierIssues';
 import { blankForm, formFromLog, logFormSchema, type LogForm } from '../../../rules/form/logForm';
 import { localDay } from '../../../rules/values/calendar';
 import type { Clock } from '../../../types/clock';
@@ -8,8 +9,11 @@ import type { WorkingCopies, WorkingCopy } from './workingCopies';
 
 type Needs = { clock: Clock; copies: WorkingCopies; queue: OutboxQueue; serverCopies: ServerCopies };
 
-// Parsing puts the fields in one order.
-const textOf = (form: LogForm): string => JSON.stringify(logFormSchema.safeParse(form).data ?? form);
+/** What the user wrote, which the issues still open from earlier logs are not. Parsing puts the fields in one order. */
+function textOf(form: LogForm): string {
+  const written = { ...form, earlierIssues: fixedEarlierIssues(form) };
+  return JSON.stringify(logFormSchema.safeParse(written).data ?? written);
+}
 
 /** What the log held before this draft was begun, where that is still known. */
 async function formBefore(

@@ -75,12 +75,21 @@ const outline = label.extend({
   updatedAt: text,
   crewCount: z.int(),
   violations: z.int(),
+  /** An index from before this field does not pass, and is built again. */
+  highIssues: z.int(),
+  openIssues: logFormSchema.shape.earlierIssues,
+  /** Ids of the earlier issues whose fix it records. */
+  fixedIssues: z.array(text).optional(),
   /** The first few names, for suggestions. */
   minerals: z.array(text),
   files: z.array(text),
 });
 
 export const indexRecord = z.array(outline);
+
+const storedWords = outline.pick({ id: true, revision: true, updatedAt: true }).extend({ words: text });
+
+export const wordsRecord = z.array(storedWords);
 
 const receipt = emailReplySchema
   .pick({ delivery: true, rejected: true })
@@ -136,6 +145,7 @@ export const sessionRecord = z.object({
 
 export type CopyRecord = z.infer<typeof copyRecord>;
 export type LogOutline = z.infer<typeof outline>;
+export type StoredWords = z.infer<typeof storedWords>;
 export type Receipt = z.infer<typeof receipt>;
 export type PullRecord = z.infer<typeof pullRecord>;
 export type PullNotesRecord = z.infer<typeof pullNotesRecord>;
