@@ -25,11 +25,13 @@ type Props = {
   spokenLabel?: string;
   disabled?: boolean;
   busy?: boolean;
+  /** Every tap counts, however quick. */
+  stepper?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 export function Button(props: Props): ReactElement {
-  const { label, onPress, variant = 'primary', icon, spokenLabel, disabled, busy, style } = props;
+  const { label, onPress, variant = 'primary', icon, spokenLabel, disabled, busy, stepper, style } = props;
   const styles = useStyles();
   const palette = usePalette();
   const ink = INKS[variant];
@@ -38,6 +40,7 @@ export function Button(props: Props): ReactElement {
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
+      stepper={stepper}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], style]}
     >

@@ -26,7 +26,7 @@ export function DateField({ label, value, onChange }: Props): ReactElement {
         {label}
       </Text>
       <Row gap={0} style={styles.box}>
-        <IconButton icon="chevron-back" label="Day before" onPress={() => onChange(daysAfter(value, -1))} />
+        <IconButton stepper icon="chevron-back" label="Day before" onPress={() => onChange(daysAfter(value, -1))} />
         <DayPicker label={label} value={value} onChange={onChange} style={styles.day}>
           <Text variant="strong" style={styles.centred}>
             {formatDay(value)}
@@ -37,7 +37,7 @@ export function DateField({ label, value, onChange }: Props): ReactElement {
             </Text>
           )}
         </DayPicker>
-        <IconButton icon="chevron-forward" label="Day after" onPress={() => onChange(daysAfter(value, 1))} />
+        <IconButton stepper icon="chevron-forward" label="Day after" onPress={() => onChange(daysAfter(value, 1))} />
       </Row>
     </View>
   );

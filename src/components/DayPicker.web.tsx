@@ -2,6 +2,7 @@ import type { CSSProperties, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { DayPickerProps } from './DayPicker';
+import { countsAsTap } from './doubleTaps';
 
 const INVISIBLE_COVER: CSSProperties = {
   border: 0,
@@ -26,7 +27,7 @@ export function DayPicker({ label, value, onChange, style, children }: DayPicker
         min="2000-01-01"
         max="2999-12-31"
         value={value}
-        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onClick={(event) => (countsAsTap(event) ? event.currentTarget.showPicker() : event.preventDefault())}
         onChange={({ target }) => target.validity.valid && onChange(target.value)}
         style={INVISIBLE_COVER}
       />

@@ -14,12 +14,14 @@ type Props = {
   /** `band` is for the dark header. */
   variant?: 'plain' | 'filled' | 'outlined' | 'band';
   disabled?: boolean;
+  /** Every tap counts, however quick. */
+  stepper?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, ink, variant = 'plain', disabled }: Props): ReactElement {
+export function IconButton({ icon, label, onPress, ink, variant = 'plain', ...rest }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Tappable aria-label={label} disabled={disabled} onPress={() => onPress()} style={[styles.button, styles[variant]]}>
+    <Tappable aria-label={label} {...rest} onPress={() => onPress()} style={[styles.button, styles[variant]]}>
       <Icon name={icon} size={22} ink={ink} color={variant === 'band' ? CONSTANT_INKS.bandText : undefined} />
     </Tappable>
   );

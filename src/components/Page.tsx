@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themed } from '../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { PAGE_CONTENT } from './column';
 import { Footer } from './Footer';
 import { FormScroll } from './FormScroll';
@@ -24,8 +25,7 @@ export function Page({ children, pinned, footer, list, aboveTabs, scrollRef, ...
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
   return (
-    // Padding on Android too: an edge-to-edge window does not shrink for the keyboard.
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
+    <AboveKeyboard style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
       <HeaderBand {...header} />
       {pinned}
       <View style={styles.body}>
@@ -38,7 +38,7 @@ export function Page({ children, pinned, footer, list, aboveTabs, scrollRef, ...
         )}
       </View>
       <Footer aboveTabs={aboveTabs}>{footer}</Footer>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -1,9 +1,11 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Modal, Platform, Pressable, StyleSheet, View, type ModalProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONSTANT_INKS, RADIUS, SPACE, themed } from '../theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { COLUMN } from './column';
+import { countsAsTap } from './doubleTaps';
 import { Footer } from './Footer';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
@@ -22,6 +24,9 @@ type Props = {
   children: ReactNode;
 };
 
+// iOS keeps a modal upright unless it is told otherwise.
+const ORIENTATIONS: ModalProps['supportedOrientations'] = ['portrait', 'portrait-upside-down', 'landscape'];
+
 /** iOS shows one modal per parent: a sheet that opens over another belongs among that one's children. */
 export function Sheet({ visible = true, ...sheet }: Props): ReactElement | null {
   return visible ? <OpenSheet {...sheet} /> : null;
@@ -29,16 +34,28 @@ export function Sheet({ visible = true, ...sheet }: Props): ReactElement | null 
 
 function OpenSheet({ title, subtitle, onClose, footer, children }: Props): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const [drop] = useState(() => new Animated.Value(80));
   useEffect(() => {
     Animated.timing(drop, { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' }).start();
   }, [drop]);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + SPACE.xl }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <AboveKeyboard style={[styles.scrim, { paddingTop: top + SPACE.xl, paddingLeft: left, paddingRight: right }]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => countsAsTap(event) && onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View style={[COLUMN, styles.sheet, { transform: [{ translateY: drop }] }]}>
           <Row style={styles.head}>
             <View style={styles.titles}>
@@ -56,7 +73,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Props): React
           <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
           <Footer>{footer}</Footer>
         </Animated.View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <Overlays />
     </Modal>
   );

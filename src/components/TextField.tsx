@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACE, TARGET, themed, TYPE, usePalette } from '../theme';
+import { countsAsTap } from './doubleTaps';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
@@ -44,6 +45,8 @@ export function TextField(props: TextFieldProps): ReactElement {
           maxFontSizeMultiplier={2}
           placeholderTextColor={palette.faint}
           {...(compact && Platform.OS === 'web' && { rows: 1 })}
+          // The keyboard that this tap opens lifts the footer's buttons under the finger.
+          onPress={countsAsTap}
           {...input}
           onFocus={(event) => {
             setFocused(true);

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 export function useKeyboardShown(): boolean {
-  const [shown, setShown] = useState(false);
+  const [shown, setShown] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     const listeners = [
       Keyboard.addListener('keyboardDidShow', () => setShown(true)),

@@ -18,6 +18,7 @@ export function WeekStepper({ weeksAhead, onChange }: Props): ReactElement {
     <Row>
       <IconButton
         variant="outlined"
+        stepper
         icon="chevron-back"
         label="Previous week"
         onPress={() => onChange(weeksAhead - 1)}
@@ -30,6 +31,7 @@ export function WeekStepper({ weeksAhead, onChange }: Props): ReactElement {
       />
       <IconButton
         variant="outlined"
+        stepper
         icon="chevron-forward"
         label="Next week"
         onPress={() => onChange(weeksAhead + 1)}

@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { Image, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import backdrop from '../../../assets/backdrop.jpg';
 import logo from '../../../assets/logo.png';
+import { AboveKeyboard } from '../../components/AboveKeyboard';
 import { FormScroll } from '../../components/FormScroll';
 import { Text } from '../../components/Text';
 import { CONSTANT_INKS, FROSTED, PaletteContext, SPACE } from '../../theme';
@@ -13,7 +14,7 @@ import { CONSTANT_INKS, FROSTED, PaletteContext, SPACE } from '../../theme';
 export function Backdrop({ children }: { children: ReactNode }): ReactElement {
   return (
     <PaletteContext value={FROSTED}>
-      <KeyboardAvoidingView behavior="padding" style={styles.ground}>
+      <AboveKeyboard style={styles.ground}>
         <Image aria-hidden source={backdrop} style={styles.picture} />
         <LinearGradient colors={CONSTANT_INKS.backdropShade} style={StyleSheet.absoluteFill} />
         <SafeAreaView style={styles.safe}>
@@ -30,7 +31,7 @@ export function Backdrop({ children }: { children: ReactNode }): ReactElement {
             {children}
           </FormScroll>
         </SafeAreaView>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </PaletteContext>
   );
 }

@@ -43,6 +43,7 @@ function SteppedField({ field, owner, times, errors, onChange, onLeave }: Props 
     const [down, up] = isBreak ? ['shorter', 'longer'] : ['earlier', 'later'];
     return (
       <Button
+        stepper
         variant="secondary"
         label={`${direction > 0 ? '+' : '−'}${STEP_MINUTES}`}
         spokenLabel={`${name} ${STEP_MINUTES} minutes ${direction > 0 ? up : down}, ${owner.name}`}

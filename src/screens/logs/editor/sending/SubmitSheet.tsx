@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '../../../../components/Button';
 import { Notice } from '../../../../components/Notice';
@@ -17,21 +17,12 @@ import { EmailOnSubmit } from './EmailOnSubmit';
 import { MineralTotals } from './MineralTotals';
 import { useSubmit } from './useSubmit';
 
-// The sheet's button rises where the editor's was: the second half of a double tap must not press it.
-const DOUBLE_TAP_MS = 300;
-
 export function SubmitSheet({ onClose }: { onClose: () => void }): ReactElement | null {
   const { view, goTo } = useEditor();
   const form = useForm((whole) => whole);
   const duplicate = useDuplicate();
   const { used, limit, subscribed } = useUsage();
   const { submit, busy, error } = useSubmit(onClose);
-  const [armed, setArmed] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
   if (!form) return null;
 
   const problems = placeProblems(form, reviewForm(form).problems);
@@ -51,7 +42,7 @@ export function SubmitSheet({ onClose }: { onClose: () => void }): ReactElement 
       footer={
         <>
           {error && <Notice tone="danger" title="Not submitted" message={error} />}
-          <Button icon="paper-plane" label="Submit" disabled={isBlocked || !armed} busy={busy} onPress={submit} />
+          <Button icon="paper-plane" label="Submit" disabled={isBlocked} busy={busy} onPress={submit} />
         </>
       }
     >
