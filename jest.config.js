@@ -4,6 +4,8 @@ function project(system) {
   const { watchPlugins, ...preset } = require(`jest-expo/${system}/jest-preset`);
   return {
     ...preset,
+    // The hash library comes only as ES modules.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(@noble|')),
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testMatch: ['<rootDir>/tests/native/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/tests/native/setup.ts'],
