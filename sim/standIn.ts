@@ -39,6 +39,7 @@ export class StandIn {
     subscriptionExpiresAt: null,
   };
   private readonly deleteRequests = new Set<string | null>();
+  private readonly submittedAt: number[] = [];
   private changes = 0;
 
   readonly backend: Backend = async (request) => {
@@ -59,6 +60,7 @@ export class StandIn {
     if (headers.authorization !== `Bearer ${TOKEN}`) return errorReply('unauthorized');
     if (pathname === '/auth/logout') return jsonReply(200, { ok: true });
     if (resource === 'me') return jsonReply(200, Object.assign(this.user, userChangesSchema.parse(json ?? {})));
+    if (resource === 'usage') return this.usage(searchParams);
     if (resource === 'email') return this.email(json);
     if (resource === 'media') return upload ? this.upload(upload) : this.download(id);
     if (method === 'PUT') return this.write(json, Object.fromEntries(searchParams));
@@ -88,6 +90,11 @@ export class StandIn {
     const logs = changed.flatMap((id) => this.current(id) ?? []);
     const deleted = changed.filter((id) => !this.current(id));
     return jsonReply(200, { logs, deleted, cursor: String(this.changes), more: false });
+  }
+
+  private usage(query: URLSearchParams): ServerReply {
+    const [from, to] = [Date.parse(query.get('from') ?? ''), Date.parse(query.get('to') ?? '')];
+    return jsonReply(200, { submissions: this.submittedAt.filter((at) => at >= from && at < to).length });
   }
 
   private upload({ fields, bytes, cutAt }: NonNullable<ServerRequest['upload']>): ServerReply {
@@ -129,6 +136,7 @@ export class StandIn {
     if (refusal) return refusal;
 
     if (holder) this.markDeleted(holder.id);
+    this.submittedAt.push(Date.parse(log.submittedAt));
     const receivedAt = new Date().toISOString();
     const revisions = [...history.revisions, { log, receivedAt }];
     this.histories.set(id, { revisions, revision, deleted: false, change: ++this.changes });

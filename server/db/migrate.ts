@@ -3,10 +3,11 @@ import { sql } from 'kysely';
 import { OperatorError } from '../errors';
 import { accountsLogsMedia } from './migrations/001-accounts-logs-media';
 import { emailsLinks } from './migrations/002-emails-links';
+import { submissions } from './migrations/003-submissions';
 import type { Database } from './tables';
 
 /** In order of their numbers, each a list of statements that both databases accept. Only ever add to the end. */
-const MIGRATIONS: string[][] = [accountsLogsMedia, emailsLinks];
+const MIGRATIONS: string[][] = [accountsLogsMedia, emailsLinks, submissions];
 
 /** Applies what is missing, all or nothing. `lock` keeps out other servers that start at the same moment. */
 export async function migrate(db: Database, lock?: string): Promise<void> {

@@ -44,6 +44,8 @@ export type Tables = {
     received_at: number;
     content: string;
   };
+  /** Every Submit that arrived, for the month's count. */
+  submissions: { account_id: string; submitted_at: number; log_id: string };
   /** Deletes already carried out, so that a late repeat spares a log restored since. */
   delete_requests: { account_id: string; log_id: string; id: string };
   media: MediaRow;

@@ -1,11 +1,20 @@
 import type { FastifyInstance } from 'fastify';
+import * as z from 'zod';
 
 import { userChangesSchema } from '../../src/rules/account/user';
+import { instantSchema } from '../../src/rules/values/fields';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/parseInput';
+import { countSubmissions } from '../services/usage';
 import { changeUser, readUser } from '../services/users';
+
+const periodSchema = z.object({ from: instantSchema, to: instantSchema });
 
 export function meRoutes(app: FastifyInstance, { db }: ServerContext): void {
   app.get('/me', async (request) => readUser(db, request.accountId));
+  app.get('/usage', async ({ accountId, query }) => {
+    const { from, to } = parseInput(periodSchema, query);
+    return { submissions: await countSubmissions(db, accountId, Date.parse(from), Date.parse(to)) };
+  });
   app.patch('/me', async (request) => changeUser(db, request.accountId, parseInput(userChangesSchema, request.body)));
 }

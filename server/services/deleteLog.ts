@@ -3,6 +3,7 @@ import { withAccountLock } from '../db/accountLock';
 import type { Database, Tables } from '../db/tables';
 import { isInUse } from './media';
 import { removeMediaFiles, type StoredFile } from './mediaFiles';
+import { logsReplacedBy } from './replacedLogs';
 import { conflictRefusal, recordChange } from './storedLogs';
 
 /** The tables whose rows go with their log. */
@@ -65,7 +66,11 @@ export async function deleteLog(
   const files = await withAccountLock(db, accountId, async (transaction) => {
     const isRepeat =
       requestId && !(await isFirstAsking(transaction, { account_id: accountId, log_id: logId, id: requestId }));
-    return isRepeat ? [] : eraseLog(transaction, accountId, logId, base);
+    if (isRepeat) return [];
+    const replacedIds = await logsReplacedBy(transaction, accountId, logId);
+    const freed = await eraseLog(transaction, accountId, logId, base);
+    for (const replacedId of replacedIds) freed.push(...(await eraseLog(transaction, accountId, replacedId)));
+    return freed;
   });
   await removeMediaFiles(settings.dataDir, files);
 }

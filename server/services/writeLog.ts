@@ -10,6 +10,7 @@ import { Refusal } from '../errors';
 import { requireMedia } from './media';
 import { digestOf } from './secrets';
 import { conflictRefusal, deletedRefusal, readLog, recordChange } from './storedLogs';
+import { recordSubmission } from './usage';
 
 type Write = { accountId: string; log: DailyLog; content: string; slot: string; terms: WriteTerms };
 
@@ -80,6 +81,7 @@ async function applyWrite(context: ServerContext, write: Write): Promise<number>
       content,
     })
     .execute();
+  await recordSubmission(db, accountId, log);
   if (media.length > 0) {
     await db
       .insertInto('media_uses')

@@ -27,9 +27,15 @@ function auditCount({ witness, clock }: World, phone: SimulatedPhone, report: Re
   );
   const counted = [...months].reduce((sum, month) => sum + queue.submissionsIn(month), 0);
   const taps = witness.submissions.filter((tap) => tap.phone === phone && tap.ownerId === profile.user().id);
-  const told = taps.filter((tap) => tap.told).length;
+  // A refusal gives its submission back, and a phone starts from what others had sent before its first pull.
+  const told = taps.filter(
+    (tap) => tap.told && (!witness.wasRefused(tap) || witness.takenAt.has(tap.form.notes)),
+  ).length;
+  const inherited = phone.network.traffic
+    .filter(({ request, reply }) => request.path.startsWith('/usage') && reply?.status === 200)
+    .reduce((sum, { reply }) => sum + Number(/"submissions":(\d+)/.exec(String(reply?.bytes))?.[1] ?? 0), 0);
   if (counted < told) report('lost', `${counted} submissions counted of ${told}`);
-  if (counted > taps.length) report('duplicated', `${counted} submissions counted of ${taps.length}`);
+  if (counted > taps.length + inherited) report('duplicated', `${counted} submissions counted of ${taps.length}`);
 }
 
 export async function auditPhone(world: World, phone: SimulatedPhone, report: Report): Promise<void> {

@@ -6,7 +6,8 @@ import type { Shift } from '../rules/log/vocabulary';
 
 /** Why an item stopped until the user decides something. */
 export type Failure =
-  | { cause: 'refused'; message: string }
+  /** For a deletion, `current` is the newer version that it would erase. */
+  | { cause: 'refused'; message: string; current?: StoredLog }
   | { cause: 'file'; message: string; attachmentId: string }
   | { cause: 'revision_conflict' | 'duplicate_log'; message: string; current: StoredLog }
   | { cause: 'deleted'; message: string; revision: number };

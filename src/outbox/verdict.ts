@@ -53,7 +53,7 @@ export function judge(item: OutboxItem, thrown: unknown): Verdict {
   if (!(error instanceof SendError)) return { outcome: 'wait', delay: 'storage', setbacks: steppedAside(item) };
   if (error.kind === 'unauthorized') return { outcome: 'pause' };
   if (item.kind === 'delete' && error.details?.current) {
-    const failure = { cause: 'refused', message: CHANGED_BEFORE_DELETE } as const;
+    const failure = { cause: 'refused', message: CHANGED_BEFORE_DELETE, current: error.details.current } as const;
     return { outcome: 'fail', failure, terms: { base: error.details.current.revision } };
   }
   if (error.kind === 'refused') {

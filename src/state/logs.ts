@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { isOffline } from '../outbox/runnerStatus';
 import type { LogForm } from '../rules/form/logForm';
 import type { LogSummary } from '../services/store/logs/logList';
-import { useAccount } from './account';
+import type { ChangeElsewhere } from '../services/store/pull/pullNotes';
+import { useAccount, useWholeAccount } from './account';
 
 export type { LogSummary } from '../services/store/logs/logList';
 
@@ -44,4 +46,23 @@ export function useLogForm<Part>(logId: string, select: (form: LogForm) => Part)
 /** Set while what is on screen could not be stored. */
 export function useSaveError(logId: string): string | undefined {
   return useStore(useAccount().openLogs.state, (open) => open[logId]?.saveError);
+}
+
+/** Undefined once this phone has heard of all the account's logs. */
+export function useFirstPull(): 'loading' | 'failed' | undefined {
+  const { pullNotes, runner } = useWholeAccount();
+  const isDue = useStore(pullNotes.state, (notes) => notes.firstPullDue);
+  const hasFailed = useStore(runner.status, (status) => isOffline(status) || status.needsSignIn);
+  if (!isDue) return undefined;
+  return hasFailed ? 'failed' : 'loading';
+}
+
+/** How many of the server's logs this version of the app cannot read. */
+export function useUnreadableCount(): number {
+  return useStore(useWholeAccount().pullNotes.state, (notes) => notes.unreadable.length);
+}
+
+export function useChangeElsewhere(logId: string): ChangeElsewhere | undefined {
+  const { pullNotes } = useWholeAccount();
+  return useStore(pullNotes.state, () => pullNotes.changeElsewhere(logId));
 }

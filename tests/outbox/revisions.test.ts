@@ -74,7 +74,7 @@ test('a later revision replaces a refused one that it waits behind', async () =>
   phone.setOnline(true);
   await clock.advance(SECOND);
   expect(await received()).toMatchObject([{ revision: 2, notes: 'Second' }]);
-  expect([phone.status(logId), phone.entries(), phone.counted()]).toEqual(['submitted', [], 2]);
+  expect([phone.status(logId), phone.entries(), phone.counted()]).toEqual(['submitted', [], 1]);
 });
 
 test('a log edited while it is being sent arrives unchanged, and revision 2 stays Draft', async () => {

@@ -51,6 +51,7 @@ export const okReplySchema = z.object({ ok: z.literal(true) });
 export const signInReplySchema = z.object({ token: z.string().min(1), user: userSchema });
 export const uploadReplySchema = z.object({ remoteKey: z.string().min(1), attachmentId: idSchema, sizeBytes: z.int() });
 export const writeReplySchema = z.object({ id: idSchema, revision: z.int(), receivedAt: instantSchema });
+export const usageReplySchema = z.object({ submissions: z.int().nonnegative() });
 export const deleteReplySchema = z.object({ id: idSchema, deleted: z.literal(true) });
 
 export const emailReplySchema = z.object({

@@ -28,7 +28,7 @@ function collect(key: string, whole: Entry, known: Entry): [string, Entry][] {
   return newer.length > 0 ? [[key, Object.fromEntries(newer)], ...inner] : inner;
 }
 
-export function newerFieldsOf(log: StoredLog): NewerFields | undefined {
+export function newerFieldsOf(log: LogContent): NewerFields | undefined {
   const found = collect(WHOLE_LOG, log, knownFields(storedLogSchema, log));
   return found.length > 0 ? Object.fromEntries(found) : undefined;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -7,9 +7,10 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { askToConfirm } from '../../components/overlay/dialogs';
 import { showFailure } from '../../components/overlay/toasts';
 import type { OutboxChoice } from '../../outbox/choices';
-import type { OutboxItem } from '../../outbox/items';
 import type { OutboxEntry } from '../../outbox/outboxEntries';
 import { useAccount } from '../../state/account';
+import { questionBefore } from './choiceQuestions';
+import { stakesOf } from './conflictStakes';
 
 const LABELS: Record<OutboxChoice, string> = {
   retry: 'Retry',
@@ -20,42 +21,21 @@ const LABELS: Record<OutboxChoice, string> = {
   takeOther: 'Use the other',
 };
 
-const CANCEL_WARNINGS: Record<OutboxItem['kind'], string> = {
-  submit: 'The log becomes a draft again. It still counts as one of this month’s submissions.',
-  email: 'The log itself is not changed. An email that was already on its way may still arrive.',
-  delete: 'The server keeps its copy of this log.',
-};
+type Props = { entry: OutboxEntry; onChosen?: (choice: OutboxChoice) => void };
 
-/** Asks first where a slip of the thumb would cost something. */
-async function isMeant(choice: OutboxChoice, { kind, failure }: OutboxItem): Promise<boolean> {
-  if (choice === 'cancel') {
-    return askToConfirm({
-      title: 'Take it out of the outbox?',
-      message: CANCEL_WARNINGS[kind],
-      confirmLabel: 'Do not send',
-      cancelLabel: 'Leave it',
-      danger: true,
-    });
-  }
-  if (choice !== 'takeOther') return true;
-  const instead =
-    failure?.cause === 'deleted' ? 'The log is deleted here too.' : 'The server’s version takes its place.';
-  return askToConfirm({
-    title: 'Discard your version?',
-    message: `All that this phone has not sent of this log is lost, later edits and files included. ${instead}`,
-    confirmLabel: 'Discard mine',
-    danger: true,
-  });
-}
-
-export function EntryChoices({ entry: { item, choices, state } }: { entry: OutboxEntry }): ReactElement | null {
+export function EntryChoices({ entry: { item, choices, state }, onChosen }: Props): ReactElement | null {
   const navigation = useNavigation();
   const { outbox } = useAccount();
+  const [busy, setBusy] = useState<OutboxChoice>();
   if (choices.length === 0) return null;
 
   async function decide(choice: OutboxChoice): Promise<void> {
     if (choice === 'edit') return navigation.navigate('LogEditor', { logId: item.logId });
-    if (await isMeant(choice, item)) await outbox[choice](item.id);
+    const question = questionBefore(choice, item, stakesOf(item, outbox.myVersions(item)));
+    if (question && !(await askToConfirm(question))) return;
+    setBusy(choice);
+    await outbox[choice](item.id).finally(() => setBusy(undefined));
+    onChosen?.(choice);
   }
 
   return (
@@ -65,6 +45,8 @@ export function EntryChoices({ entry: { item, choices, state } }: { entry: Outbo
           key={choice}
           label={LABELS[choice]}
           variant={state !== 'failed' ? 'quiet' : position === 0 ? 'primary' : 'secondary'}
+          busy={busy === choice}
+          disabled={busy !== undefined}
           onPress={() => void decide(choice).catch(showFailure)}
           style={styles.choice}
         />

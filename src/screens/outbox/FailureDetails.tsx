@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import type { Failure } from '../../outbox/items';
 import type { OutboxEntry } from '../../outbox/outboxEntries';
+import { useAccount } from '../../state/account';
+import { stakesOf } from './conflictStakes';
 import { VersionComparison } from './VersionComparison';
 
 const ONE_STAYS = 'Keep mine replaces the server’s version. Use the other discards yours.';
@@ -17,6 +19,8 @@ const CONSEQUENCES: Partial<Record<Failure['cause'], string>> = {
 /** Why an item failed, with what the user needs in order to choose. */
 export function FailureDetails({ entry: { item, reason } }: { entry: OutboxEntry }): ReactElement {
   const { failure } = item;
+  const { outbox } = useAccount();
+  const stakes = useMemo(() => stakesOf(item, outbox.myVersions(item)), [item, outbox]);
   const consequence = failure && CONSEQUENCES[failure.cause];
   return (
     <>
@@ -25,7 +29,7 @@ export function FailureDetails({ entry: { item, reason } }: { entry: OutboxEntry
         title={failure?.cause === 'refused' ? 'The server did not accept it' : undefined}
         message={reason}
       />
-      {failure && 'current' in failure && <VersionComparison item={item} other={failure.current} />}
+      {stakes && <VersionComparison item={item} stakes={stakes} />}
       {consequence && (
         <Text variant="detail" ink="secondary">
           {consequence}

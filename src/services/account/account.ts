@@ -10,6 +10,7 @@ import { openAccountStore, type AccountStore } from '../store/accountStore';
 import type { StoreEnvironment } from '../store/storage/environment';
 import { MediaUpkeep } from './mediaUpkeep';
 import { refreshing } from './refresh';
+import { takeOther } from './takeOther';
 
 /** All that comes from the phone itself, or from whatever stands in for one. */
 export type Device = Omit<StoreEnvironment, 'media'> & {
@@ -21,7 +22,8 @@ export type Device = Omit<StoreEnvironment, 'media'> & {
 export type Credentials = { user: User; serverUrl: string; token?: string };
 
 /** One signed-in account: its store, its connection to the server, and the runner between them. */
-export type Account = AccountStore & {
+export type Account = Omit<AccountStore, 'outbox'> & {
+  outbox: Omit<AccountStore['outbox'], 'takeOther'> & { takeOther(itemId: string): Promise<void> };
   api: ServerApi;
   media: MediaFolder;
   files: MediaUpkeep;
@@ -43,7 +45,7 @@ export async function openAccount(device: Device, credentials: Credentials): Pro
   const media = device.openMediaFolder(user.id);
   const store = await openAccountStore(storage, user, { ...device, media });
   const api = new ServerApi({ transport: device.createTransport(media), clock, serverUrl, token: () => token });
-  const refresh = refreshing(api, store);
+  const refresh = refreshing(api, store, clock);
   const runner = new OutboxRunner({ clock, api, storage: store.runnerStorage, refresh, needsSignIn: !token, warn });
   const stopWatchingProfile = store.profile.state.subscribe(({ unsent }, before) => {
     if (unsent !== before.unsent && Object.keys(unsent).length > 0) void runner.nudge();
@@ -51,6 +53,15 @@ export async function openAccount(device: Device, credentials: Credentials): Pro
 
   return {
     ...store,
+    outbox: {
+      ...store.outbox,
+      takeOther: (itemId) => takeOther(api, store, itemId),
+      async cancel(itemId) {
+        await store.outbox.cancel(itemId);
+        // A log that was spared its deletion has to be fetched again.
+        if (store.serverChanges.nextToCatchUp()) void runner.nudge();
+      },
+    },
     api,
     media,
     files: new MediaUpkeep(media, store.fileCleanup),

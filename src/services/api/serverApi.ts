@@ -58,6 +58,11 @@ export class ServerApi implements OutboxApi {
     return readReply(await this.send('PATCH', '/me', { ...options, body: changes }), userSchema);
   }
 
+  async submissionsBetween(from: Date, to: Date, options: CallOptions = {}): Promise<number> {
+    const path = `/usage?${queryOf({ from: from.toISOString(), to: to.toISOString() })}`;
+    return readReply(await this.send('GET', path, options), wire.usageReplySchema).submissions;
+  }
+
   async changesSince(cursor: string, options: CallOptions = {}): Promise<ChangesPage> {
     const path = `/logs?cursor=${encodeURIComponent(cursor)}`;
     const page = readReply(await this.send('GET', path, { ...options, patienceMs: LONG_PATIENCE_MS }), anyPageSchema);

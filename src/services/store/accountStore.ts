@@ -80,7 +80,7 @@ async function assemble(storage: KeyValue, user: User, environment: StoreEnviron
     logs,
     runnerStorage,
     outbox: keeper.expose(new OutboxChoices({ ...parts, serverChanges }), {
-      free: ['formToSend'],
+      free: ['myVersions'],
       locked: ['retry', 'cancel', 'sendWithout', 'keepMine', 'takeOther'],
     }),
     logList: keeper.expose(logList, { free: ['state', 'summary', 'duplicateOf', 'openIssues', 'withOpenIssues'] }),
@@ -92,7 +92,7 @@ async function assemble(storage: KeyValue, user: User, environment: StoreEnviron
       free: ['deliveredFiles'],
       locked: ['removeStrays', 'removeUnlessUnsent'],
     }),
-    queue: keeper.expose(queue, { free: ['state', 'items', 'of', 'submissionsIn'] }),
+    queue: keeper.expose(queue, { free: ['state', 'items', 'of', 'submissionsIn'], locked: ['countFromAccount'] }),
     receipts: keeper.expose(receipts, { free: ['state'] }),
     serverChanges: keeper.expose(serverChanges, { free: ['cursor', 'nextToCatchUp'], locked: ['apply'] }),
     pullNotes: keeper.expose(serverChanges.notes, { free: ['state', 'changeElsewhere'] }),

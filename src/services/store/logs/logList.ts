@@ -14,8 +14,8 @@ import type { WorkingCopies } from './workingCopies';
 
 type Needs = { copies: WorkingCopies; queue: OutboxQueue; serverCopies: ServerCopies };
 
-/** `lastError` is set while any revision of the log stands refused. */
-export type LogSummary = LogOutline & { status: LogStatus; lastError?: string };
+/** `lastError` is set while any revision of the log stands refused, and `refusal` while a draft mends one. */
+export type LogSummary = LogOutline & { status: LogStatus; lastError?: string; refusal?: string };
 
 const SHIFT_RANKS: Record<Shift, number> = { day: 0, other: 1, night: 2 };
 
@@ -106,7 +106,13 @@ export class LogList {
     const revision = numbersOf(this.needs, copy).revision;
     const status = !submit ? 'draft' : lastError === undefined ? 'queued' : 'failed';
     const outline = outlineOf(copy.form, { id, revision, updatedAt: copy.updatedAt });
-    return { ...outline, ...(status !== 'queued' && this.unfiledHandover(outline)), status, lastError };
+    return {
+      ...outline,
+      ...(status !== 'queued' && this.unfiledHandover(outline)),
+      status,
+      lastError,
+      refusal: copy.refusal,
+    };
   }
 
   /** A draft or a Failed log can raise an issue but never close one: the office has not been told. */

@@ -165,7 +165,16 @@ export class OpenLogs {
     const wasRefused = submit?.failure;
     const revision = last && wasRefused ? last.revision : (last?.revision ?? serverCopies.revision(logId)) + 1;
     const generation = (last?.generation ?? 0) + 1;
-    copies.add({ id: this.needs.newId(), logId, generation, revision, leftThePhone, updatedAt, form });
+    copies.add({
+      id: this.needs.newId(),
+      logId,
+      generation,
+      revision,
+      leftThePhone,
+      refusal: wasRefused?.message,
+      updatedAt,
+      form,
+    });
     this.needs.logList.refresh([logId]);
   }
 

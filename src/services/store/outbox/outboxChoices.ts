@@ -1,20 +1,25 @@
 import { isCancellable } from '../../../outbox/choices';
 import { isConflict, type Failure, type OutboxItem } from '../../../outbox/items';
 import type { LogForm } from '../../../rules/form/logForm';
+import type { StoredLog } from '../../../rules/log/dailyLog';
+import { shiftKey } from '../../../rules/values/names';
 import type { LogCleanup } from '../logs/logCleanup';
 import type { OpenLogs } from '../logs/openLogs';
 import type { ServerCopies } from '../logs/serverCopies';
 import type { WorkingCopies } from '../logs/workingCopies';
 import type { ServerChanges } from '../pull/serverChanges';
 import type { Warn } from '../storage/environment';
+import type { Receipt } from '../storage/formats';
 import type { WriteLock } from '../storage/writeLock';
 import { formToSend } from './formToSend';
 import type { OutboxQueue } from './outboxQueue';
+import type { Receipts } from './receipts';
 
 type Needs = {
   warn: Warn;
   copies: WorkingCopies;
   queue: OutboxQueue;
+  receipts: Receipts;
   serverCopies: ServerCopies;
   openLogs: OpenLogs;
   logCleanup: LogCleanup;
@@ -22,14 +27,29 @@ type Needs = {
 };
 
 const EMAIL_OUTLIVED_ITS_LOG = 'You discarded the version that this email was for. Retry sends the one on the server.';
+const OTHER_IS_GONE = 'The other version has since been deleted or moved, so yours is kept. Retry sends it.';
+const TOO_LATE: Record<Receipt['kind'], string> = {
+  submit: 'Too late: the log has reached the server. You can still correct or delete it.',
+  email: 'Too late: the email has been sent.',
+  delete: 'Too late: the log has been deleted from the server.',
+};
+
+/** The conflict with the other version as it now is, if there still is one. */
+function conflictNow(conflict: Failure, other: StoredLog | undefined): Failure | undefined {
+  if (conflict.cause !== 'revision_conflict' && conflict.cause !== 'duplicate_log') return conflict;
+  const hasMoved = conflict.cause === 'duplicate_log' && other && shiftKey(other) !== shiftKey(conflict.current);
+  return other && !hasMoved ? { ...conflict, current: other } : undefined;
+}
 
 /** What the user can decide about an outbox item. A choice that no longer applies, as on a second tap, does nothing. */
 export class OutboxChoices {
   constructor(private readonly needs: Needs) {}
 
-  /** This phone's side of a conflict. */
-  formToSend(item: OutboxItem): LogForm | undefined {
-    return formToSend(this.needs.copies, item);
+  /** This phone's side of a conflict: what the item would send, and the log as it has been edited since. */
+  myVersions(item: OutboxItem): { toSend: LogForm; latest: LogForm } | undefined {
+    const { copies } = this.needs;
+    const toSend = formToSend(copies, item);
+    return toSend && { toSend, latest: copies.latest(item.logId)?.form ?? toSend };
   }
 
   retry(lock: WriteLock, itemId: string): Promise<void> {
@@ -38,15 +58,19 @@ export class OutboxChoices {
     });
   }
 
-  /** A cancelled submission becomes a draft again, and still counts. */
-  cancel(lock: WriteLock, itemId: string): Promise<void> {
-    return this.deciding(lock, itemId, async (item) => {
+  /** A cancelled submission becomes a draft again, and still counts unless it was refused. */
+  async cancel(lock: WriteLock, itemId: string): Promise<void> {
+    const receipt = this.needs.receipts.state.getState().find((given) => given.itemId === itemId);
+    if (receipt) throw new Error(TOO_LATE[receipt.kind]);
+    await this.deciding(lock, itemId, async (item) => {
       if (!isCancellable(item)) throw new Error('It may already be on the server, so it cannot be cancelled.');
       if (item.kind === 'delete') await this.needs.serverChanges.markBehind(lock, item.logId);
       // An earlier try may have arrived with its reply lost, whatever refused the last one.
       const latest = this.needs.copies.latest(item.logId);
       if (latest && item.dispatched) await this.needs.copies.save(lock, Object.assign(latest, { leftThePhone: true }));
       await this.needs.queue.remove(lock, item);
+      const spared = item.kind === 'delete' && item.failure?.cause === 'refused' && item.failure.current;
+      if (spared) await this.needs.serverChanges.adopt(lock, spared);
       await this.needs.logCleanup.dropSpentCopies(lock, item.logId).catch(this.needs.warn);
     });
   }
@@ -74,14 +98,22 @@ export class OutboxChoices {
     });
   }
 
-  /** Throws away all of this phone's unsent revisions of the log, later drafts included. The server is not told. */
-  async takeOther(lock: WriteLock, itemId: string): Promise<void> {
-    const failure = this.needs.queue.find(itemId)?.failure;
-    if (!failure || !isConflict(failure)) return;
-    await this.deciding(lock, itemId, ({ logId }) =>
-      this.needs.openLogs.replacing(lock, logId, () => this.revert(lock, logId, failure)),
-    );
-    if (failure.cause === 'duplicate_log') await this.needs.serverChanges.adopt(lock, failure.current);
+  /**
+   * Throws away all of this phone's unsent revisions of the log, later drafts included. `other` is the other version as
+   * the server has just given it. If that is gone, this phone's may be the last anywhere, and is kept.
+   */
+  async takeOther(lock: WriteLock, itemId: string, other?: StoredLog): Promise<void> {
+    const { queue, openLogs, serverChanges } = this.needs;
+    await this.deciding(lock, itemId, async (item) => {
+      if (!item.failure || !isConflict(item.failure)) return;
+      const conflict = conflictNow(item.failure, other);
+      if (!conflict) {
+        await queue.update(lock, item, { failure: { cause: 'refused', message: OTHER_IS_GONE } });
+        throw new Error(OTHER_IS_GONE);
+      }
+      await openLogs.replacing(lock, item.logId, () => this.revert(lock, item.logId, conflict));
+      if (conflict.cause === 'duplicate_log') await serverChanges.adopt(lock, conflict.current);
+    });
   }
 
   private async revert(lock: WriteLock, logId: string, conflict: Failure): Promise<void> {

@@ -80,6 +80,10 @@ export class OutboxQueue {
     return this.usage.count(month, this.items());
   }
 
+  countFromAccount(lock: WriteLock, month: string, accountCount: number): Promise<void> {
+    return this.usage.raiseTo(lock, month, accountCount);
+  }
+
   /** One small write, which is the commit point of Email, Delete, and Submit together with its email. */
   async add(lock: WriteLock, fields: NewItem, emailFields?: NewEmail): Promise<void> {
     const item = this.numbered(fields, this.items().at(-1));

@@ -1,6 +1,7 @@
 import type { EmailItem, ItemProgress, OutboxItem, SubmitItem } from '../../../outbox/items';
 import type { Acknowledgement, Delivery, ItemFile } from '../../../outbox/ports';
-import { draftLogOf, reviewForm } from '../../../rules/form/formReview';
+import { refusalInWords } from '../../../rules/api/refusalWords';
+import { draftLogOf, submittedContent } from '../../../rules/form/formReview';
 import type { Attachment, DailyLog } from '../../../rules/log/dailyLog';
 import { mediaFileName } from '../../../rules/log/mediaTypes';
 import { MEDIA_KIND_NAMES } from '../../../rules/log/vocabulary';
@@ -67,7 +68,12 @@ export class RunnerStorage {
 
   async recordProgress(lock: WriteLock, itemId: string, progress: Partial<ItemProgress>): Promise<void> {
     const item = this.needs.queue.find(itemId);
-    if (item) await this.note(lock, item, progress);
+    if (!item) return;
+    const { failure } = progress;
+    const form = failure?.cause === 'refused' && formToSend(this.needs.copies, item);
+    const content = form && submittedContent(form);
+    const reworded = content && { failure: { ...failure, message: refusalInWords(failure.message, content) } };
+    await this.note(lock, item, { ...progress, ...reworded });
   }
 
   async dispatch(lock: WriteLock, itemId: string): Promise<Delivery | undefined> {
@@ -152,10 +158,10 @@ export class RunnerStorage {
     }
 
     const copy = this.needs.copies.find(logId, item.copyId);
-    const review = form && reviewForm(form);
-    if (!copy || !review || review.problems.length > 0) return undefined;
+    const content = form && submittedContent(form);
+    if (!copy || !content) return undefined;
     const { base, revision } = numbersOf(this.needs, copy);
-    const log: DailyLog = { id: logId, revision, submittedAt: item.createdAt, ...review.content };
+    const log: DailyLog = { id: logId, revision, submittedAt: item.createdAt, ...content };
     return { kind: 'submit', log, terms: { ...item.terms, base } };
   }
 }

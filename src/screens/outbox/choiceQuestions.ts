@@ -1,0 +1,46 @@
+import type { askToConfirm } from '../../components/overlay/dialogs';
+import type { OutboxChoice } from '../../outbox/choices';
+import type { OutboxItem } from '../../outbox/items';
+import { abridged, type Stakes, type Topic } from './conflictStakes';
+
+type Question = Parameters<typeof askToConfirm>[0];
+
+function withLosses(sentence: string, topics: readonly Topic[] = []): string {
+  const losses = topics.map(({ topic, lines }) => `${topic}: ${abridged(lines).join('; ')}`);
+  return losses.length > 0 ? `${sentence} This goes:\n\n${losses.join('\n')}` : sentence;
+}
+
+function cancelWarning({ kind, failure }: OutboxItem): string {
+  if (kind === 'email') return 'The log itself is not changed. An email that was already on its way may still arrive.';
+  if (kind === 'delete') return 'The server keeps its copy of this log, and it comes back to this phone.';
+  return `The log becomes a draft again.${failure ? '' : ' It still counts as one of this month’s submissions.'}`;
+}
+
+/** What to ask first, where a slip of the thumb would cost something. */
+export function questionBefore(choice: OutboxChoice, item: OutboxItem, stakes?: Stakes): Question | undefined {
+  const wasDeleted = item.failure?.cause === 'deleted';
+  const asking = (title: string, message: string, confirmLabel: string): Question => ({
+    title,
+    message,
+    confirmLabel,
+    danger: true,
+  });
+
+  if (choice === 'cancel') {
+    return { ...asking('Take it out of the outbox?', cancelWarning(item), 'Do not send'), cancelLabel: 'Leave it' };
+  }
+  if (choice === 'takeOther') {
+    const instead = wasDeleted ? 'The log is deleted here too.' : 'The server’s version takes its place.';
+    const sentence = `All that this phone has not sent of this log is lost, later edits and files included. ${instead}`;
+    return asking('Discard your version?', withLosses(sentence, stakes?.mineAlone), 'Discard mine');
+  }
+  if (choice === 'keepMine' && !wasDeleted) {
+    const sentence = 'Yours takes its place on the server and on every phone.';
+    return asking('Replace the other version?', withLosses(sentence, stakes?.otherAlone), 'Replace it');
+  }
+  if (choice === 'retry' && item.kind === 'delete') {
+    const sentence = 'The server’s version is erased for good, with its files and their links.';
+    return asking('Delete it anyway?', withLosses(sentence, stakes?.otherAlone), 'Delete it');
+  }
+  return undefined;
+}
