@@ -66,7 +66,8 @@ for (const [clash, arrange] of Object.entries(CLASHES)) {
     if (kept === SECOND) expect(await accessibilityFaults(second.page, `Outbox, two phones ${clash}`)).toEqual([]);
 
     await button(second.page, answer).click();
-    if (kept === FIRST) await button(second.page, 'Discard mine').click();
+    await textOf(dialog(second.page, /version\?$/)).toContain(`Notes: ${kept === FIRST ? SECOND : FIRST}`);
+    await button(second.page, kept === FIRST ? 'Discard mine' : 'Replace it').click();
     await outboxEmptied(second.page);
     await eventually(() => logsOnServer(account)).toMatchObject([{ notes: kept }]);
 

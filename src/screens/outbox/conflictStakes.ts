@@ -14,7 +14,8 @@ export type Topic = { topic: string; lines: string[] };
 export type Stakes = { other: StoredLog; mineAlone: Topic[]; otherAlone: Topic[] };
 
 function linesAlone(side: 'mine' | 'other', form: LogForm, other: StoredLog): Topic[] {
-  return logDifferences(draftLogOf(form, { id: other.id, revision: other.revision }), other)
+  const { unfinishedRows: _count, ...mine } = draftLogOf(form, { id: other.id, revision: other.revision });
+  return logDifferences(mine, other)
     .map((difference) => ({ topic: difference.topic, lines: difference[side] }))
     .filter(({ lines }) => lines.length > 0);
 }
