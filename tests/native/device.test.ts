@@ -82,3 +82,21 @@ test("a media folder moves files out of the cache, and is one account's alone", 
   expect(filesUnder(documentsUri())).toEqual([]);
   await expect(ours.adopt(`${cacheUri}gone.jpg`, 'b.jpg')).rejects.toThrow('no longer has that file');
 });
+
+test('waits go on through deep sleep, and a clock set back takes nothing from them', () => {
+  const { systemClock } = service('clock');
+  // On Android this counter stands still while the phone sleeps.
+  const counter = jest.spyOn(performance, 'now').mockReturnValue(5000);
+  const wall = jest.spyOn(Date, 'now').mockReturnValue(1e12);
+  const start = systemClock.elapsed();
+  const after = (awakeMs, wallMs) => {
+    counter.mockReturnValue(performance.now() + awakeMs);
+    wall.mockReturnValue(Date.now() + wallMs);
+    return systemClock.elapsed() - start;
+  };
+
+  const readings = [after(100, 101), after(100, 3_600_000), after(100, -1e10), after(100, 60_000)];
+  counter.mockRestore();
+  wall.mockRestore();
+  expect(readings.map(Math.round)).toEqual([100, 3_600_100, 3_600_200, 3_660_200]);
+});

@@ -1,6 +1,6 @@
 import { afterAll, beforeEach, jest } from '@jest/globals';
 
-import { killApp, phone, resetPhone, scrapPhone } from './fakes/phone';
+import { isIos, killApp, phone, resetPhone, scrapPhone } from './fakes/phone';
 import { FakeXMLHttpRequest } from './fakes/xmlHttpRequest';
 
 jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
@@ -28,6 +28,7 @@ jest.requireActual('react-native-gesture-handler/jestSetup');
 // Screens follow the store and the outbox, which change on their own time. Tests wait for what they expect.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 globalThis.XMLHttpRequest = FakeXMLHttpRequest;
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 globalThis.fetch = async (url) => {
   phone.strayRequests.push(String(url));
   throw new TypeError('Network request failed');
@@ -36,11 +37,21 @@ globalThis.fetch = async (url) => {
 // A killed app's timers die with it.
 for (const name of ['setTimeout', 'setInterval']) {
   const start = globalThis[name];
-  globalThis[name] = Object.assign((...parameters) => {
-    const timer = start(...parameters);
+  globalThis[name] = Object.assign((run, delayMs, ...parameters) => {
+    const fire = () => run(...parameters);
+    const isHeld = () => !isIos && phone.appState === 'background' && delayMs > 0;
+    const timer = start(() => (isHeld() ? phone.overdueTimers.set(timer, fire) : fire()), delayMs);
     phone.timers.add(timer);
     return timer;
   }, start);
+}
+
+for (const name of ['clearTimeout', 'clearInterval']) {
+  const stop = globalThis[name];
+  globalThis[name] = (timer) => {
+    phone.overdueTimers.delete(timer);
+    stop(timer);
+  };
 }
 
 beforeEach(resetPhone);

@@ -1,12 +1,16 @@
 import * as fs from 'node:fs';
-import { basename } from 'node:path';
 
-import { bytesAt, countRead, pathOf } from './disk';
+import { bytesAt, pathOf } from './disk';
+import { multipart } from './multipart';
 import { overNetwork } from './network';
 import { isIos, nativeCall, phone } from './phone';
 
 export const FileSystemSessionType = { BACKGROUND: 0, FOREGROUND: 1 };
 export const FileSystemUploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
+
+/** OkHttp's read and write timeouts, and URLSession's default. */
+const timeoutMs = 60_000;
+let running = 0;
 
 const never = () => new Promise(() => {});
 
@@ -16,27 +20,20 @@ function networkTask({ sessionType }, transfer) {
   const cancelled = new Promise((resolve) => (cancel = () => resolve(null)));
   const waits = () => isIos && sessionType !== FileSystemSessionType.FOREGROUND && !phone.network.isConnected;
   return {
-    start: nativeCall(() => Promise.race([waits() ? never() : transfer(), cancelled])),
+    start: nativeCall(() => {
+      running += 1;
+      if (isIos) phone.mostFileTasks = Math.max(phone.mostFileTasks, running);
+      return Promise.race([waits() ? never() : transfer(), cancelled]).finally(() => (running -= 1));
+    }),
     cancelAsync: nativeCall(() => cancel()),
   };
-}
-
-function multipart(uri, { parameters = {}, fieldName, mimeType }) {
-  const part = (name) => `--native\r\nContent-Disposition: form-data; name="${name}"`;
-  const body = Buffer.concat([
-    ...Object.entries(parameters).map(([name, value]) => Buffer.from(`${part(name)}\r\n\r\n${value}\r\n`)),
-    Buffer.from(`${part(fieldName)}; filename="${basename(uri)}"\r\nContent-Type: ${mimeType}\r\n\r\n`),
-    isIos ? countRead(bytesAt(uri)) : bytesAt(uri),
-    Buffer.from('\r\n--native--\r\n'),
-  ]);
-  return { body, headers: { 'Content-Type': 'multipart/form-data; boundary=native' } };
 }
 
 export function createUploadTask(url, uri, options, onProgress) {
   const { start, cancelAsync } = networkTask(options, async () => {
     if (isIos && !fs.existsSync(pathOf(uri))) return never();
     const { body, headers } =
-      options.uploadType === FileSystemUploadType.MULTIPART ? multipart(uri, options) : { body: bytesAt(uri) };
+      options.uploadType === FileSystemUploadType.MULTIPART ? multipart(options.parameters, { ...options, uri }) : { body: bytesAt(uri) };
     const progress = (share) =>
       onProgress({ totalBytesSent: body.length * share, totalBytesExpectedToSend: body.length });
     progress(0.5);
@@ -45,6 +42,7 @@ export function createUploadTask(url, uri, options, onProgress) {
       url,
       headers: { ...options.headers, ...headers },
       body,
+      timeoutMs,
     });
     progress(1);
     return { ...reply, body: reply.body.toString() };
@@ -56,7 +54,7 @@ export function createUploadTask(url, uri, options, onProgress) {
 export function createDownloadResumable(url, uri, options, onProgress) {
   const { start, cancelAsync } = networkTask(options, async () => {
     fs.writeFileSync(pathOf(uri), 'the first bytes');
-    const { body, ...reply } = await overNetwork({ method: 'GET', url, headers: options.headers });
+    const { body, ...reply } = await overNetwork({ method: 'GET', url, headers: options.headers, timeoutMs });
     fs.writeFileSync(pathOf(uri), body);
     onProgress({ totalBytesWritten: body.length, totalBytesExpectedToWrite: body.length });
     return { ...reply, uri };

@@ -32,6 +32,12 @@ const newPhone = () => ({
   /** Answers each request `{ method, url, headers, body }` with `{ status, headers, body }`. */
   server: async () => Promise.reject(new Error('No server')),
   strayRequests: [],
+  /** A release build on Android refuses plain HTTP. On iOS every build does, except to the local network. */
+  releaseBuild: false,
+  /** The timeouts that the system keeps, as `{ afterMs, fire }`. `letTimePass` fires them. */
+  nativeTimeouts: new Set(),
+  /** The most tasks that expo-file-system's unlocked iOS dispatcher has held at once. */
+  mostFileTasks: 0,
   /** How the print dialog and the share sheet end: 'done', 'cancelled' or 'broken'. */
   outlet: 'done',
   printJobs: [],
@@ -45,6 +51,8 @@ const newPhone = () => ({
 const newProcess = () => ({
   launch: Symbol('launch'),
   timers: new Set(),
+  /** Android runs no JavaScript timers in the background. These are due, and run on return. */
+  overdueTimers: new Map(),
   appStateListeners: new Set(),
   definedTasks: new Map(),
   networkChanged: () => {},
@@ -96,6 +104,15 @@ export function setAppState(state) {
   phone.appState = state;
   if (isIos && state === 'background' && phone.recorder) phone.recorder.live = false;
   [...phone.appStateListeners].forEach((listener) => listener(state));
+  if (state !== 'active') return;
+  const overdue = [...phone.overdueTimers.values()];
+  phone.overdueTimers.clear();
+  overdue.forEach((run) => run());
+}
+
+/** For the system alone: JavaScript's timers are not moved on. */
+export function letTimePass(ms) {
+  for (const { afterMs, fire } of [...phone.nativeTimeouts]) if (afterMs <= ms) fire();
 }
 
 export function setNetwork(change) {
