@@ -48,11 +48,12 @@ const config: ExpoConfig = {
       },
     ],
     'expo-av',
-    // Its backup rules also keep the logs and the token out of Android's phone-to-phone transfer.
+    // Its backup rules also keep the logs and media out of Android's phone-to-phone transfer.
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-background-task',
     ['./plugins/withStorageSize', { megabytes: 1024 }],
     './plugins/withOldCameraPermission',
+    './plugins/withOwnBackupSetting',
   ],
 };
 

@@ -62,6 +62,7 @@ test('Android gives the store room for years of logs', () => {
 test('Android copies no store to another phone', () => {
   expect(android.manifest.manifest.application[0].$).toMatchObject({
     'android:allowBackup': 'false',
+    'tools:replace': 'android:allowBackup',
     'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
   });
 });

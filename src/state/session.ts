@@ -71,10 +71,6 @@ export function useSession(): Session {
   return useStore(keeper.state);
 }
 
-export function currentAccount(): Account | undefined {
-  return keeper.account();
-}
-
 /** Rejects with a message fit to show. */
 export function signIn(fields: SignInFields): Promise<void> {
   return keeper.signIn(fields);

@@ -15,12 +15,16 @@ const LOGIN = { email: 'ana@mine.example', password: 'a long enough password' };
 /** A module of the app as the current launch has it. */
 export const appModule = (path) => jest.requireActual(`../../src/${path}`);
 
+/** Who is signed in, in the current launch. */
+let keeper;
+
 /** Kills the app if it runs, starts it, and gives the account that it opens. */
 export async function launch() {
   killApp();
-  const session = appModule('state/session');
-  await session.startApp();
-  return session.currentAccount();
+  const starts = jest.spyOn(appModule('services/account/sessionKeeper').SessionKeeper.prototype, 'start');
+  await appModule('state/session').startApp();
+  [keeper] = starts.mock.contexts;
+  return keeper.account();
 }
 
 /** Runs a real server for the tests of this file, within every phone's reach. */
@@ -41,10 +45,9 @@ export function serveThisFile() {
     login: () => ({ ...LOGIN, serverUrl: server.url }),
     async signIn() {
       await launch();
-      const session = appModule('state/session');
-      await session.signIn({ ...LOGIN, serverUrl: server.url });
-      await session.currentAccount().runner.wake();
-      return session.currentAccount();
+      await appModule('state/session').signIn({ ...LOGIN, serverUrl: server.url });
+      await keeper.account().runner.wake();
+      return keeper.account();
     },
     /** Reads from the server with the phone's token, whatever the phone's network. */
     async get(path) {

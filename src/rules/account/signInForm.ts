@@ -1,13 +1,11 @@
 import * as z from 'zod';
 
 const SERVER_ADDRESS = /^(https?:\/\/)?([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?(\/[^\s?#]*)?$/i;
-/** Names that exist only on a local network, for which nobody can get a certificate. */
-const LOCAL_HOST = /^(localhost|.+\.local|(10|127)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/;
 
+/** Plain HTTP shows the password to the network, so it is used only where it is typed. */
 function serverUrlOf(typed: string): string {
-  const [, scheme, host = '', port = '', path = ''] = SERVER_ADDRESS.exec(typed) ?? [];
-  const usualScheme = LOCAL_HOST.test(host.toLowerCase()) ? 'http://' : 'https://';
-  return `${scheme ?? usualScheme}${host}${port}`.toLowerCase() + path.replace(/\/+$/, '');
+  const [, scheme = 'https://', host = '', port = '', path = ''] = SERVER_ADDRESS.exec(typed) ?? [];
+  return `${scheme}${host}${port}`.toLowerCase() + path.replace(/\/+$/, '');
 }
 
 export const signInFormSchema = z.object({

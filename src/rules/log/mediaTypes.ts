@@ -9,11 +9,15 @@ const EXTENSIONS = new Map([
   ['video/quicktime', 'mov'],
   ['video/3gpp', '3gp'],
   ['video/webm', 'webm'],
+  ['audio/aac', 'aac'],
   ['audio/mp4', 'm4a'],
   ['audio/mpeg', 'mp3'],
   ['audio/ogg', 'ogg'],
   ['audio/wav', 'wav'],
   ['audio/webm', 'webm'],
+  // iOS labels an upload by its extension, with names of its own.
+  ['audio/x-aac', 'aac'],
+  ['audio/x-m4a', 'm4a'],
 ]);
 
 const USUAL_TYPES: Record<MediaKind, string> = { photo: 'image/jpeg', video: 'video/mp4', audio: 'audio/mp4' };

@@ -3,6 +3,9 @@ import { SendError } from '../../outbox/sendError';
 import type { Clock } from '../../types/clock';
 import type { HttpReply } from '../../types/transport';
 import { NoRoomError } from '../../utils/noRoomError';
+import { UnsafeConnectionError } from '../../utils/unsafeConnectionError';
+
+const NO_ANSWER = 'The server could not be reached. Check your connection.';
 
 /** Runs an exchange, and abandons it after `patienceMs` without movement. Total time is never limited. */
 export function untilStalled(
@@ -26,7 +29,7 @@ export function untilStalled(
       end();
       controller.abort();
       if (cause instanceof NoRoomError) return reject(cause);
-      reject(new SendError('no_answer', 'The server could not be reached. Check your connection.', { cause }));
+      reject(new SendError('no_answer', cause instanceof UnsafeConnectionError ? cause.message : NO_ANSWER, { cause }));
     }
 
     function moved(sentShare: number): void {

@@ -2,20 +2,17 @@ import type { MediaFolder } from '../../types/mediaFolder';
 import type { Transport } from '../../types/transport';
 import { readBlob } from '../media/localFiles.web';
 import { requireWholeDownload, uriToUpload } from './fileChecks';
-import { exchange, replyOf, sendJson } from './httpExchange';
+import { exchange, replyOf, sendForm, sendJson } from './httpExchange';
 
 export function createTransport(folder: MediaFolder): Transport {
   return {
     send: sendJson,
 
-    async upload({ fields, fileName, mimeType, ...call }) {
+    async upload(upload) {
+      const { fileName, mimeType } = upload;
       // The blob is a handle on the stored file, which the browser streams.
       const blob = await readBlob(await uriToUpload(folder, fileName));
-      const form = new FormData();
-      for (const [name, value] of Object.entries(fields)) form.append(name, value);
-      form.append('file', blob.slice(0, blob.size, mimeType), fileName);
-      const response = await exchange<string>(call, { method: 'POST', data: form, responseType: 'text' });
-      return replyOf(response, response.data);
+      return sendForm(upload, (form) => form.append('file', blob.slice(0, blob.size, mimeType), fileName));
     },
 
     async download({ fileName, sizeBytes, ...call }) {
