@@ -148,7 +148,7 @@ export class ServerApi implements OutboxApi {
     if (body) headers['content-type'] = 'application/json';
     const patienceMs = (call.patienceMs ?? SHORT_PATIENCE_MS) + Math.round((body?.length ?? 0) / SLOWEST_BYTES_PER_MS);
     return untilStalled(this.inputs.clock, patienceMs, call, (watch) =>
-      this.inputs.transport.send({ method, url, headers, body, ...watch }),
+      this.inputs.transport.send({ method, url, headers, body, patienceMs, ...watch }),
     );
   }
 }
