@@ -154,7 +154,9 @@ test("transfers side by side never share iOS's unlocked dispatcher", async () =>
 test('in the background the system ends a stalled call, with no help from a timer', async () => {
   answerWith(silence);
   setAppState('background');
-  const outcome = apiAt('https://mine.test').user().catch((error) => error.kind);
+  const outcome = apiAt('https://mine.test')
+    .user()
+    .catch((error) => error.kind);
   await until(() => expect(requests).toHaveLength(1));
   expect([...phone.nativeTimeouts]).toMatchObject([{ afterMs: 20_000 }]);
 

@@ -10,7 +10,8 @@ const REFUSALS = [
   },
   {
     said: /parse TLS|WRONG_VERSION|Trust anchor|not verified|An SSL error|certificate/,
-    meaning: 'What answered at that address has no certificate that this phone trusts. Check the address and the Wi-Fi.',
+    meaning:
+      'What answered at that address has no certificate that this phone trusts. Check the address and the Wi-Fi.',
   },
 ];
 

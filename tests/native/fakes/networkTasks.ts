@@ -33,7 +33,9 @@ export function createUploadTask(url, uri, options, onProgress) {
   const { start, cancelAsync } = networkTask(options, async () => {
     if (isIos && !fs.existsSync(pathOf(uri))) return never();
     const { body, headers } =
-      options.uploadType === FileSystemUploadType.MULTIPART ? multipart(options.parameters, { ...options, uri }) : { body: bytesAt(uri) };
+      options.uploadType === FileSystemUploadType.MULTIPART
+        ? multipart(options.parameters, { ...options, uri })
+        : { body: bytesAt(uri) };
     const progress = (share) =>
       onProgress({ totalBytesSent: body.length * share, totalBytesExpectedToSend: body.length });
     progress(0.5);

@@ -1,7 +1,13 @@
 import { jest } from '@jest/globals';
 
 /** iOS ignores a file part's own type, and goes by the extension. */
-const APPLE_TYPES = { jpg: 'image/jpeg', mp4: 'video/mp4', mov: 'video/quicktime', m4a: 'audio/x-m4a', aac: 'audio/aac' };
+const APPLE_TYPES = {
+  jpg: 'image/jpeg',
+  mp4: 'video/mp4',
+  mov: 'video/quicktime',
+  m4a: 'audio/x-m4a',
+  aac: 'audio/aac',
+};
 
 function encode(body) {
   if (!(body instanceof FormData)) return { body: Buffer.from(body ?? '') };
@@ -52,7 +58,9 @@ export class FakeXMLHttpRequest {
     overNetwork({ ...this.#request, headers, body: form.body, timeoutMs: this.timeout }).then(
       (reply) => {
         if (this.#aborted) return;
-        this.upload.dispatchEvent(Object.assign(new Event('progress'), { lengthComputable: true, loaded: total, total }));
+        this.upload.dispatchEvent(
+          Object.assign(new Event('progress'), { lengthComputable: true, loaded: total, total }),
+        );
         this.#replyHeaders = reply.headers;
         Object.assign(this, { status: reply.status, responseText: reply.body.toString() });
         this.onloadend?.();
