@@ -4,8 +4,10 @@ import { userChangesSchema, type User } from '../src/rules/account/user';
 import { ERROR_STATUSES, writeTermsSchema, type ErrorCode, type ErrorDetails } from '../src/rules/api/wire';
 import { emailRequestSchema, type EmailRequest } from '../src/rules/email/email';
 import { attachmentsOf, logSchema, type Attachment, type DailyLog, type StoredLog } from '../src/rules/log/dailyLog';
+import { peopleQuerySchema, peopleRequestSchema } from '../src/rules/people/changes';
 import { shiftKey } from '../src/rules/values/names';
 import { jsonReply, type Backend, type ServerReply, type ServerRequest } from './backend';
+import { StandInPeople } from './standInPeople';
 
 export const STAND_IN_ACCOUNT = { email: 'supervisor@mine.example', password: 'stand-in password' };
 const TOKEN = 'stand-in-token';
@@ -40,6 +42,7 @@ export class StandIn {
   };
   private readonly deleteRequests = new Set<string | null>();
   private readonly submittedAt: number[] = [];
+  private readonly people = new StandInPeople();
   private changes = 0;
 
   readonly backend: Backend = async (request) => {
@@ -61,6 +64,10 @@ export class StandIn {
     if (pathname === '/auth/logout') return jsonReply(200, { ok: true });
     if (resource === 'me') return jsonReply(200, Object.assign(this.user, userChangesSchema.parse(json ?? {})));
     if (resource === 'usage') return this.usage(searchParams);
+    if (resource === 'people') {
+      const { changes } = peopleRequestSchema.parse(json ?? { changes: [] });
+      return jsonReply(200, this.people.exchange(peopleQuerySchema.parse(Object.fromEntries(searchParams)), changes));
+    }
     if (resource === 'email') return this.email(json);
     if (resource === 'media') return upload ? this.upload(upload) : this.download(id);
     if (method === 'PUT') return this.write(json, Object.fromEntries(searchParams));

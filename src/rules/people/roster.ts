@@ -23,3 +23,4 @@ export const plannedShiftSchema = z.object({
 
 export type Employee = z.infer<typeof employeeSchema>;
 export type PlannedShift = z.infer<typeof plannedShiftSchema>;
+export type PersonDay = Pick<PlannedShift, 'employeeId' | 'date'>;

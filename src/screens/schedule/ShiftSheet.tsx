@@ -39,7 +39,7 @@ export function ShiftSheet({ employee, date, week, onClose }: Props): ReactEleme
 
   function save(): void {
     setTried(true);
-    if (entry) schedule.set(entry).then(onClose, showFailure);
+    if (entry) schedule.set([entry]).then(onClose, showFailure);
   }
 
   return (
@@ -53,7 +53,7 @@ export function ShiftSheet({ employee, date, week, onClose }: Props): ReactEleme
             <Button
               label="Clear shift"
               variant="danger"
-              onPress={() => void schedule.clear(employee.id, date).then(onClose, showFailure)}
+              onPress={() => void schedule.clear([{ employeeId: employee.id, date }]).then(onClose, showFailure)}
             />
           )}
           <Button label="Save shift" onPress={save} />

@@ -6,6 +6,7 @@ import * as wire from '../../rules/api/wire';
 import type { Attachment, StoredLog } from '../../rules/log/dailyLog';
 import { mediaFileName, mediaType } from '../../rules/log/mediaTypes';
 import { receivedLogSchema } from '../../rules/log/newerFields';
+import { peopleReplySchema, type PeopleChange, type PeopleQuery, type PeopleReply } from '../../rules/people/changes';
 import type { Clock } from '../../types/clock';
 import type { HttpReply, JsonExchange, Transport } from '../../types/transport';
 import { errorFrom, readReply } from './readReply';
@@ -80,6 +81,12 @@ export class ServerApi implements OutboxApi {
     if (code === 'deleted' || code === 'not_found') return code;
     const log = readReply(reply, anyLogSchema, ({ id }) => id === logId);
     return receivedLogSchema.safeParse(log).data ?? 'unreadable';
+  }
+
+  async exchangePeople(query: PeopleQuery, changes: PeopleChange[], options: CallOptions = {}): Promise<PeopleReply> {
+    const body = changes.length > 0 ? { changes } : undefined;
+    const reply = await this.send(body ? 'POST' : 'GET', `/people?${queryOf(query)}`, { ...options, body });
+    return readReply(reply, peopleReplySchema);
   }
 
   async upload(logId: string, attachment: Attachment, options: CallOptions = {}): Promise<string> {

@@ -17,8 +17,11 @@ import { OutboxChoices } from './outbox/outboxChoices';
 import { OutboxQueue } from './outbox/outboxQueue';
 import { Receipts } from './outbox/receipts';
 import { RunnerStorage } from './outbox/runnerStorage';
+import { PeopleRecords } from './people/peopleRecords';
+import { PeopleSync } from './people/peopleSync';
 import { Profile } from './people/profile';
 import { Roster } from './people/roster';
+import { RosterActions } from './people/rosterActions';
 import { Schedule } from './people/schedule';
 import { ServerChanges } from './pull/serverChanges';
 import type { StoreEnvironment } from './storage/environment';
@@ -31,7 +34,8 @@ async function assemble(storage: KeyValue, user: User, environment: StoreEnviron
   const { clock, warn } = environment;
   const keeper = new LockKeeper();
   const records = await Records.open(storage, `account/${user.id}/`);
-  const basics = { ...environment, records };
+  const peopleRecords = await PeopleRecords.open({ ...environment, records });
+  const basics = { ...environment, records, peopleRecords };
 
   const [copies, queue, serverCopies, roster, profile, receipts] = await Promise.all([
     WorkingCopies.open(records),
@@ -96,8 +100,15 @@ async function assemble(storage: KeyValue, user: User, environment: StoreEnviron
     receipts: keeper.expose(receipts, { free: ['state'] }),
     serverChanges: keeper.expose(serverChanges, { free: ['cursor', 'nextToCatchUp'], locked: ['apply'] }),
     pullNotes: keeper.expose(serverChanges.notes, { free: ['state', 'changeElsewhere'] }),
-    roster: keeper.expose(roster, { free: ['state'], locked: ['save'] }),
-    schedule: keeper.expose(new Schedule(records), { free: ['state'], locked: ['load', 'set', 'clear'] }),
+    roster: {
+      state: roster.state,
+      ...keeper.expose(new RosterActions(parts), { locked: ['save', 'addAll', 'isOnALog', 'remove'] }),
+    },
+    people: {
+      state: peopleRecords.state,
+      ...keeper.expose(new PeopleSync(parts), { locked: ['nextExchange', 'accept', 'takeOver'] }),
+    },
+    schedule: keeper.expose(new Schedule(peopleRecords), { free: ['state'], locked: ['load', 'set', 'clear'] }),
     profile: keeper.expose(profile, { free: ['state', 'user', 'preferences'], locked: ['change', 'prefer', 'accept'] }),
     damaged: records.damaged,
   };

@@ -1,77 +1,69 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
 import type { StoredLog } from '../../../rules/log/dailyLog';
-import { employeeSchema, type Employee } from '../../../rules/people/roster';
-import { checked } from '../../../rules/values/fields';
-import { searchKey, tidyName } from '../../../rules/values/names';
-import type { Clock } from '../../../types/clock';
-import { instantNow } from '../storage/environment';
-import { employeeRecord, type EmployeeRecord } from '../storage/formats';
+import { rebuiltAt } from '../../../rules/people/changeTime';
+import type { Employee } from '../../../rules/people/roster';
+import { searchKey } from '../../../rules/values/names';
+import type { PeopleEntry } from '../storage/peopleFormats';
 import type { Records } from '../storage/records';
 import type { WriteLock } from '../storage/writeLock';
+import { EMPLOYEE_FOLDER, type PeopleRecords, type StoredEntries } from './peopleRecords';
 
-type Needs = { records: Records; clock: Clock; newId: () => string };
-
-const FOLDER = 'employee/';
+type Needs = { records: Records; peopleRecords: PeopleRecords };
 
 function sortedByName(employees: Iterable<Employee>): Employee[] {
   return [...employees]
-    .map((employee) => ({ employee, key: searchKey(employee.name) }))
-    .sort((a, b) => (a.key === b.key ? 0 : a.key < b.key ? -1 : 1))
+    .map((employee) => ({ employee, key: `${searchKey(employee.name)}\n${employee.id}` }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
     .map(({ employee }) => employee);
 }
 
-/** Employees are deactivated, never removed. */
+/** Everyone on the roster, held in memory. */
 export class Roster {
   /** By name, active or not. */
-  readonly state: StoreApi<readonly Employee[]>;
+  readonly state = createStore<readonly Employee[]>(() => []);
+  private readonly byId = new Map<string, Employee>();
+  /** Of those who were deleted too. */
+  private readonly changedAt = new Map<string, number>();
 
-  private constructor(
-    private readonly needs: Needs,
-    private readonly byName: Map<string, EmployeeRecord>,
-  ) {
-    this.state = createStore<readonly Employee[]>(() => sortedByName(byName.values()));
-  }
+  private constructor(private readonly needs: Needs) {}
 
   static async open(needs: Needs): Promise<Roster> {
-    const { records } = needs;
-    return new Roster(needs, await records.readMany(records.names(FOLDER), employeeRecord));
+    const { records, peopleRecords } = needs;
+    const roster = new Roster(needs);
+    roster.show(await peopleRecords.read(records.names(EMPLOYEE_FOLDER)));
+    peopleRecords.onStored((stored) => roster.show(stored));
+    return roster;
   }
 
-  /** Adds an employee, or with an `id` changes one. Rejects with a message fit to show. */
-  async save(lock: WriteLock, fields: Omit<Employee, 'id'> & { id?: string }): Promise<Employee> {
-    const { newId } = this.needs;
-    const employee = checked(employeeSchema, {
-      ...fields,
-      id: fields.id ?? newId(),
-      name: tidyName(fields.name),
-      role: tidyName(fields.role ?? '') || undefined,
-    });
-    await this.store(lock, [{ ...employee, updatedAt: instantNow(this.needs.clock) }]);
-    return employee;
-  }
-
-  /** Adds people whom these logs name and the roster lacks, as their newest log has them. */
+  /** Adds people whom these logs name and nobody has edited, as their newest log has them. */
   async rebuildFrom(lock: WriteLock, logs: readonly StoredLog[]): Promise<void> {
-    const rebuilt = new Map<string, EmployeeRecord>();
-    const updatedAt = instantNow(this.needs.clock);
-    for (const { date, crew } of logs) {
-      for (const { employeeId: id, name, role } of crew) {
-        const known = rebuilt.get(id) ?? this.byName.get(FOLDER + id);
-        if (!known || (known.rebuiltFrom !== undefined && known.rebuiltFrom < date)) {
-          rebuilt.set(id, { id, name, role, active: true, updatedAt, rebuiltFrom: date });
-        }
-      }
-    }
-    if (rebuilt.size > 0) await this.store(lock, [...rebuilt.values()]);
+    const rebuilt = logs.flatMap(({ date, crew }) => {
+      const changedAt = rebuiltAt(date);
+      return crew
+        .filter(({ employeeId }) => (this.changedAt.get(employeeId) ?? 0) < changedAt)
+        .map(({ employeeId, name, role }): PeopleEntry => ({
+          kind: 'employee',
+          employeeId,
+          changedAt,
+          value: { name, role, active: true },
+        }));
+    });
+    await this.needs.peopleRecords.offer(lock, rebuilt);
   }
 
-  private async store(lock: WriteLock, employees: readonly EmployeeRecord[]): Promise<void> {
-    await this.needs.records.writeMany(
-      lock,
-      employees.map((employee) => [FOLDER + employee.id, employee]),
-    );
-    for (const employee of employees) this.byName.set(FOLDER + employee.id, employee);
-    this.state.setState(sortedByName(this.byName.values()), true);
+  private show(stored: StoredEntries): void {
+    let changed = false;
+    for (const entry of [...stored.values()].flat()) {
+      if (entry.kind !== 'employee') continue;
+      const { employeeId: id, changedAt, value } = entry;
+      const employee = value ? { id, ...value } : undefined;
+      this.changedAt.set(id, changedAt);
+      if (JSON.stringify(employee) === JSON.stringify(this.byId.get(id))) continue;
+      if (employee) this.byId.set(id, employee);
+      else this.byId.delete(id);
+      changed = true;
+    }
+    if (changed) this.state.setState(sortedByName(this.byId.values()), true);
   }
 }

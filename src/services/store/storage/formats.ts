@@ -7,7 +7,6 @@ import { emailOptionsSchema } from '../../../rules/email/email';
 import { logFormSchema } from '../../../rules/form/logForm';
 import { receivedLogSchema } from '../../../rules/log/newerFields';
 import { SHIFTS } from '../../../rules/log/vocabulary';
-import { employeeSchema, plannedShiftSchema } from '../../../rules/people/roster';
 
 // The shape of every stored record. A change here that old records would not pass needs a new format and a migration.
 
@@ -122,11 +121,6 @@ export const pullNotesRecord = z.object({
   passedOver: z.record(text, z.object({ change: z.enum(['corrected', 'deleted']), overRevision: z.int() })),
 });
 
-/** `rebuiltFrom` is the date of the log that named this person, until the user edits them. */
-export const employeeRecord = employeeSchema.extend({ updatedAt: text, rebuiltFrom: text.optional() });
-
-export const scheduleRecord = z.array(plannedShiftSchema);
-
 /** The user as this phone has them, and those of the fields that the server has yet to hear of. */
 export const profileRecord = z.object({ user: userSchema, unsent: userChangesSchema });
 
@@ -149,7 +143,6 @@ export type StoredWords = z.infer<typeof storedWords>;
 export type Receipt = z.infer<typeof receipt>;
 export type PullRecord = z.infer<typeof pullRecord>;
 export type PullNotesRecord = z.infer<typeof pullNotesRecord>;
-export type EmployeeRecord = z.infer<typeof employeeRecord>;
 export type ProfileRecord = z.infer<typeof profileRecord>;
 export type Preferences = z.infer<typeof preferencesRecord>;
 export type SessionRecord = z.infer<typeof sessionRecord>;
