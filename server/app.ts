@@ -49,6 +49,7 @@ export async function createApp(settings: Settings, overrides: AppOverrides = {}
     clientErrorHandler: answerBrokenRequest,
     frameworkErrors: (_error, request, reply) => sendError(noSuchAddress(), request, reply),
   });
+  context.warn = (message, details) => app.log.warn(details, message);
   app.decorate('context', context);
   app.addHook('onClose', () => context.db.destroy());
   app.addHook('onRequest', async (_request, reply) => void reply.headers(COMMON_HEADERS));

@@ -8,7 +8,7 @@ import type { ServerContext } from '../context';
 import { connectSqlite, sqlitePath } from '../db/sqlite';
 import type { Database } from '../db/tables';
 import { codeOf, OperatorError } from '../errors';
-import { flushToDisk, mediaPath, removeMediaFiles, type StoredFile } from '../services/mediaFiles';
+import { flushToDisk, isWhole, mediaPath, removeMediaFiles, type StoredFile } from '../services/mediaFiles';
 
 function listFiles(db: Database): Promise<StoredFile[]> {
   return db.selectFrom('media').select(['account_id', 'file_name', 'size_bytes']).execute();
@@ -57,7 +57,8 @@ export async function backup({ db, settings }: ServerContext, folder: string): P
     await removeMediaFiles(target, without(earlier, files));
     gone = [];
     for (const file of files) {
-      if (!(await copyDurably(mediaPath(settings.dataDir, file), mediaPath(target, file)))) gone.push(file);
+      const isCopied = await copyDurably(mediaPath(settings.dataDir, file), mediaPath(target, file));
+      if (!isCopied || !isWhole(target, file)) gone.push(file);
     }
   } while (without(gone, await listFiles(db)).length > 0);
 
@@ -68,5 +69,7 @@ export async function backup({ db, settings }: ServerContext, folder: string): P
   const done = `Copied the database and ${plural(files.length - gone.length, 'media file')} to ${target}.`;
   if (gone.length === 0) return done;
   const paths = gone.map((file) => mediaPath(settings.dataDir, file));
-  throw new OperatorError([done, 'These files are missing from DATA_DIR, and so from the copy:', ...paths].join('\n'));
+  throw new OperatorError(
+    [done, 'These files are missing or cut short in DATA_DIR, and so in the copy:', ...paths].join('\n'),
+  );
 }

@@ -4,10 +4,14 @@ import { OperatorError } from '../errors';
 import { accountsLogsMedia } from './migrations/001-accounts-logs-media';
 import { emailsLinks } from './migrations/002-emails-links';
 import { submissions } from './migrations/003-submissions';
+import { lineageLosses } from './migrations/004-lineage-losses';
 import type { Database } from './tables';
 
-/** In order of their numbers, each a list of statements that both databases accept. Only ever add to the end. */
-const MIGRATIONS: string[][] = [accountsLogsMedia, emailsLinks, submissions];
+/** A statement that both databases accept, or a function for what SQL cannot work out. */
+type Step = string | ((db: Database) => Promise<void>);
+
+/** In order of their numbers. Only ever add to the end. */
+const MIGRATIONS: Step[][] = [accountsLogsMedia, emailsLinks, submissions, lineageLosses];
 
 /** Applies what is missing, all or nothing. `lock` keeps out other servers that start at the same moment. */
 export async function migrate(db: Database, lock?: string): Promise<void> {
@@ -19,8 +23,9 @@ export async function migrate(db: Database, lock?: string): Promise<void> {
     if (applied > MIGRATIONS.length) {
       throw new OperatorError('This database was written by a newer version of the server. Upgrade the server.');
     }
-    for (const [index, statements] of [...MIGRATIONS.entries()].slice(applied)) {
-      for (const statement of statements) await sql.raw(statement).execute(transaction);
+    for (const [index, steps] of [...MIGRATIONS.entries()].slice(applied)) {
+      for (const step of steps)
+        await (typeof step === 'string' ? sql.raw(step).execute(transaction) : step(transaction));
       await transaction
         .insertInto('migrations')
         .values({ number: index + 1 })

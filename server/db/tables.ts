@@ -13,6 +13,10 @@ export type LogRow = {
   /** A digest of site, date and shift. */
   slot: string | null;
   change_number: number;
+  /** JSON: the fingerprints of this version and of those that it grew from, or of all that a deletion took. */
+  lineage: string;
+  /** JSON: the ids of this version's attachments that are not whole on the disk. */
+  lost_files: string;
 };
 
 export type MediaRow = {
@@ -49,6 +53,8 @@ export type Tables = {
   /** Deletes already carried out, so that a late repeat spares a log restored since. */
   delete_requests: { account_id: string; log_id: string; id: string };
   media: MediaRow;
+  /** Files on the disk that no row of `media` names. */
+  stray_files: { account_id: string; file_name: string; found_at: number };
   /** The attachments that any kept revision of a log names. */
   media_uses: { account_id: string; attachment_id: string; log_id: string };
   /** `claim` names the try that is sending it. `progress` is JSON, set once anyone has the message. */

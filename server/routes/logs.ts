@@ -14,18 +14,20 @@ import { readLog } from '../services/storedLogs';
 import { writeLog } from '../services/writeLog';
 
 const addressSchema = z.object({ id: idSchema });
-const deleteQuerySchema = writeTermsSchema.pick({ base: true }).extend({ request: idSchema.optional() });
-const feedQuerySchema = z.object({ cursor: z.string().catch('') });
+const deleteQuerySchema = writeTermsSchema.pick({ base: true, known: true }).extend({ request: idSchema.optional() });
+const readQuerySchema = z.object({ history: z.stringbool().catch(false) });
+const feedQuerySchema = readQuerySchema.extend({ cursor: z.string().catch('') });
 
 export async function logRoutes(app: FastifyInstance, context: ServerContext): Promise<void> {
   await compressReplies(app);
 
-  app.get('/logs', async ({ accountId, query }) =>
-    changesSince(context.db, accountId, parseInput(feedQuerySchema, query).cursor),
-  );
+  app.get('/logs', async ({ accountId, query }) => {
+    const { cursor, history } = parseInput(feedQuerySchema, query);
+    return changesSince(context.db, accountId, cursor, { history });
+  });
 
-  app.get('/logs/:id', async ({ accountId, params }) =>
-    readLog(context.db, accountId, parseInput(addressSchema, params).id),
+  app.get('/logs/:id', async ({ accountId, params, query }) =>
+    readLog(context.db, accountId, parseInput(addressSchema, params).id, parseInput(readQuerySchema, query)),
   );
 
   app.put('/logs/:id', async ({ accountId, params, query, body }) => {

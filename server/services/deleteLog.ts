@@ -1,25 +1,29 @@
+import type { WriteTerms } from '../../src/rules/api/wire';
+import { joinLineages, lineageFrom } from '../../src/rules/log/lineage';
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
 import type { Database, Tables } from '../db/tables';
 import { isInUse } from './media';
 import { removeMediaFiles, type StoredFile } from './mediaFiles';
 import { logsReplacedBy } from './replacedLogs';
-import { conflictRefusal, recordChange } from './storedLogs';
+import { conflictRefusal, isKnownTo, lineageIn, recordChange } from './storedLogs';
 
 /** The tables whose rows go with their log. */
 const PARTS_OF_A_LOG = ['revisions', 'media_uses', 'links'] as const;
 
 /** Gives the files that no other log needs. */
-async function eraseLog(db: Database, accountId: string, logId: string, base = Infinity): Promise<StoredFile[]> {
+async function eraseLog(db: Database, accountId: string, logId: string, terms: WriteTerms = {}): Promise<StoredFile[]> {
   const stored = await db
     .selectFrom('logs')
-    .select(['revision', 'slot'])
+    .selectAll()
     .where('account_id', '=', accountId)
     .where('id', '=', logId)
     .executeTakeFirst();
-  if (stored?.slot && stored.revision > base) throw await conflictRefusal(db, accountId, logId);
-  if (stored?.slot !== null) {
-    await recordChange(db, { account_id: accountId, id: logId, revision: stored?.revision ?? 0, slot: null });
+  if (stored?.slot && !isKnownTo(terms, stored)) throw await conflictRefusal(db, accountId, logId);
+  const lineage = JSON.stringify(joinLineages(lineageIn(stored), lineageFrom(terms.known)));
+  if (stored?.slot !== null || lineage !== stored.lineage) {
+    const revision = stored?.revision ?? 0;
+    await recordChange(db, { account_id: accountId, id: logId, revision, slot: null, lineage, lost_files: '[]' });
   }
 
   // Media that it names but that was uploaded for another log becomes its own, to be judged with the rest.
@@ -61,14 +65,14 @@ export async function deleteLog(
   { db, settings }: ServerContext,
   accountId: string,
   logId: string,
-  { request: requestId, base }: { request?: string; base?: number } = {},
+  { request: requestId, ...terms }: { request?: string } & Pick<WriteTerms, 'base' | 'known'> = {},
 ): Promise<void> {
   const files = await withAccountLock(db, accountId, async (transaction) => {
     const isRepeat =
       requestId && !(await isFirstAsking(transaction, { account_id: accountId, log_id: logId, id: requestId }));
     if (isRepeat) return [];
     const replacedIds = await logsReplacedBy(transaction, accountId, logId);
-    const freed = await eraseLog(transaction, accountId, logId, base);
+    const freed = await eraseLog(transaction, accountId, logId, terms);
     for (const replacedId of replacedIds) freed.push(...(await eraseLog(transaction, accountId, replacedId)));
     return freed;
   });

@@ -83,26 +83,42 @@ export async function receiveMedia(context: ServerContext, accountId: string, up
   return { remoteKey: remoteKeyOf(accountId, attachmentId), attachmentId, sizeBytes: file.size_bytes };
 }
 
-/** The stored media of those attachments that are not omitted; `media_missing` unless each is whole on disk. */
-export async function requireMedia(
+export type ExpectedFile = Pick<Attachment, 'id' | 'sizeBytes' | 'omitted'>;
+
+/** Sorts those attachments that are not omitted into the ones that are whole on disk, and the rest. */
+export async function surveyMedia(
   { db, settings }: ServerContext,
   accountId: string,
-  attachments: Attachment[],
-): Promise<MediaRow[]> {
+  attachments: readonly ExpectedFile[],
+): Promise<{ rows: (MediaRow & { in_use: SqlBool })[]; missingIds: string[] }> {
   const sizes = new Map(attachments.filter(({ omitted }) => !omitted).map(({ id, sizeBytes }) => [id, sizeBytes]));
-  if (sizes.size === 0) return [];
-  const rows = await db
+  if (sizes.size === 0) return { rows: [], missingIds: [] };
+  const recorded = await db
     .selectFrom('media')
     .selectAll()
+    .select((media) => media.and([isInUse(media)]).as('in_use'))
     .where('account_id', '=', accountId)
     .where('attachment_id', 'in', [...sizes.keys()])
     .execute();
-  for (const row of rows) {
-    if (row.size_bytes === sizes.get(row.attachment_id) && isWhole(settings.dataDir, row)) {
-      sizes.delete(row.attachment_id);
-    }
-  }
-  if (sizes.size === 0) return rows;
-  const message = `${plural(sizes.size, 'attachment has', 'attachments have')} not reached the server.`;
-  throw new Refusal('media_missing', message, { attachmentIds: [...sizes.keys()] });
+  const rows = recorded.filter(
+    (row) => row.size_bytes === sizes.get(row.attachment_id) && isWhole(settings.dataDir, row),
+  );
+  for (const row of rows) sizes.delete(row.attachment_id);
+  return { rows, missingIds: [...sizes.keys()] };
+}
+
+export function missingMediaRefusal(attachmentIds: string[]): Refusal {
+  const message = `${plural(attachmentIds.length, 'attachment has', 'attachments have')} not reached the server.`;
+  return new Refusal('media_missing', message, { attachmentIds });
+}
+
+/** The stored media of those attachments that are not omitted; `media_missing` unless each is whole on disk. */
+export async function requireMedia(
+  context: ServerContext,
+  accountId: string,
+  attachments: readonly ExpectedFile[],
+): Promise<MediaRow[]> {
+  const { rows, missingIds } = await surveyMedia(context, accountId, attachments);
+  if (missingIds.length > 0) throw missingMediaRefusal(missingIds);
+  return rows;
 }

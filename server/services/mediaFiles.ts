@@ -9,6 +9,9 @@ import type { MediaRow } from '../db/tables';
 
 export type StoredFile = Pick<MediaRow, 'account_id' | 'file_name' | 'size_bytes'>;
 
+/** Ends the name of a file that is still being written. */
+export const PART_SUFFIX = '.part';
+
 export function accountFolder(dataDir: string, accountId: string): string {
   return join(dataDir, 'media', accountId);
 }
@@ -39,7 +42,7 @@ export async function writeMediaFile(
 ): Promise<StoredFile> {
   const file = { account_id: accountId, file_name: randomUUID() };
   const path = mediaPath(dataDir, file);
-  const partPath = `${path}.part`;
+  const partPath = path + PART_SUFFIX;
   const folder = dirname(path);
   if (await mkdir(folder, { recursive: true })) await Promise.all([dirname(folder), dataDir].map(flushToDisk));
   try {

@@ -1,7 +1,9 @@
 import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
 
+import type { WriteTerms } from '../../src/rules/api/wire';
 import type { DailyLog, StoredLog } from '../../src/rules/log/dailyLog';
 import { workedHours } from '../../src/rules/log/hours';
+import { covers, lineageFrom } from '../../src/rules/log/lineage';
 import type { Database, LogRow, Tables } from '../db/tables';
 import { Refusal } from '../errors';
 import { remoteKeyOf } from './media';
@@ -13,8 +15,8 @@ type LogsQuery = SelectQueryBuilder<
   object
 >;
 
-export const deletedRefusal = (revision: number): Refusal =>
-  new Refusal('deleted', 'This log was deleted, or replaced from another phone.', { revision });
+export const deletedRefusal = (revision: number, lineage?: string[]): Refusal =>
+  new Refusal('deleted', 'This log was deleted, or replaced from another phone.', { revision, lineage });
 
 /** The log as it was sent, plus each crew entry's hours and each uploaded attachment's remote key. */
 export function storedLogOf(accountId: string, content: string): StoredLog {
@@ -29,6 +31,22 @@ export function storedLogOf(accountId: string, content: string): StoredLog {
       ),
     })),
   };
+}
+
+export function lineageIn(row: Pick<LogRow, 'lineage'> | undefined): string[] {
+  return row ? (JSON.parse(row.lineage) as string[]) : [];
+}
+
+/** Whether the version in this row is one that the phone has seen, as far as its terms say. */
+export function isKnownTo({ base = Infinity, known }: WriteTerms, row: LogRow): boolean {
+  const [fingerprint = ''] = lineageIn(row);
+  return row.revision <= base && (!known || covers(lineageFrom(known), row.revision, fingerprint));
+}
+
+/** What a phone needs in order to tell whether the server has lost something of this log. */
+export function historyOf(row: Pick<LogRow, 'lineage' | 'lost_files'>): Pick<StoredLog, 'ancestors' | 'lostFiles'> {
+  const lostFiles = JSON.parse(row.lost_files) as string[];
+  return { ancestors: lineageIn(row).slice(1), lostFiles: lostFiles.length > 0 ? lostFiles : undefined };
 }
 
 /** An account's logs, each beside its newest revision. Those columns are null for a deleted log. */
@@ -46,14 +64,19 @@ export function selectLogs(db: Database, accountId: string): LogsQuery {
 }
 
 /** Refuses with `not_found` or `deleted`. */
-export async function readLog(db: Database, accountId: string, logId: string): Promise<StoredLog> {
+export async function readLog(
+  db: Database,
+  accountId: string,
+  logId: string,
+  { history = false } = {},
+): Promise<StoredLog> {
   const row = await selectLogs(db, accountId)
-    .select(['logs.revision', 'content'])
+    .select(['logs.revision', 'content', 'lineage', 'lost_files'])
     .where('id', '=', logId)
     .executeTakeFirst();
   if (!row) throw new Refusal('not_found', 'The server has no such log.');
-  if (row.content === null) throw deletedRefusal(row.revision);
-  return storedLogOf(accountId, row.content);
+  if (row.content === null) throw deletedRefusal(row.revision, history ? lineageIn(row) : undefined);
+  return { ...storedLogOf(accountId, row.content), ...(history && historyOf(row)) };
 }
 
 /** Sets a log's newest state and puts it at the end of the account's changes. Needs the account's lock. */
@@ -64,10 +87,11 @@ export async function recordChange(transaction: Database, log: Omit<LogRow, 'cha
     .values({ account_id: log.account_id, number: next, mark: randomToken(6) })
     .returning('number')
     .executeTakeFirstOrThrow();
-  const state = { revision: log.revision, slot: log.slot, change_number: number };
+  const { account_id, id, ...newest } = log;
+  const state = { ...newest, change_number: number };
   await transaction
     .insertInto('logs')
-    .values({ ...log, ...state })
+    .values({ account_id, id, ...state })
     .onConflict((conflict) => conflict.columns(['account_id', 'id']).doUpdateSet(state))
     .execute();
 }

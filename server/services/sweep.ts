@@ -1,15 +1,13 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import { existsSync, statSync } from 'node:fs';
-import { readdir, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
 
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
+import { checkFilesOf, checkLogsNaming } from './lostFiles';
 import { isInUse } from './media';
-import { accountFolder, removeMediaFiles } from './mediaFiles';
+import { isWhole, removeMediaFiles } from './mediaFiles';
+import { sweepStrayFiles } from './strayFiles';
 
-/** A file with no record may be an upload in progress, here or on another server, until it has lain this long. */
-const STRAY_FILE_MS = millisecondsInDay;
+const FILES_PER_TURN = 100;
 
 async function removeUnclaimedMedia({ db, settings, now }: ServerContext, accountId: string): Promise<void> {
   const unclaimed = await withAccountLock(db, accountId, (transaction) =>
@@ -24,26 +22,30 @@ async function removeUnclaimedMedia({ db, settings, now }: ServerContext, accoun
   await removeMediaFiles(settings.dataDir, unclaimed);
 }
 
-async function removeStrayFiles({ db, settings, now }: ServerContext, accountId: string): Promise<void> {
-  const folder = accountFolder(settings.dataDir, accountId);
-  if (!existsSync(folder)) return;
-  const names = await readdir(folder);
-  const rows = await db.selectFrom('media').select('file_name').where('account_id', '=', accountId).execute();
-  const recorded = new Set(rows.map((row) => row.file_name));
-  for (const name of names.filter((candidate) => !recorded.has(candidate))) {
-    const path = join(folder, name);
-    const stats = statSync(path, { throwIfNoEntry: false });
-    if (stats?.isFile() && stats.mtimeMs < now() - STRAY_FILE_MS) await rm(path, { force: true });
+/** Also finds those that the operator has put back. */
+async function findLostFiles(context: ServerContext, accountId: string): Promise<void> {
+  const { db, settings } = context;
+  const media = await db.selectFrom('media').selectAll().where('account_id', '=', accountId).execute();
+  for (const [position, file] of media.entries()) {
+    if (position % FILES_PER_TURN === 0) await letRequestsIn();
+    if (!isWhole(settings.dataDir, file)) await checkLogsNaming(context, accountId, file.attachment_id);
   }
+  const lacking = db
+    .selectFrom('logs')
+    .select('id')
+    .where('account_id', '=', accountId)
+    .where('lost_files', '!=', '[]');
+  for (const { id } of await lacking.execute()) await checkFilesOf(context, accountId, id);
 }
 
-/** Clears what has expired, and what a crash left behind. */
+/** Clears what has expired, and what a crash left behind, and looks for files that have been lost. */
 export async function sweep(context: ServerContext): Promise<void> {
   const { db, now } = context;
   // Only the folders of known accounts, so that a server pointed at the wrong database harms no media.
   for (const { id } of await db.selectFrom('accounts').select('id').execute()) {
     await removeUnclaimedMedia(context, id);
-    await removeStrayFiles(context, id);
+    await sweepStrayFiles(context, id);
+    await findLostFiles(context, id);
   }
   await db.deleteFrom('sessions').where('expires_at', '<', now()).execute();
   await db.deleteFrom('links').where('expires_at', '<', now()).execute();

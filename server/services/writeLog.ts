@@ -1,30 +1,44 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import type { WriteReply, WriteTerms } from '../../src/rules/api/wire';
 import { attachmentsOf, type DailyLog } from '../../src/rules/log/dailyLog';
+import { fingerprintOf, joinLineages, lineageFrom } from '../../src/rules/log/lineage';
 import { shiftKey } from '../../src/rules/values/names';
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
 import type { Database, LogRow } from '../db/tables';
 import { Refusal } from '../errors';
-import { requireMedia } from './media';
+import { missingMediaRefusal, surveyMedia } from './media';
 import { digestOf } from './secrets';
-import { conflictRefusal, deletedRefusal, readLog, recordChange } from './storedLogs';
+import { conflictRefusal, deletedRefusal, isKnownTo, lineageIn, readLog, recordChange } from './storedLogs';
 import { recordSubmission } from './usage';
 
-type Write = { accountId: string; log: DailyLog; content: string; slot: string; terms: WriteTerms };
+type Write = {
+  accountId: string;
+  log: DailyLog;
+  content: string;
+  fingerprint: string;
+  slot: string;
+  terms: WriteTerms;
+};
 
-/** When this very revision was received, if it was. */
-async function earlierReceipt(db: Database, { accountId, log, content }: Write): Promise<number | undefined> {
-  const earlier = await db
+/**
+ * When this very version was received, if it was. One that was lost, while a version that grew from it has been sent
+ * again, has nothing to add: it counts as received with that one.
+ */
+async function earlierReceipt(
+  db: Database,
+  { accountId, log, fingerprint }: Write,
+  stored: LogRow,
+): Promise<number | undefined> {
+  const rows = await db
     .selectFrom('revisions')
-    .select(['content', 'received_at'])
+    .select(['revision', 'content', 'received_at'])
     .where('account_id', '=', accountId)
     .where('log_id', '=', log.id)
-    .where('revision', '=', log.revision)
-    .executeTakeFirst();
-  const isSame = earlier && isDeepStrictEqual(JSON.parse(earlier.content), JSON.parse(content));
-  return isSame ? earlier.received_at : undefined;
+    .where('revision', 'in', [log.revision, stored.revision])
+    .execute();
+  const same = rows.find((row) => fingerprintOf(JSON.parse(row.content) as DailyLog) === fingerprint);
+  const descendant = lineageIn(stored).includes(fingerprint) && rows.find((row) => row.revision === stored.revision);
+  return (same ?? (descendant || undefined))?.received_at;
 }
 
 /** Refuses to write over what the phone has not seen. Gives the first receipt's time if the write is a repeat. */
@@ -35,9 +49,9 @@ async function checkRevision(db: Database, write: Write, stored: LogRow): Promis
     if (terms.restore && terms.base === stored.revision && isNewer) return undefined;
     throw deletedRefusal(stored.revision);
   }
-  if (isNewer && stored.revision <= (terms.base ?? Infinity)) return undefined;
+  if (isNewer && isKnownTo(terms, stored)) return undefined;
 
-  const receivedAt = await earlierReceipt(db, write);
+  const receivedAt = await earlierReceipt(db, write, stored);
   if (receivedAt !== undefined) return receivedAt;
   throw await conflictRefusal(db, accountId, log.id);
 }
@@ -54,7 +68,7 @@ async function takeSlot(db: Database, { accountId, terms }: Write, holder: LogRo
 /** Gives the time of receipt. */
 async function applyWrite(context: ServerContext, write: Write): Promise<number> {
   const { db } = context;
-  const { accountId, log, content, slot } = write;
+  const { accountId, log, content, fingerprint, slot, terms } = write;
   const ofAccount = db.selectFrom('logs').selectAll().where('account_id', '=', accountId);
   const rows = await ofAccount
     .where('id', '=', log.id)
@@ -66,11 +80,20 @@ async function applyWrite(context: ServerContext, write: Write): Promise<number>
   if (firstReceivedAt !== undefined) return firstReceivedAt;
   const holder = rows.find((row) => row.id !== log.id);
   if (holder) await takeSlot(db, write, holder);
-  const media = await requireMedia(context, accountId, attachmentsOf(log));
+  const files = attachmentsOf(log).filter(({ omitted }) => !omitted);
+  const { missingIds } = await surveyMedia(context, accountId, files);
+  if (missingIds.length > 0 && !terms.repair) throw missingMediaRefusal(missingIds);
 
   const receivedAt = context.now();
   const owner = { account_id: accountId, log_id: log.id };
-  await recordChange(db, { account_id: accountId, id: log.id, revision: log.revision, slot });
+  await recordChange(db, {
+    account_id: accountId,
+    id: log.id,
+    revision: log.revision,
+    slot,
+    lineage: JSON.stringify(joinLineages([fingerprint], lineageIn(stored), lineageFrom(terms.known))),
+    lost_files: JSON.stringify(missingIds),
+  });
   await db
     .insertInto('revisions')
     .values({
@@ -82,10 +105,10 @@ async function applyWrite(context: ServerContext, write: Write): Promise<number>
     })
     .execute();
   await recordSubmission(db, accountId, log);
-  if (media.length > 0) {
+  if (files.length > 0) {
     await db
       .insertInto('media_uses')
-      .values(media.map(({ attachment_id }) => ({ ...owner, attachment_id })))
+      .values(files.map(({ id }) => ({ ...owner, attachment_id: id })))
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
@@ -98,7 +121,14 @@ export async function writeLog(
   log: DailyLog,
   terms: WriteTerms,
 ): Promise<WriteReply> {
-  const write = { accountId, log, terms, content: JSON.stringify(log), slot: digestOf(shiftKey(log)) };
+  const write = {
+    accountId,
+    log,
+    terms,
+    content: JSON.stringify(log),
+    fingerprint: fingerprintOf(log),
+    slot: digestOf(shiftKey(log)),
+  };
   const receivedAt = await withAccountLock(context.db, accountId, (db) => applyWrite({ ...context, db }, write));
   return { id: log.id, revision: log.revision, receivedAt: new Date(receivedAt).toISOString() };
 }

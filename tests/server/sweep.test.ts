@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { sweep } from '../../server/services/sweep';
 import { DAY, fileLogWithPhoto, mediaFiles, outcome, setUp } from './support';
 
-test('the sweep takes half-written files after a day and unclaimed uploads after 30, and spares the rest', async () => {
+test('the sweep takes half-written files after a day and unclaimed or unknown files after 30, and spares the rest', async () => {
   const { server, clock, ana } = await setUp();
   const { dataDir } = server.settings;
   const superseded = await fileLogWithPhoto(ana);
@@ -19,7 +19,7 @@ test('the sweep takes half-written files after a day and unclaimed uploads after
     await sweep(server.context);
     return mediaFiles(dataDir, ana.user.id).length;
   };
-  expect([await filesAfter(0.5), await filesAfter(1), await filesAfter(28), await filesAfter(1)]).toEqual([4, 2, 2, 1]);
+  expect([await filesAfter(0.5), await filesAfter(1), await filesAfter(28), await filesAfter(1)]).toEqual([4, 3, 3, 1]);
   expect(outcome(await ana.call('GET', `/media/${unclaimed.remoteKey}`))).toBe('404 not_found');
   expect((await ana.call('GET', `/media/${superseded.remoteKey}`)).body).toBe(superseded.bytes);
 });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { userSchema } from '../account/user';
-import { storedLogSchema } from '../log/dailyLog';
+import { attachmentSchema, storedLogSchema } from '../log/dailyLog';
 import { receivedLogSchema } from '../log/newerFields';
 import { idSchema, instantSchema } from '../values/fields';
 
@@ -31,6 +31,8 @@ export const errorReplySchema = z.object({
     current: receivedLogSchema.optional().catch(undefined),
     /** With `deleted` and `revision_missing`: the last revision that the server held, or 0. */
     revision: z.int().optional(),
+    /** With `deleted`, if history was asked for: the versions that the deletion took. */
+    lineage: z.array(z.string()).optional(),
     /** With `media_missing`. */
     attachmentIds: z.array(idSchema).optional(),
   }),
@@ -40,6 +42,13 @@ export const errorReplySchema = z.object({
 export const writeTermsSchema = z.object({
   /** The newest revision that the phone knows the server to hold, 0 for none. A newer one there is a conflict. */
   base: z.coerce.number().int().nonnegative().optional(),
+  /** The versions that this one may take the place of, as `lineageText` writes them. Any other is a conflict. */
+  known: z
+    .string()
+    .regex(/^[\w,]{1,1000}$/, 'Not a list of fingerprints')
+    .optional(),
+  /** The server once had this version. It is taken even if some of its files cannot be had any more. */
+  repair: z.literal('true').optional(),
   /** Bring a deleted log back, if `base` is the revision at which it was deleted. */
   restore: z.literal('true').optional(),
   /** Take the site, date and shift from this other log, if it is still at `replacesRevision`. */
@@ -47,9 +56,17 @@ export const writeTermsSchema = z.object({
   replacesRevision: z.coerce.number().int().positive().optional(),
 });
 
+export const FILES_PER_CHECK = 500;
+
+/** The body of `POST /media/check`. */
+export const fileCheckSchema = z.object({
+  attachments: z.array(attachmentSchema.pick({ id: true, sizeBytes: true })).max(FILES_PER_CHECK),
+});
+
 export const okReplySchema = z.object({ ok: z.literal(true) });
 export const signInReplySchema = z.object({ token: z.string().min(1), user: userSchema });
 export const uploadReplySchema = z.object({ remoteKey: z.string().min(1), attachmentId: idSchema, sizeBytes: z.int() });
+export const fileCheckReplySchema = z.object({ held: z.array(idSchema) });
 export const writeReplySchema = z.object({ id: idSchema, revision: z.int(), receivedAt: instantSchema });
 export const usageReplySchema = z.object({ submissions: z.int().nonnegative() });
 export const deleteReplySchema = z.object({ id: idSchema, deleted: z.literal(true) });
@@ -65,6 +82,10 @@ export const changesReplySchema = z.object({
   deleted: z.array(idSchema),
   cursor: z.string(),
   more: z.boolean(),
+  /** With history: the cursor was not one of this server's, so it may have lost what it once acknowledged. */
+  restarted: z.boolean().optional(),
+  /** With history: by id, the versions that each deletion took. */
+  deletedLineages: z.record(z.string(), z.array(z.string())).optional(),
 });
 
 export type ErrorDetails = z.infer<typeof errorReplySchema>['error'];

@@ -158,6 +158,10 @@ export const storedAttachmentSchema = attachmentSchema.extend({ remoteKey: z.str
 /** A log as the server hands it back: each uploaded attachment names its file there. */
 export const storedLogSchema = logShape.extend({
   issues: z.array(issueSchema.extend({ attachments: z.array(storedAttachmentSchema) })),
+  /** Fingerprints of the versions that this one grew from: see lineage.ts. */
+  ancestors: z.array(z.string()).optional(),
+  /** Attachments that the server has lost. In a phone's copy, those of them that the phone cannot supply. */
+  lostFiles: z.array(z.string()).optional(),
 });
 
 export type StoredLog = z.infer<typeof storedLogSchema>;
