@@ -36,7 +36,7 @@ test('logs are listed newest first, and filtered by status', async ({ newPhone, 
 
   const rows = [
     'Wed 6 Jan 2027, North Pit, Day shift, Draft, 0 violations',
-    'Tue 5 Jan 2027, South Pit, Night shift, Queued, 1 violation',
+    'Tue 5 Jan 2027, South Pit, Night shift, Queued, 1 violation, 1 still open',
     `Mon 4 Jan 2027, ${site}, Day shift, Submitted, 0 violations`,
   ];
   await eventually(rowNames(page)).toEqual(rows);

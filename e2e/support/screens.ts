@@ -102,7 +102,7 @@ export async function addCrew(page: Page, names: string[] | 'all', times: Times)
 /** Taps a button that adds a row, and gives that row once the cursor is in it. */
 async function addedRow(page: Page, kind: 'Mineral' | 'Issue', add: () => Promise<unknown>) {
   await add();
-  const row = group(page, new RegExp(`^${kind} \\d+$`)).filter({ has: page.locator('input:focus') });
+  const row = group(page, new RegExp(`^${kind} \\d+$`)).filter({ has: page.locator('input:focus, textarea:focus') });
   return group(page, (await row.getAttribute('aria-label'))!);
 }
 

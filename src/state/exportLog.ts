@@ -40,12 +40,9 @@ export async function exportLog(account: Account, logId: string, format: ReportF
   if (!form) throw new Error('This log is no longer on the phone.');
   const { status = 'draft', revision = 1 } = account.logList.summary(logId) ?? {};
   const { companyName, email } = account.profile.state.getState().user;
-  const log = draftLogOf(form, { id: logId, revision });
-  return exportReport(
-    { log, isDraft: countsAsDraft(status), companyName, filedBy: email },
-    format,
-    photoFinder(account, form),
-  );
+  const isDraft = countsAsDraft(status);
+  const log = draftLogOf(isDraft ? account.logList.withOpenIssues(logId, form) : form, { id: logId, revision });
+  return exportReport({ log, isDraft, companyName, filedBy: email }, format, photoFinder(account, form));
 }
 
 type Outcome = Partial<ExportResult> & { error?: string };

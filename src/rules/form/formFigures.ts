@@ -1,7 +1,8 @@
 import { countViolations } from '../log/dailyLog';
 import { overlappingRows, totalHours } from '../log/hours';
 import { mineralTotals, type MineralTotal } from '../log/quantity';
-import { readCrewRow, readIssueRow, readMineralRow } from './formRows';
+import { fixedEarlierIssues } from './earlierIssues';
+import { isBlankIssue, readCrewRow, readMineralRow } from './formRows';
 import type { CrewRow, LogForm } from './logForm';
 
 // What the editor shows of a form while it is typed. Rows and lists are never changed in place, so their
@@ -27,7 +28,14 @@ export const crewFigures = readOnce((crew: readonly CrewRow[]) => {
   };
 });
 
-export type FormFigures = { people: number; hours: number; minerals: number; issues: number; violations: number };
+export type FormFigures = {
+  people: number;
+  hours: number;
+  minerals: number;
+  issues: number;
+  violations: number;
+  highIssues: number;
+};
 
 export function formMineralTotals({ minerals, decimalMark }: LogForm): MineralTotal[] {
   return mineralTotals(minerals.flatMap((row) => readMineralRow(row, decimalMark).entry ?? []));
@@ -35,20 +43,20 @@ export function formMineralTotals({ minerals, decimalMark }: LogForm): MineralTo
 
 export function formFigures(form: LogForm): FormFigures {
   const { people, hours } = crewFigures(form.crew);
-  const issues = form.issues.filter((row) => {
-    const { entry, errors } = readIssueRow(row);
-    return entry ?? Object.keys(errors).length > 0;
-  });
+  const issues = form.issues.filter((row) => !isBlankIssue(row));
   return {
     people,
     hours,
     minerals: formMineralTotals(form).length,
     issues: issues.length,
     violations: countViolations({ issues }),
+    highIssues: issues.filter((row) => row.severity === 'high').length,
   };
 }
 
 /** Whether nothing has been written but the site, date and shift. */
-export function holdsNothing({ conditions, notes, crew, minerals, issues }: LogForm): boolean {
-  return (conditions + notes).trim() === '' && crew.length + minerals.length + issues.length === 0;
+export function holdsNothing(form: LogForm): boolean {
+  const { conditions, notes, crew, minerals, issues } = form;
+  const rows = crew.length + minerals.length + issues.length + fixedEarlierIssues(form).length;
+  return (conditions + notes).trim() === '' && rows === 0;
 }

@@ -20,6 +20,7 @@ function rowNames(form: LogForm): Map<string | undefined, string> {
     ...form.crew.map((row) => [row.id, row.name] as const),
     ...form.minerals.map((row, index) => [row.id, tidyName(row.mineral) || `Mineral ${index + 1}`] as const),
     ...form.issues.map((row, index) => [row.id, `Issue ${index + 1}`] as const),
+    ...(form.earlierIssues ?? []).map((row) => [row.id, row.title] as const),
   ]);
 }
 

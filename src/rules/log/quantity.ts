@@ -51,6 +51,15 @@ export function formatQuantity(quantity: number, decimalMark: DecimalMark = '.')
   return String(quantity).replace('.', decimalMark);
 }
 
+/** A typed tally, one up or down; none is an empty field. Undefined if it cannot be read or cannot go that way. */
+export function countedOn(typed: string, step: number, decimalMark: DecimalMark): string | undefined {
+  const before = /^0*$/.test(plainDigits(typed)) ? 0 : parseQuantity(typed, decimalMark).value;
+  if (before === undefined) return undefined;
+  const after = Math.round((before + step) * 1000) / 1000;
+  if (after === 0) return '';
+  return quantityProblem(after) ? undefined : formatQuantity(after, decimalMark);
+}
+
 /** One total per mineral and unit, added in thousandths so that 0.1 + 0.2 is 0.3. */
 export function mineralTotals(entries: readonly MineralTotal[]): MineralTotal[] {
   const totals = new Map<string, MineralTotal>();

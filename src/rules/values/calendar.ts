@@ -25,6 +25,11 @@ export function daysAfter(day: string, days: number): string {
   return localDay(addDays(noonOn(day), days));
 }
 
+/** "January 2027", for any day of it. */
+export function formatMonth(day: string): string {
+  return format(noonOn(day), 'MMMM yyyy');
+}
+
 /** "Tue 5 Jan 2027", which no reader takes for the 1st of May. */
 export function formatDay(day: string): string {
   return format(noonOn(day), 'EEE d MMM yyyy');

@@ -21,6 +21,7 @@ export function LogFigures(): ReactElement | null {
           value: figures.violations,
           ink: figures.violations > 0 ? 'danger' : undefined,
         },
+        ...(figures.highIssues > 0 ? [{ label: 'High', value: figures.highIssues, ink: 'danger' as const }] : []),
       ]}
     />
   );

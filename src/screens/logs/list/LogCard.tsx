@@ -3,44 +3,67 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
+import { Chip } from '../../../components/Chip';
+import { Icon, type IconName } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { StatusChip } from '../../../components/StatusChip';
 import { Text } from '../../../components/Text';
-import { LOG_STATUS_NAMES } from '../../../rules/log/vocabulary';
+import { LOG_STATUS_NAMES, type Shift } from '../../../rules/log/vocabulary';
 import { formatDay } from '../../../rules/values/calendar';
 import type { LogSummary } from '../../../state/logs';
-import { SPACE } from '../../../theme';
+import { SPACE, type Tone } from '../../../theme';
 import { plural } from '../../../utils/plural';
 import { shiftName, siteName } from '../logNames';
 
-export const LogCard = memo(function LogCard({ log }: { log: LogSummary }): ReactElement {
+const SHIFT_MARKS: Record<Shift, { icon: IconName; tone: Tone }> = {
+  day: { icon: 'sunny', tone: 'accent' },
+  night: { icon: 'moon', tone: 'info' },
+  other: { icon: 'time-outline', tone: 'neutral' },
+};
+
+/** `openIssues` counts those that the log left open and no later one has fixed. */
+type Props = { log: LogSummary; openIssues: number };
+
+export const LogCard = memo(function LogCard({ log, openIssues }: Props): ReactElement {
   const navigation = useNavigation();
-  const { id, date, status, violations, lastError } = log;
+  const { id, date, shift, status, violations, highIssues, lastError } = log;
   const violationCount = plural(violations, 'violation');
-  const spoken = [formatDay(date), siteName(log), shiftName(log), LOG_STATUS_NAMES[status], violationCount, lastError];
+  const high = highIssues > 0 ? plural(highIssues, 'High issue') : undefined;
+  const open = openIssues > 0 ? `${openIssues} still open` : undefined;
+  const name = [formatDay(date), siteName(log), shiftName(log), LOG_STATUS_NAMES[status]];
   return (
     <Card
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={[...name, violationCount, high, open, lastError].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('LogEditor', { logId: id })}
       style={styles.card}
     >
-      <ListRow
-        title={formatDay(date)}
-        detail={`${siteName(log)} · ${shiftName(log)}`}
-        aside={
-          <View style={styles.standing}>
-            <StatusChip status={status} />
-            <Row gap={SPACE.xs}>
-              {violations > 0 && <Icon name="warning" size={14} ink="danger" />}
-              <Text variant="caption" ink={violations > 0 ? 'danger' : 'faint'}>
-                {violationCount}
-              </Text>
-            </Row>
+      <Row wrap>
+        <Row gap={10} style={styles.name}>
+          <IconTile {...SHIFT_MARKS[shift]} size={36} />
+          <View style={styles.words}>
+            <Text variant="heading">{formatDay(date)}</Text>
+            <Text variant="detail" ink="secondary">
+              {siteName(log)} · {shiftName(log)}
+            </Text>
           </View>
-        }
-      />
+        </Row>
+        <View style={styles.standing}>
+          <StatusChip status={status} />
+          <Row gap={SPACE.xs}>
+            {violations > 0 && <Icon name="warning" size={14} ink="danger" />}
+            <Text variant="caption" ink={violations > 0 ? 'danger' : 'faint'}>
+              {violationCount}
+            </Text>
+          </Row>
+        </View>
+      </Row>
+      {(high ?? open) && (
+        <Row wrap gap={6}>
+          {high && <Chip tone="danger" icon="flag" label={high} />}
+          {open && <Chip tone="warning" icon="alert-circle" label={open} />}
+        </Row>
+      )}
       {lastError ? (
         <Text variant="detail" ink="danger">
           {lastError}
@@ -51,6 +74,8 @@ export const LogCard = memo(function LogCard({ log }: { log: LogSummary }): Reac
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 6, paddingVertical: SPACE.md },
+  card: { gap: SPACE.sm, padding: SPACE.md },
+  name: { flexBasis: 150, flexGrow: 1, flexShrink: 1 },
+  words: { flex: 1, gap: 2 },
   standing: { alignItems: 'flex-end', gap: SPACE.xs },
 });

@@ -7,18 +7,25 @@ import { Button } from '../../../components/Button';
 import { PAGE_CONTENT } from '../../../components/column';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { useKeyboardShown } from '../../../components/useKeyboardShown';
 import { useNow } from '../../../components/useNow';
 import type { LogStatus } from '../../../rules/log/vocabulary';
-import { formatDay, localDay } from '../../../rules/values/calendar';
+import { formatDay, formatMonth, localDay } from '../../../rules/values/calendar';
 import { useAccount, useDamagedCount, useUser } from '../../../state/account';
-import { useLogSummaries } from '../../../state/logs';
+import { useFirstPull, useLogSummaries } from '../../../state/logs';
+import { useOpenIssues } from '../../../state/openIssues';
 import { SPACE } from '../../../theme';
 import { plural } from '../../../utils/plural';
 import { TabPage } from '../../TabPage';
 import { useCaptureRecovery } from '../media/useCaptureRecovery';
 import { LogCard } from './LogCard';
+import { NothingFound } from './NothingFound';
+import { PullNotices } from './PullNotices';
+import { SearchBar } from './SearchBar';
 import { StatusTally } from './StatusTally';
 import { UsageBanner } from './UsageBanner';
+import { useFoundLogs, type LogFilter } from './useFoundLogs';
 
 // The newest logs come before the ad, which would push them off a small screen.
 const LOGS_ABOVE_AD = 2;
@@ -34,20 +41,30 @@ export function LogsScreen(): ReactElement {
   const { logs } = useAccount();
   const { adsRemoved, companyName } = useUser();
   const summaries = useLogSummaries();
+  const firstPull = useFirstPull();
   const damaged = useDamagedCount();
   const now = useNow(60_000);
   useCaptureRecovery();
   const [status, setStatus] = useState<LogStatus>();
-  const shown = useMemo(
-    () => (status ? summaries.filter((log) => log.status === status) : summaries),
-    [summaries, status],
-  );
+  const [filter, setFilter] = useState<LogFilter>({});
+  const [typed, setTyped] = useState('');
+  const [aboutToType, setAboutToType] = useState(false);
+  const keyboardShown = useKeyboardShown();
+  const openIssues = useOpenIssues();
+  const { logs: found, unread } = useFoundLogs(filter, typed, aboutToType);
+  const shown = useMemo(() => (status ? found.filter((log) => log.status === status) : found), [found, status]);
 
   const ad = adsRemoved ? null : <PlaceholderAdBanner />;
 
+  function showAll(): void {
+    setStatus(undefined);
+    setFilter({});
+    setTyped('');
+  }
+
   function startLog(): void {
     // Or the new log might be filtered out of sight on return.
-    setStatus(undefined);
+    showAll();
     navigation.navigate('LogEditor', { logId: logs.create() });
   }
 
@@ -57,22 +74,30 @@ export function LogsScreen(): ReactElement {
       greeting
       title={greetingAt(now)}
       subtitle={[formatDay(localDay(now)), companyName].filter(Boolean).join(' · ')}
-      footer={<Button label="New log" icon="add" onPress={startLog} />}
+      // What is found needs all the room that the keyboard leaves.
+      footer={!keyboardShown && <Button label="New log" icon="add" onPress={startLog} />}
     >
       <FlatList
         data={shown}
         keyExtractor={(log) => log.id}
         renderItem={({ item, index }) => (
           <View style={styles.row}>
-            <LogCard log={item} />
+            {item.date.slice(0, 7) !== shown[index - 1]?.date.slice(0, 7) && (
+              <SectionTitle title={formatMonth(item.date)} />
+            )}
+            <LogCard log={item} openIssues={openIssues.countIn(item)} />
             {index === Math.min(LOGS_ABOVE_AD, shown.length) - 1 && ad}
           </View>
         )}
         initialNumToRender={8}
         windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        // Android takes the cursor out of a field that is clipped.
+        removeClippedSubviews={false}
         contentContainerStyle={PAGE_CONTENT}
         ListHeaderComponent={
           <View style={styles.head}>
+            <PullNotices />
             {damaged > 0 && (
               <Notice
                 tone="danger"
@@ -80,20 +105,35 @@ export function LogsScreen(): ReactElement {
                 message="Nothing has been erased, and all the rest is here. Check that your latest logs are listed."
               />
             )}
-            {summaries.length > 0 && <StatusTally logs={summaries} value={status} onChange={setStatus} />}
-            <UsageBanner />
+            {summaries.length > 0 && (
+              <>
+                <SearchBar
+                  typed={typed}
+                  filter={filter}
+                  found={shown.length}
+                  onType={setTyped}
+                  onFocusChange={setAboutToType}
+                  onFilter={setFilter}
+                />
+                <StatusTally logs={found} value={status} onChange={setStatus} />
+              </>
+            )}
+            {unread > 0 && <Notice icon="search" message={`Still searching ${plural(unread, 'log')}…`} />}
+            {typed === '' && <UsageBanner />}
           </View>
         }
         ListFooterComponent={shown.length === 0 ? ad : null}
         ListEmptyComponent={
           summaries.length === 0 ? (
-            <EmptyState
-              icon="document-text-outline"
-              title="No logs yet — start today's log"
-              hint="It saves as you type, with or without signal."
-            />
-          ) : (
-            <EmptyState icon="funnel-outline" title={`No ${status} logs`} hint="Tap All to see the others." />
+            firstPull ? null : (
+              <EmptyState
+                icon="document-text-outline"
+                title="No logs yet — start today's log"
+                hint="It saves as you type, with or without signal."
+              />
+            )
+          ) : unread > 0 ? null : (
+            <NothingFound status={found.length > 0 ? status : undefined} onShowAll={showAll} />
           )
         }
       />

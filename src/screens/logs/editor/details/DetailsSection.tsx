@@ -12,6 +12,7 @@ import { SPACE } from '../../../../theme';
 import { LogFailure } from '../../../outbox/LogFailure';
 import { DuplicateNotice, useDuplicate } from '../duplicates';
 import { useEditor, useForm } from '../editorContext';
+import { OpenIssuesNotice } from '../issues/OpenIssuesNotice';
 import { LogFigures } from '../LogFigures';
 import { StartedYesterday } from '../StartedYesterday';
 import { usePatientErrors } from '../usePatientErrors';
@@ -21,7 +22,7 @@ import { LastShiftOffer } from './LastShiftOffer';
 import { RevisionNote } from './RevisionNote';
 
 export function DetailsSection(): ReactElement {
-  const { logId } = useEditor();
+  const { logId, goTo } = useEditor();
   return (
     <FormScroll contentContainerStyle={PAGE_CONTENT}>
       <LogFailure logId={logId} />
@@ -33,6 +34,7 @@ export function DetailsSection(): ReactElement {
         <SiteField />
         <StandingDuplicate />
       </Card>
+      <OpenIssuesNotice onReview={() => goTo({ section: 'issues' })} />
       <Card style={styles.fields}>
         <FreeTextField field="conditions" label="Weather / conditions" placeholder="Optional" compact />
         <FreeTextField field="notes" label="Notes" placeholder="Optional" />

@@ -2,23 +2,39 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../../components/Card';
+import { Chip } from '../../../../components/Chip';
 import { Icon } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
+import { askToConfirm } from '../../../../components/overlay/dialogs';
 import { Pills } from '../../../../components/Pills';
 import { Row } from '../../../../components/Row';
+import { SwitchRow } from '../../../../components/SwitchRow';
 import { Text } from '../../../../components/Text';
 import { TextField } from '../../../../components/TextField';
+import { regraded } from '../../../../rules/form/earlierIssues';
 import { readIssueRow } from '../../../../rules/form/formRows';
 import { ISSUE_TYPE_NAMES, ISSUE_TYPES, SEVERITIES, SEVERITY_NAMES } from '../../../../rules/log/vocabulary';
 import { SPACE } from '../../../../theme';
+import { plural } from '../../../../utils/plural';
 import { IssueMedia } from '../../media/IssueMedia';
 import { useEditor, useRow } from '../editorContext';
 import type { RowProps } from '../RowList';
 import { usePatientErrors } from '../usePatientErrors';
 import { useRowActions } from '../useRowActions';
 import { useWantedField } from '../useWantedField';
+import { ActionFields } from './ActionFields';
+import { FixedLater } from './FixedLater';
 
 const Media = memo(IssueMedia);
+
+const ACTION_LABELS = { time: 'Time found', actionTaken: 'Action taken' };
+
+/** Text can be typed again; a photo of what has since been put right cannot be taken again. */
+async function mayRemove(name: string, files: number): Promise<boolean> {
+  if (files === 0) return true;
+  const message = `Its ${plural(files, 'attachment')} will be removed too.`;
+  return askToConfirm({ title: `Remove ${name}?`, message, confirmLabel: 'Remove', danger: true });
+}
 
 export const IssueCard = memo(function IssueCard({ rowId, number }: RowProps): ReactElement | null {
   const { logId } = useEditor();
@@ -38,41 +54,57 @@ export const IssueCard = memo(function IssueCard({ rowId, number }: RowProps): R
         <Text variant="heading" style={styles.name}>
           Issue {number}
         </Text>
-        <IconButton icon="trash-outline" label={`Remove ${name}`} onPress={() => remove(name)} />
+        {row.open && <Chip tone="warning" icon="alert-circle" label="Left open" />}
+        <IconButton
+          icon="trash-outline"
+          label={`Remove ${name}`}
+          onPress={() => void mayRemove(name, row.attachments.length).then((agreed) => agreed && remove(name))}
+        />
       </Row>
       <TextField
         ref={titleInput}
+        multiline
+        compact
         label="Title"
         placeholder="What happened?"
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         value={row.title}
         error={shown.title}
-        onChangeText={(title) => change({ title })}
+        onChangeText={(title) => change({ title: title.replace(/[\r\n]+/g, ' ') })}
       />
       <Pills
         label="Type"
         choices={ISSUE_TYPES}
         names={ISSUE_TYPE_NAMES}
         value={row.type}
-        onChange={(type) => change({ type })}
+        onChange={(type) => change(regraded(row, { type }))}
       />
       <Pills
         label="Severity"
         choices={SEVERITIES}
         names={SEVERITY_NAMES}
         value={row.severity}
-        onChange={(severity) => change({ severity })}
+        onChange={(severity) => change(regraded(row, { severity }))}
       />
       <TextField
         ref={descriptionInput}
         multiline
         label="Description"
-        placeholder="Where, and what was done about it"
+        placeholder="Where, and what you found"
         value={row.description ?? ''}
         error={shown.description}
         onChangeText={(text) => change({ description: text || undefined })}
       />
       <Media logId={logId} issueId={rowId} />
+      <ActionFields rowId={rowId} labels={ACTION_LABELS} value={row} errors={shown} onChange={change} />
+      <SwitchRow
+        label="Still open"
+        hint="An open issue shows in this site’s later logs until one records its fix."
+        value={row.open ?? false}
+        onChange={(open) => change({ open, openByGrading: undefined })}
+      />
+      {row.open && <FixedLater issueId={rowId} />}
     </Card>
   );
 });

@@ -11,6 +11,7 @@ import { useCapture } from '../../media/useCapture';
 import { useEditor } from '../editorContext';
 import { RowList } from '../RowList';
 import { useAddRow } from '../useAddRow';
+import { EarlierIssues } from './EarlierIssues';
 import { IssueCard } from './IssueCard';
 
 export function IssuesSection(): ReactElement {
@@ -18,7 +19,12 @@ export function IssuesSection(): ReactElement {
     <RowList
       section="issues"
       RowCard={IssueCard}
-      above={<SectionTitle title="Issues & violations" />}
+      above={
+        <>
+          <EarlierIssues />
+          <SectionTitle title="Issues & violations" />
+        </>
+      }
       empty={
         <EmptyState
           icon="warning-outline"

@@ -20,6 +20,7 @@ import type { RowProps } from '../RowList';
 import { usePatientErrors } from '../usePatientErrors';
 import { useRowActions } from '../useRowActions';
 import { useWantedField } from '../useWantedField';
+import { LoadCounter } from './LoadCounter';
 
 const mineralsOf = (log: LogSummary): string[] => log.minerals;
 
@@ -73,6 +74,7 @@ export const MineralCard = memo(function MineralCard({ rowId, number }: RowProps
           </Text>
         }
       />
+      {row.unit === 'loads' && <LoadCounter rowId={rowId} name={name} />}
       <Row spread gap={0}>
         <View style={styles.units}>
           <Pills

@@ -6,10 +6,11 @@ import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
 import { reviewForm } from '../../../../rules/form/formReview';
 import { placeProblems } from '../../../../rules/form/problemPlaces';
-import { useUsage } from '../../../../state/account';
+import { useAccount, useUsage } from '../../../../state/account';
 import { dayAndShift, siteName } from '../../logNames';
 import { DuplicateNotice, useDuplicate } from '../duplicates';
 import { useEditor, useForm, type Place } from '../editorContext';
+import { OpenIssuesNotice } from '../issues/OpenIssuesNotice';
 import { LogFigures } from '../LogFigures';
 import { StartedYesterday } from '../StartedYesterday';
 import { Blockers } from './Blockers';
@@ -18,14 +19,15 @@ import { MineralTotals } from './MineralTotals';
 import { useSubmit } from './useSubmit';
 
 export function SubmitSheet({ onClose }: { onClose: () => void }): ReactElement | null {
-  const { view, goTo } = useEditor();
+  const { logId, view, goTo } = useEditor();
+  const { logList } = useAccount();
   const form = useForm((whole) => whole);
   const duplicate = useDuplicate();
   const { used, limit, subscribed } = useUsage();
   const { submit, busy, error } = useSubmit(onClose);
   if (!form) return null;
 
-  const problems = placeProblems(form, reviewForm(form).problems);
+  const problems = placeProblems(form, reviewForm(logList.withOpenIssues(logId, form)).problems);
   const isBlocked = problems.length > 0 || duplicate !== undefined;
 
   function leaveFor(place?: Place): void {
@@ -53,6 +55,7 @@ export function SubmitSheet({ onClose }: { onClose: () => void }): ReactElement 
       {!isBlocked && (
         <>
           <MineralTotals form={form} />
+          <OpenIssuesNotice onReview={() => leaveFor({ section: 'issues' })} />
           <EmailOnSubmit onLeave={onClose} />
           <Text variant="detail" ink="secondary">
             {!subscribed && used >= limit
