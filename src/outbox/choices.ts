@@ -1,13 +1,14 @@
 import { isConflict, type OutboxItem } from './items';
+import { hasSteppedAside } from './sendingOrder';
 
 // What the user may decide about an item.
 
 export type OutboxChoice = 'retry' | 'edit' | 'cancel' | 'sendWithout' | 'keepMine' | 'takeOther';
 
-/** A submission that may already be on the server cannot be taken back, only edited or deleted. */
+/** A request that may have arrived cannot be taken back while it still has a fair chance of getting through. */
 export function isCancellable(item: OutboxItem): boolean {
-  if (item.kind === 'delete') return item.failure !== undefined;
-  return item.kind === 'email' || item.failure !== undefined || !item.dispatched;
+  if (item.kind === 'email' || item.failure || hasSteppedAside(item)) return true;
+  return item.kind === 'submit' && !item.dispatched;
 }
 
 export function choicesFor(item: OutboxItem, isSending: boolean): OutboxChoice[] {

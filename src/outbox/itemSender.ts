@@ -5,8 +5,7 @@ import type { OutboxItem } from './items';
 import type { CallOptions, ItemFile, OutboxApi, OutboxStorage } from './ports';
 import type { RunnerStatus } from './runnerStatus';
 import { SendError } from './sendError';
-import { isLarge, Uploader } from './uploader';
-import { steppedAside } from './verdict';
+import { Uploader, type UploadEvents } from './uploader';
 
 /** Shorter than any stall limit, longer than a healthy link is ever quiet. */
 const SUSPECT_SILENCE_MS = 10_000;
@@ -26,9 +25,11 @@ export class ItemSender {
     private readonly storage: OutboxStorage,
     private readonly clock: Clock,
     private readonly status: StoreApi<RunnerStatus>,
+    onSlow: UploadEvents['onSlow'],
   ) {
     this.uploader = new Uploader(api, storage, clock, {
-      onProgress: (item, file, sentShare) => this.showUpload(item, file, sentShare),
+      onSlow,
+      onProgress: (file, sentShare) => this.showUpload(file, sentShare),
       onEnded: ({ attachment }) => {
         // Not by destructuring: Babel loses a computed key in a nested rest pattern.
         const uploads = { ...status.getState().uploads };
@@ -77,9 +78,10 @@ export class ItemSender {
     if (this.call?.itemId === undefined) this.call?.controller.abort();
   }
 
-  keepOnly(itemIds: ReadonlySet<string>): void {
-    if (this.call?.itemId !== undefined && !itemIds.has(this.call.itemId)) this.call.controller.abort();
-    this.uploader.keepOnly(itemIds);
+  keepOnly(sendable: readonly OutboxItem[]): void {
+    const { itemId, controller } = this.call ?? {};
+    if (itemId !== undefined && !sendable.some(({ id }) => id === itemId)) controller?.abort();
+    this.uploader.keepOnly(sendable);
   }
 
   private async uploadAndDeliver(item: OutboxItem, behind: readonly OutboxItem[]): Promise<void> {
@@ -103,16 +105,12 @@ export class ItemSender {
     this.lastMovement = this.clock.elapsed();
   }
 
-  private showUpload(item: OutboxItem, file: ItemFile, sentShare: number): void {
+  private showUpload(file: ItemFile, sentShare: number): void {
     this.moved();
     const { uploads, reachable } = this.status.getState();
     const shown = uploads[file.attachment.id];
     const share = Math.ceil(sentShare * 100) / 100;
     if (share === shown) return;
-
-    // Stored now, because an app that is killed mid-video records nothing afterwards.
-    if (!shown && share > 0 && isLarge(file))
-      void this.storage.recordProgress(item.id, { setbacks: steppedAside(item) });
     this.status.setState({ uploads: { ...uploads, [file.attachment.id]: share }, reachable: reachable || share > 0 });
   }
 }

@@ -22,12 +22,23 @@ export type LogLabel = { site: string; date: string; shift: Shift };
 /** The revision that an email's requests ask for, and the subject that goes with it. */
 export type NamedRevision = { revision: number; submittedAt: string; subject: string };
 
+/** A file that keeps its item waiting: a clip that is slow or broke off, or any file that was refused. */
+export type HeldBy = {
+  attachmentId: string;
+  /** How long it takes at the speed last measured. */
+  needsMs?: number;
+  /** How long the last few tries lasted before they broke off. */
+  breaksMs: number[];
+};
+
 export type ItemProgress = {
   attempts: number;
   /** Tries in a row that went wrong in a way that may be this item's own fault. */
   setbacks: number;
   delay?: Delay;
   nextAttemptAt?: string;
+  retryAfter?: { until: string; waitMs: number };
+  heldBy?: HeldBy;
   failure?: Failure;
   /** The final request has left at least once, so the server may hold it. */
   dispatched?: boolean;

@@ -2,6 +2,8 @@ import type { Clock } from '../types/clock';
 
 /** Phones open only four or five connections to one host. */
 const MOST_AT_ONCE = 4;
+/** Files that start together also wait for their replies together, and leave the link idle. So they take turns. */
+const MOST_LEAVING = 2;
 /** A dropped link should cost no more than this much sending. */
 const RISKED_MS = 5_000;
 const MOST_BYTES = 8 * 2 ** 20;
@@ -16,8 +18,10 @@ export class LinkBudget {
 
   constructor(private readonly clock: Clock) {}
 
-  allows(sizesInBytes: readonly number[]): boolean {
-    return sizesInBytes.length <= MOST_AT_ONCE && sizesInBytes.reduce((sum, size) => sum + size, 0) <= this.bytes;
+  allows(sizeBytes: number, underWay: readonly { sizeBytes: number; sentShare: number }[]): boolean {
+    const leaving = underWay.filter((upload) => upload.sentShare < 1);
+    const riskedBytes = underWay.reduce((sum, upload) => sum + upload.sizeBytes, sizeBytes);
+    return underWay.length < MOST_AT_ONCE && leaving.length < MOST_LEAVING && riskedBytes <= this.bytes;
   }
 
   /** Call as an upload starts, and the result once it has succeeded. */

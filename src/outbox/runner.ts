@@ -3,12 +3,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../types/clock';
 import type { OutboxItem } from './items';
 import { ItemSender } from './itemSender';
-import type { CallOptions, OutboxApi, OutboxStorage, RefreshStep } from './ports';
-import type { RunnerStatus } from './runnerStatus';
+import type { CallOptions, ItemFile, OutboxApi, OutboxStorage, RefreshStep } from './ports';
+import { isOffline, type RunnerStatus } from './runnerStatus';
 import { SendError } from './sendError';
-import { sendingOrder, type SendingOrder } from './sendingOrder';
-import { judge, underlying } from './verdict';
-import { Waits } from './waits';
+import { candidatesOf, hasSteppedAside, isQuickEmail, sendingOrder, type SendingOrder } from './sendingOrder';
+import { SignalWindows } from './signalWindows';
+import { Postponed, underlying } from './uploadErrors';
+import { heldByAfter, judge, steppedAside } from './verdict';
+import { backoffMs, Waits } from './waits';
 
 const IDLE_CHECK_MS = 5 * 60_000;
 
@@ -27,6 +29,7 @@ export class OutboxRunner {
   readonly status: StoreApi<RunnerStatus>;
   private readonly sender: ItemSender;
   private readonly waits: Waits;
+  private readonly windows: SignalWindows;
   private readonly stopWatching: () => void;
   private sendableIds: ReadonlySet<string>;
   private pass?: Promise<void>;
@@ -35,14 +38,16 @@ export class OutboxRunner {
   private sendingAside = false;
   private woken = false;
   private refreshDue = false;
+  private failedRefreshes = 0;
   private stopped = false;
 
   constructor(private readonly inputs: RunnerInputs) {
     const { api, storage, clock, needsSignIn = false } = inputs;
     this.status = createStore<RunnerStatus>(() => ({ connected: true, reachable: true, needsSignIn, uploads: {} }));
-    this.sender = new ItemSender(api, storage, clock, this.status);
+    this.sender = new ItemSender(api, storage, clock, this.status, (...slow) => this.weighSlowClip(...slow));
+    this.windows = new SignalWindows(clock, this.status);
     this.waits = new Waits(clock, storage.items());
-    this.sendableIds = this.findSendableIds();
+    this.sendableIds = new Set(this.sendable().map(({ id }) => id));
     this.stopWatching = storage.onItemsChanged(() => this.itemsChanged());
   }
 
@@ -50,6 +55,11 @@ export class OutboxRunner {
   wake(): Promise<void> {
     this.sender.abortIfSilent();
     return this.nudge();
+  }
+
+  /** Like `wake`, and a file that looks hopeless gets a full try. */
+  sendNow(): Promise<void> {
+    return this.windows.insistDuring(this.wake());
   }
 
   /** Like `wake`, for when there is news to send but no reason to think that the link has changed. */
@@ -90,17 +100,19 @@ export class OutboxRunner {
     return this.waits.remainingMs(itemId);
   }
 
-  private findSendableIds(): Set<string> {
-    return new Set(this.inputs.storage.items().flatMap((item) => (item.failure ? [] : [item.id])));
+  private sendable(): OutboxItem[] {
+    return this.inputs.storage.items().filter((item) => !item.failure);
   }
 
   private itemsChanged(): void {
-    const before = this.sendableIds;
-    this.sendableIds = this.findSendableIds();
-    this.sender.keepOnly(this.sendableIds);
-    if ([...this.sendableIds].some((id) => !before.has(id))) {
+    const sendable = this.sendable();
+    const hasNewcomer = sendable.some(({ id }) => !this.sendableIds.has(id));
+    this.sendableIds = new Set(sendable.map(({ id }) => id));
+    this.sender.keepOnly(sendable);
+    if (hasNewcomer) {
       this.sender.abortRequestWithoutItem();
-      if (this.sendingAside && this.sender.uploader.isBusy() && this.order().line.length > 0) this.sender.abortAll();
+      const { uploader } = this.sender;
+      if (this.sendingAside && uploader.isBusy() && this.order().line.length > 0) uploader.postpone(0);
       void this.nudge();
     } else if (!this.pass) {
       // An item that left may have been holding others back.
@@ -137,58 +149,89 @@ export class OutboxRunner {
 
     // The phone can be wrong about being offline, so the server has the last word.
     if (!this.status.getState().connected) {
-      if (!(await this.tryWithoutItem((options) => api.ping(options)))) return false;
+      if (!(await this.tryRefresh((options) => api.ping(options)))) return false;
       this.status.setState({ connected: true });
       this.woken = true;
       return true;
     }
 
-    const { line, aside } = this.order();
-    const due = this.candidates({ line, aside }).find((item) => this.waits.remainingMs(item.id) === 0);
+    const order = this.order();
+    const due = candidatesOf(order).find((item) => this.waits.remainingMs(item.id) === 0);
     if (due) {
-      this.sendingAside = line.length === 0;
-      await this.send(due, line.slice(1));
+      this.sendingAside = hasSteppedAside(due);
+      await this.send(due, this.sendingAside ? [] : order.line.slice(order.line.indexOf(due) + 1));
       return true;
     }
 
-    if (!this.refreshDue || line.length > 0) return false;
+    if (!this.refreshDue || (order.line.length > 0 && isOffline(this.status.getState()))) return false;
     this.refreshDue = false;
-    return this.tryWithoutItem(async (options) => {
+    return this.tryRefresh(async (options) => {
       this.refreshDue = await refresh(options);
     });
   }
 
-  private candidates({ line, aside }: Omit<SendingOrder, 'held'>): OutboxItem[] {
-    return line.length > 0 ? line.slice(0, 1) : aside;
-  }
-
   private async send(item: OutboxItem, behind: readonly OutboxItem[]): Promise<void> {
+    const filesUp = (): number => this.inputs.storage.filesOf(item).filter((file) => file.uploaded).length;
+    const filesUpBefore = filesUp();
     this.status.setState({ sendingItemId: item.id });
     try {
       await this.sender.carry(item, behind);
     } catch (error) {
       this.sender.uploader.rest();
-      if (this.sendableIds.has(item.id)) await this.recordSetback(item, error);
+      // A try that delivered a file wipes the slate.
+      const tried = filesUp() > filesUpBefore ? { ...item, attempts: 0, setbacks: 0 } : item;
+      if (error instanceof Postponed) this.waits.set(item.id, error.waitMs);
+      else if (this.sendableIds.has(item.id)) await this.recordSetback(tried, error);
     }
     this.status.setState({ sendingItemId: undefined });
   }
 
   private async recordSetback(item: OutboxItem, error: unknown): Promise<void> {
-    const { storage, clock } = this.inputs;
+    const { api, storage } = this.inputs;
     this.learnFrom(underlying(error));
 
     const verdict = judge(item, error);
-    if (verdict.outcome === 'pause') {
-      await storage.recordProgress(item.id, { setbacks: item.setbacks });
-    } else if (verdict.outcome === 'fail') {
+    const heldBy = heldByAfter(item, error);
+    if (verdict.outcome === 'pause') return;
+    if (verdict.outcome === 'fail') {
       const { failure, terms = item.terms } = verdict;
-      await storage.recordProgress(item.id, { failure, terms, delay: undefined, nextAttemptAt: undefined });
-    } else {
-      const { delay, setbacks, retryAfterMs } = verdict;
-      const attempts = item.attempts + 1;
-      const nextAttemptAt = new Date(clock.now() + this.waits.begin(item.id, attempts, retryAfterMs)).toISOString();
-      await storage.recordProgress(item.id, { attempts, setbacks, delay, nextAttemptAt });
+      return storage.recordProgress(item.id, { failure, terms, heldBy, delay: undefined, nextAttemptAt: undefined });
     }
+
+    const { delay, setbacks, retryAfterMs, unexplained } = verdict;
+    const schedule = this.waits.begin(item.id, item.attempts, retryAfterMs);
+    await storage.recordProgress(item.id, { ...schedule, setbacks, delay, heldBy });
+    this.status.setState({ sendingItemId: undefined });
+
+    const mayAsk = unexplained && this.status.getState().connected && !this.woken && !this.stopped;
+    if (mayAsk && (await this.tryWithoutItem((options) => api.ping(options)))) {
+      await storage.recordProgress(item.id, { setbacks: item.setbacks + 1 });
+    }
+  }
+
+  /** A slow clip gives way to any email that is due, and stops if this connection is unlikely to last it out. */
+  private weighSlowClip(item: OutboxItem, { attachment }: ItemFile, needsMs: number): void {
+    const { storage } = this.inputs;
+    const { heldBy: noted, setbacks } = storage.items().find(({ id }) => id === item.id) ?? item;
+    const heldBy = { attachmentId: attachment.id, needsMs, breaksMs: noted?.breaksMs ?? [] };
+    // Stored now, because an app that is killed mid-video records nothing afterwards.
+    if (Math.abs(needsMs - (noted?.needsMs ?? 0)) > needsMs / 4 || setbacks < steppedAside(item)) {
+      void storage.recordProgress(item.id, { heldBy, setbacks: steppedAside(item) });
+    }
+
+    const { line, aside } = this.order();
+    const isDue = ({ id }: OutboxItem): boolean => id !== item.id && this.waits.remainingMs(id) === 0;
+    const hopelessMs = this.windows.hopelessForMs(heldBy);
+    if (hopelessMs > 0 || [...line, ...aside].filter(isQuickEmail).some(isDue))
+      this.sender.uploader.postpone(hopelessMs);
+  }
+
+  private async tryRefresh(call: (options: CallOptions) => Promise<void>): Promise<boolean> {
+    this.status.setState({ refreshFailed: false });
+    const succeeded = await this.tryWithoutItem(call);
+    this.failedRefreshes = succeeded ? 0 : this.failedRefreshes + 1;
+    this.status.setState({ refreshFailed: !succeeded && !this.woken });
+    return succeeded;
   }
 
   private async tryWithoutItem(call: (options: CallOptions) => Promise<void>): Promise<boolean> {
@@ -217,8 +260,8 @@ export class OutboxRunner {
     const { connected, needsSignIn } = this.status.getState();
     if (this.stopped || needsSignIn) return;
 
-    const waits = connected ? this.candidates(this.order()).map((item) => this.waits.remainingMs(item.id)) : [];
-    const delayMs = Math.min(IDLE_CHECK_MS, ...waits);
+    const waits = connected ? candidatesOf(this.order()).map((item) => this.waits.remainingMs(item.id)) : [];
+    const delayMs = Math.min(IDLE_CHECK_MS, backoffMs(this.failedRefreshes), ...waits);
     this.cancelTimer = this.inputs.clock.after(Math.ceil(delayMs), () => {
       this.refreshDue = true;
       void this.run();

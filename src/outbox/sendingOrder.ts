@@ -3,45 +3,56 @@ import type { EmailItem, OutboxItem } from './items';
 export const SETBACKS_TO_STEP_ASIDE = 3;
 
 export type SendingOrder = {
-  /** Sent strictly in this order: while the first waits, all wait. */
+  /** Sent in this order. While one waits, those behind it wait too, unless it is an email. */
   line: OutboxItem[];
-  /** Troubled items, each tried on its own schedule once the line is empty. */
+  /** Troubled items, each tried on its own schedule once the line has gone. */
   aside: OutboxItem[];
-  /** Items that wait on an earlier item, or a missing submission, of their own log. */
+  /** Items that wait on another item, or a missing submission, of their own log. */
   held: OutboxItem[];
 };
+
+export function hasSteppedAside(item: OutboxItem): boolean {
+  return item.setbacks >= SETBACKS_TO_STEP_ASIDE;
+}
+
+/** An email that would be gone in a moment, since no slow file of its own holds it. */
+export function isQuickEmail(item: OutboxItem): boolean {
+  return item.kind === 'email' && !item.heldBy;
+}
 
 /** Sorts the items that have not failed by when they may go. */
 export function sendingOrder(items: readonly OutboxItem[], awaitsItsLog: (item: EmailItem) => boolean): SendingOrder {
   const order: SendingOrder = { line: [], aside: [], held: [] };
-  const logsWithFailedSubmit = new Set<string>();
-  const logsAside = new Set<string>();
-  const logsWithSubmitInLine = new Set<string>();
+  const logsHeldUp = new Set<string>();
+  const logsInLine = new Set<string>();
+  const logsWithLateEmail = new Set<string>();
+
+  function isHeld(item: OutboxItem): boolean {
+    const { logId } = item;
+    if (item.kind !== 'email') return logsHeldUp.has(logId);
+    if (item.draft) return false;
+    // A correction must not reach the office before the email that it corrects.
+    if (logsWithLateEmail.has(logId)) return true;
+    return !item.named && (logsHeldUp.has(logId) || (awaitsItsLog(item) && !logsInLine.has(logId)));
+  }
 
   for (const item of items) {
-    const { logId } = item;
-    if (item.failure) {
-      // An email's failure is its own, and holds nothing back.
-      if (item.kind === 'submit') logsWithFailedSubmit.add(logId);
-      continue;
-    }
+    const place = item.failure ? undefined : isHeld(item) ? 'held' : hasSteppedAside(item) ? 'aside' : 'line';
+    if (place) order[place].push(item);
 
-    const carriesItsLog = item.kind === 'email' && item.draft !== undefined;
-    const lacksItsLog =
-      item.kind === 'email' && !carriesItsLog && awaitsItsLog(item) && !logsWithSubmitInLine.has(logId);
-
-    if (lacksItsLog || logsAside.has(logId) || (logsWithFailedSubmit.has(logId) && !carriesItsLog)) {
-      order.held.push(item);
-    } else if (item.setbacks >= SETBACKS_TO_STEP_ASIDE) {
-      order.aside.push(item);
-      logsAside.add(logId);
-    } else {
-      order.line.push(item);
-      if (item.kind === 'submit') logsWithSubmitInLine.add(logId);
-    }
+    if (item.kind !== 'email') (place === 'line' ? logsInLine : logsHeldUp).add(item.logId);
+    else if (place && item.named && item.attempts > 0) logsWithLateEmail.add(item.logId);
   }
 
   // The least troubled first, so that one video that never fits cannot take every window.
-  order.aside.sort((a, b) => a.setbacks - b.setbacks || a.order - b.order);
+  order.aside.sort(
+    (a, b) => Number(isQuickEmail(b)) - Number(isQuickEmail(a)) || a.setbacks - b.setbacks || a.order - b.order,
+  );
   return order;
+}
+
+/** The items that may be tried now or once their wait is over, first choice first. */
+export function candidatesOf({ line, aside }: SendingOrder): OutboxItem[] {
+  const last = line.findIndex((item) => item.kind !== 'email');
+  return last < 0 ? [...line, ...aside] : line.slice(0, last + 1);
 }

@@ -2,43 +2,45 @@ import type { Clock } from '../types/clock';
 import type { OutboxItem } from './items';
 import { LinkBudget } from './linkBudget';
 import type { ItemFile, OutboxApi, OutboxStorage } from './ports';
+import { Postponed, UploadError, type Pace } from './uploadErrors';
 
 const SMALL_FILE_BYTES = 2 * 2 ** 20;
 const ITEMS_TO_LOOK_AHEAD = 8;
+/** Clips that take longer than this are not worth keeping an email waiting for. */
+const SLOW_MS = 20_000;
+const FIRST_TIMING_MS = 3_000;
+const TIMING_EVERY_MS = 1_000;
 
 export function isLarge({ attachment }: ItemFile): boolean {
   return attachment.sizeBytes > SMALL_FILE_BYTES;
 }
 
-/** An upload that did not finish. Without a `cause`, the file is not on the phone. */
-export class UploadError extends Error {
-  constructor(
-    readonly file: ItemFile,
-    readonly partWay: boolean,
-    cause?: unknown,
-  ) {
-    super(`${file.name} was not uploaded`, { cause });
-  }
+/** Video or audio. */
+export function isClip({ attachment }: ItemFile): boolean {
+  return attachment.kind !== 'photo';
 }
 
 export type UploadEvents = {
-  onProgress(item: OutboxItem, file: ItemFile, sentShare: number): void;
+  onProgress(file: ItemFile, sentShare: number): void;
+  /** Comes every second while a clip of the item being sent is slow, with the time that it takes at this speed. */
+  onSlow(item: OutboxItem, file: ItemFile, needsMs: number): void;
   onEnded(file: ItemFile): void;
 };
 
-type Upload = { itemId: string; sizeBytes: number; controller: AbortController; ended: Promise<void> };
+type Upload = { item: OutboxItem; file: ItemFile; pace: Pace; controller: AbortController };
 
 /** Uploads the files of the item being sent and, where the link has room, small files of the items behind it. */
 export class Uploader {
-  private readonly running = new Map<string, Upload>();
+  private readonly running = new Map<string, Upload & { ended: Promise<void> }>();
   private readonly errors = new Map<string, UploadError>();
   private readonly budget: LinkBudget;
   private line: readonly OutboxItem[] = [];
+  private postponed?: Postponed;
 
   constructor(
     private readonly api: OutboxApi,
     private readonly storage: OutboxStorage,
-    clock: Clock,
+    private readonly clock: Clock,
     private readonly events: UploadEvents,
   ) {
     this.budget = new LinkBudget(clock);
@@ -47,11 +49,12 @@ export class Uploader {
   /** Resolves once the item's files are all up, or it was called off. Files behind it go on until `rest`. */
   async uploadFilesOf(item: OutboxItem, behind: readonly OutboxItem[]): Promise<void> {
     this.line = [item, ...behind.slice(0, ITEMS_TO_LOOK_AHEAD)];
-    for (const { attachment } of this.pendingOf(item)) this.errors.delete(attachment.id);
+    this.postponed = undefined;
+    for (const { attachment } of this.storage.filesOf(item)) this.errors.delete(attachment.id);
 
     for (;;) {
-      const pending = this.pendingOf(item);
-      const error = pending.map((file) => this.errors.get(file.attachment.id)).find(Boolean);
+      const pending = this.nextFilesOf(item);
+      const error = this.postponed ?? pending.map((file) => this.errors.get(file.attachment.id)).find(Boolean);
       if (error) throw error;
       this.startWhatFits();
       if (pending.length === 0 || this.line[0] !== item) return;
@@ -72,11 +75,27 @@ export class Uploader {
     for (const upload of this.running.values()) upload.controller.abort();
   }
 
-  /** Drops the uploads of items that have left the queue. */
-  keepOnly(itemIds: ReadonlySet<string>): void {
-    if (this.line[0] && !itemIds.has(this.line[0].id)) this.line = [];
-    this.line = this.line.filter((item) => itemIds.has(item.id));
-    for (const upload of this.running.values()) if (!itemIds.has(upload.itemId)) upload.controller.abort();
+  /** Like `abortAll`, but the item being sent is not held to have failed. */
+  postpone(waitMs: number): void {
+    this.postponed = new Postponed(waitMs);
+    this.abortAll();
+  }
+
+  /** Drops the uploads of items that have left the queue, unless the revision that replaced one has the same file. */
+  keepOnly(sendable: readonly OutboxItem[]): void {
+    const remains = ({ id }: OutboxItem): boolean => sendable.some((item) => item.id === id);
+    const [current] = this.line;
+    this.line = current && remains(current) ? this.line.filter(remains) : [];
+
+    for (const [fileId, upload] of this.running) {
+      if (remains(upload.item)) continue;
+      const needsIt = (item: OutboxItem): boolean =>
+        item.logId === upload.item.logId && this.storage.filesOf(item).some((file) => file.attachment.id === fileId);
+      const heir = sendable.find(needsIt);
+      if (!heir) upload.controller.abort();
+      else if (upload.item.id === current?.id) this.line = [heir];
+      upload.item = heir ?? upload.item;
+    }
   }
 
   isBusy(): boolean {
@@ -87,45 +106,53 @@ export class Uploader {
     await Promise.all([...this.running.values()].map((upload) => upload.ended));
   }
 
-  private pendingOf(item: OutboxItem): ItemFile[] {
-    return this.storage.filesOf(item).filter((file) => !file.uploaded);
+  /** The photos that have yet to go, and only after them the clips. */
+  private nextFilesOf(item: OutboxItem): ItemFile[] {
+    const pending = this.storage.filesOf(item).filter((file) => !file.uploaded);
+    return pending.every(isClip) ? pending : pending.filter((file) => !isClip(file));
   }
 
   private startWhatFits(): void {
     for (const item of this.line) {
       const isAhead = item !== this.line[0];
-      for (const file of this.pendingOf(item)) {
+      for (const file of this.nextFilesOf(item)) {
         const { id, sizeBytes } = file.attachment;
         if (this.errors.has(id) && !isAhead) return;
         if (this.running.has(id) || this.errors.has(id) || (isAhead && isLarge(file))) continue;
 
-        const sizes = [...this.running.values(), { sizeBytes }].map((upload) => upload.sizeBytes);
-        const goesAlone = !isAhead && this.running.size === 0;
-        if (!goesAlone && !this.budget.allows(sizes)) return;
+        const underWay = [...this.running.values()].map((upload) => ({ ...upload.file.attachment, ...upload.pace }));
+        const goesAlone = !isAhead && underWay.length === 0;
+        if (!goesAlone && !this.budget.allows(sizeBytes, underWay)) return;
 
-        const controller = new AbortController();
-        const ended = this.upload(item, file, controller.signal).then(() => {
+        const upload = { item, file, pace: { sentShare: 0, movedMs: 0 }, controller: new AbortController() };
+        const ended = this.upload(upload).then(() => {
           this.running.delete(id);
           this.events.onEnded(file);
           this.startWhatFits();
         });
-        this.running.set(id, { itemId: item.id, sizeBytes, controller, ended });
+        this.running.set(id, { ...upload, ended });
       }
     }
   }
 
-  private async upload(item: OutboxItem, file: ItemFile, signal: AbortSignal): Promise<void> {
+  private async upload({ item, file, pace, controller: { signal } }: Upload): Promise<void> {
     const { attachment } = file;
-    let partWay = false;
+    const startedAt = this.clock.elapsed();
     const onProgress = (sentShare: number): void => {
-      partWay ||= sentShare > 0;
-      this.events.onProgress(item, file, sentShare);
+      Object.assign(pace, { sentShare, movedMs: this.clock.elapsed() - startedAt });
+      this.events.onProgress(file, sentShare);
+      if (sentShare >= 1) this.startWhatFits();
     };
+    const time = (): void => {
+      stopTiming = this.clock.after(TIMING_EVERY_MS, time);
+      if (pace.sentShare > 0) this.reportIfSlow(file, (this.clock.elapsed() - startedAt) / pace.sentShare);
+    };
+    let stopTiming = isClip(file) ? this.clock.after(FIRST_TIMING_MS, time) : undefined;
 
     try {
       // A request for a missing file looks like a network error on Android, and never ends on iOS.
       if (!(await this.storage.hasFile(attachment))) {
-        this.errors.set(attachment.id, new UploadError(file, false));
+        this.errors.set(attachment.id, new UploadError(file, pace));
         return;
       }
       const succeeded = this.budget.measure(attachment.sizeBytes);
@@ -135,7 +162,18 @@ export class Uploader {
       await this.storage.markUploaded(attachment, remoteKey);
     } catch (error) {
       this.budget.forget();
-      this.errors.set(attachment.id, new UploadError(file, partWay, error));
+      this.errors.set(attachment.id, new UploadError(file, pace, error));
+    } finally {
+      stopTiming?.();
     }
+  }
+
+  /** Several short clips hold an email back as long as one long one, so all that have yet to go count. */
+  private reportIfSlow(file: ItemFile, needsMs: number): void {
+    const [item] = this.line;
+    const clips = item ? this.nextFilesOf(item).map(({ attachment }) => attachment) : [];
+    if (!item || !clips.some(({ id }) => id === file.attachment.id)) return;
+    const allBytes = clips.reduce((sum, clip) => sum + clip.sizeBytes, 0);
+    if ((needsMs * allBytes) / file.attachment.sizeBytes > SLOW_MS) this.events.onSlow(item, file, Math.round(needsMs));
   }
 }

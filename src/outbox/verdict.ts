@@ -1,24 +1,23 @@
 import type { WriteTerms } from '../rules/api/wire';
-import type { Delay, Failure, OutboxItem } from './items';
+import type { Delay, Failure, HeldBy, OutboxItem } from './items';
 import { SendError } from './sendError';
-import { SETBACKS_TO_STEP_ASIDE } from './sendingOrder';
-import { isLarge, UploadError } from './uploader';
+import { hasSteppedAside, SETBACKS_TO_STEP_ASIDE } from './sendingOrder';
+import { withBreak } from './signalWindows';
+import { isClip, isLarge } from './uploader';
+import { underlying, UploadError } from './uploadErrors';
 
 /** What becomes of an item after a try that did not deliver it. */
 export type Verdict =
   | { outcome: 'pause' }
   | { outcome: 'fail'; failure: Failure; terms?: WriteTerms }
-  | { outcome: 'wait'; delay: Delay; setbacks: number; retryAfterMs?: number };
+  /** `unexplained`: the fault may be the link's or this item's, and only another call can tell which. */
+  | { outcome: 'wait'; delay: Delay; setbacks: number; retryAfterMs?: number; unexplained?: boolean };
 
 const CHANGED_BEFORE_DELETE =
   'Another phone has changed this log, so it is still on the server. Retry deletes it anyway. Cancel brings it back.';
 
 export function steppedAside(item: OutboxItem): number {
   return Math.max(item.setbacks + 1, SETBACKS_TO_STEP_ASIDE);
-}
-
-export function underlying(error: unknown): unknown {
-  return error instanceof UploadError ? error.cause : error;
 }
 
 function fileFailure({ file }: UploadError, reason: string): Verdict {
@@ -40,9 +39,20 @@ function setbacksAfter(item: OutboxItem, error: SendError, upload?: UploadError)
   if (item.kind === 'email' && !upload && error.details) return steppedAside(item);
   if (error.kind === 'server_error') return item.setbacks + 1;
   // One window spent on a video is evidence enough; a photo may just have met the end of one.
-  if (error.kind === 'no_answer' && upload?.partWay)
+  if (error.kind === 'no_answer' && upload?.pace.sentShare)
     return isLarge(upload.file) ? steppedAside(item) : item.setbacks + 1;
-  return item.setbacks >= SETBACKS_TO_STEP_ASIDE ? item.setbacks : 0;
+  return hasSteppedAside(item) ? item.setbacks : 0;
+}
+
+/** The file that holds the item back after this try: a clip that broke off, or any file that was refused. */
+export function heldByAfter({ heldBy }: OutboxItem, thrown: unknown): HeldBy | undefined {
+  if (!(thrown instanceof UploadError && thrown.cause instanceof SendError)) return heldBy;
+  const { file, pace, cause } = thrown;
+  const held = { attachmentId: file.attachment.id, breaksMs: heldBy?.breaksMs ?? [] };
+  if (cause.kind === 'refused') return held;
+  if (!isClip(file) || pace.sentShare === 0 || cause.kind === 'unauthorized') return heldBy;
+  const breaksMs = cause.kind === 'no_answer' ? withBreak(held.breaksMs, pace.movedMs) : held.breaksMs;
+  return { ...held, breaksMs, needsMs: Math.round(pace.movedMs / pace.sentShare) };
 }
 
 export function judge(item: OutboxItem, thrown: unknown): Verdict {
@@ -62,5 +72,6 @@ export function judge(item: OutboxItem, thrown: unknown): Verdict {
       : { outcome: 'fail', failure: refusalOf(item, error) };
   }
   const setbacks = setbacksAfter(item, error, upload);
-  return { outcome: 'wait', delay: error.kind, setbacks, retryAfterMs: error.retryAfterMs };
+  const unexplained = !error.details && error.kind !== 'rate_limited' && setbacks <= item.setbacks;
+  return { outcome: 'wait', delay: error.kind, setbacks, retryAfterMs: error.retryAfterMs, unexplained };
 }

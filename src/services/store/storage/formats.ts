@@ -46,6 +46,8 @@ const item = z.object({
   setbacks: z.int(),
   delay: z.enum(DELAYS).optional(),
   nextAttemptAt: text.optional(),
+  retryAfter: z.object({ until: text, waitMs: z.number() }).optional(),
+  heldBy: z.object({ attachmentId: text, needsMs: z.number().optional(), breaksMs: z.array(z.number()) }).optional(),
   failure: failure.optional(),
   dispatched: z.boolean().optional(),
   omitted: z.array(text).optional(),
