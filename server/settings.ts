@@ -6,6 +6,12 @@ import { OperatorError } from './errors';
 const PORT_PROBLEM = 'must be a whole number from 0 to 65535';
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'] as const;
 
+/** A # / or ? in the password ends the host early, and the message would go to a machine named after the user. */
+function endsAtItsHost(url: string): boolean {
+  const { pathname, search } = new URL(url);
+  return !url.includes('#') && pathname.length <= 1 && !search.includes('@');
+}
+
 const environmentSchema = z
   .object({
     HOST: z
@@ -25,7 +31,13 @@ const environmentSchema = z
       .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
       .optional(),
     SMTP_URL: z
-      .url({ protocol: /^smtps?$/, hostname: /./, error: 'must look like smtp://user:password@host:587' })
+      .url({
+        protocol: /^smtps?$/,
+        hostname: /./,
+        error: 'must look like smtp://user:password@host:587, with the password percent-encoded',
+        abort: true,
+      })
+      .refine(endsAtItsHost, 'must have # as %23, / as %2F and ? as %3F in its user and password')
       .optional(),
     MAIL_FROM: z
       .string()
@@ -37,7 +49,11 @@ const environmentSchema = z
       .optional(),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).optional(),
   })
-  .refine((env) => !env.SMTP_URL || env.MAIL_FROM, { path: ['MAIL_FROM'], error: 'must be set when SMTP_URL is' });
+  .refine((env) => !env.SMTP_URL || env.MAIL_FROM, { path: ['MAIL_FROM'], error: 'must be set when SMTP_URL is' })
+  .refine((env) => !env.SMTP_URL || env.PUBLIC_URL, {
+    path: ['PUBLIC_URL'],
+    error: 'must be set when SMTP_URL is: emailed links start with it, as in https://logs.example.com',
+  });
 
 export type Settings = {
   host: string;

@@ -52,6 +52,5 @@ export async function serve(settings: Settings): Promise<FastifyInstance> {
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (shutdown ??= shutDown()));
 
   console.log(`Mining Daily Log is at ${reachableUrls(listeningUrl(app, settings)).join(' and ')}`);
-  if (settings.smtpUrl && !settings.publicUrl) console.warn('PUBLIC_URL is not set, so emailed links may not open.');
   return app;
 }

@@ -3,6 +3,8 @@ import { expect, test } from 'vitest';
 
 import { readSettings } from '../../server/settings';
 
+const MAIL = { MAIL_FROM: 'a@mine.example', PUBLIC_URL: 'https://logs.example.com' };
+
 test('with no settings the server is private to its machine', () => {
   expect(readSettings({ PORT: '', DATABASE_URL: ' ' })).toEqual({
     host: '127.0.0.1',
@@ -23,11 +25,24 @@ test('settings are read as people write them', () => {
 });
 
 test.each([
+  'smtp://me%40mine.example:a%23b@mail.example:587?requireTLS=true',
+  'smtps://me@mine.example:b@mail.example/',
+])('the mail server may be named as %s', (SMTP_URL) =>
+  expect(readSettings({ ...MAIL, SMTP_URL }).smtpUrl).toBe(SMTP_URL),
+);
+
+test.each([
   ['PORT', { PORT: '80a' }],
   ['PORT', { PORT: '65536' }],
   ['HOST', { HOST: 'http://0.0.0.0' }],
   ['DATABASE_URL', { DATABASE_URL: 'mysql://me:hunter2@db/logs' }],
   ['SMTP_URL', { SMTP_URL: 'me:hunter2@mail.example', MAIL_FROM: 'a@mine.example' }],
+  ['SMTP_URL', { ...MAIL, SMTP_URL: 'smtp://me:2525#hunter2@mail.example:587' }],
+  ['SMTP_URL', { ...MAIL, SMTP_URL: 'smtp://me@mine.example:25#hunter2@mail.example' }],
+  ['SMTP_URL', { ...MAIL, SMTP_URL: 'smtp://me:hunter2#@mail.example' }],
+  ['SMTP_URL', { ...MAIL, SMTP_URL: 'smtp://me:25/hunter2@mail.example' }],
+  ['SMTP_URL', { ...MAIL, SMTP_URL: 'smtp://me:25?hunter2@mail.example' }],
+  ['PUBLIC_URL', { SMTP_URL: 'smtp://me:hunter2@mail.example', MAIL_FROM: 'a@mine.example' }],
   ['MAIL_FROM', { SMTP_URL: 'smtp://me:hunter2@mail.example' }],
   ['MAIL_FROM', { MAIL_FROM: 'The office' }],
   ['PUBLIC_URL', { PUBLIC_URL: 'logs.example.com' }],

@@ -75,6 +75,8 @@ export const emailReplySchema = z.object({
   id: idSchema,
   delivery: z.enum(['smtp', 'folder']),
   rejected: z.array(z.string()),
+  /** Recipients for whom the mail server took the whole message but never confirmed it. */
+  unconfirmed: z.array(z.string()).optional(),
 });
 
 export const changesReplySchema = z.object({
