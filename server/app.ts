@@ -14,6 +14,7 @@ import { linkRoutes } from './routes/links';
 import { logRoutes } from './routes/logs';
 import { meRoutes } from './routes/me';
 import { mediaRoutes } from './routes/media';
+import { peopleRoutes } from './routes/people';
 import { webRoutes } from './routes/web';
 import type { Settings } from './settings';
 
@@ -64,7 +65,13 @@ export async function createApp(settings: Settings, overrides: AppOverrides = {}
   app.register(files, { serve: false });
 
   const open: Routes[] = [healthRoutes, authRoutes, linkRoutes, webRoutes];
-  const signedIn: Routes[] = [meRoutes, mediaRoutes, logRoutes, emailRoutes(overrides.mailer ?? openMailer(settings))];
+  const signedIn: Routes[] = [
+    meRoutes,
+    mediaRoutes,
+    logRoutes,
+    peopleRoutes,
+    emailRoutes(overrides.mailer ?? openMailer(settings)),
+  ];
   for (const routes of [...open, ...signedIn]) {
     app.register(async (scope) => {
       if (signedIn.includes(routes)) requireSignIn(scope, context);

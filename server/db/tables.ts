@@ -52,6 +52,10 @@ export type Tables = {
   submissions: { account_id: string; submitted_at: number; log_id: string };
   /** Deletes already carried out, so that a late repeat spares a log restored since. */
   delete_requests: { account_id: string; log_id: string; id: string };
+  /** The winning change to each employee, and to each person's day. */
+  people: { account_id: string; subject: string; write_number: number; content: string };
+  /** Every write to `people`, marked as `changes` are. */
+  people_writes: { account_id: string; number: number; mark: string };
   media: MediaRow;
   /** Files on the disk that no row of `media` names. */
   stray_files: { account_id: string; file_name: string; found_at: number };

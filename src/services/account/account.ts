@@ -10,6 +10,7 @@ import { openAccountStore, type AccountStore } from '../store/accountStore';
 import type { StoreEnvironment } from '../store/storage/environment';
 import { MediaUpkeep } from './mediaUpkeep';
 import { refreshing } from './refresh';
+import { withPeople } from './syncPeople';
 import { takeOther } from './takeOther';
 
 /** All that comes from the phone itself, or from whatever stands in for one. */
@@ -45,10 +46,13 @@ export async function openAccount(device: Device, credentials: Credentials): Pro
   const media = device.openMediaFolder(user.id);
   const store = await openAccountStore(storage, user, { ...device, media });
   const api = new ServerApi({ transport: device.createTransport(media), clock, serverUrl, token: () => token });
-  const refresh = refreshing(api, store, clock);
+  const refresh = withPeople(refreshing(api, store, clock), api, store);
   const runner = new OutboxRunner({ clock, api, storage: store.runnerStorage, refresh, needsSignIn: !token, warn });
   const stopWatchingProfile = store.profile.state.subscribe(({ unsent }, before) => {
     if (unsent !== before.unsent && Object.keys(unsent).length > 0) void runner.nudge();
+  });
+  const stopWatchingPeople = store.people.state.subscribe(({ edits }, before) => {
+    if (edits !== before.edits) void runner.nudge();
   });
 
   return {
@@ -81,6 +85,7 @@ export async function openAccount(device: Device, credentials: Credentials): Pro
     },
     async close() {
       stopWatchingProfile();
+      stopWatchingPeople();
       await runner.stop();
       store.autosaves.cancelAll();
     },
