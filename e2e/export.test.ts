@@ -77,6 +77,7 @@ test('check 10: offline, the spreadsheet has Crew, Minerals and Issues with matc
     ['Crew', 3],
     ['Minerals', 2],
     ['Issues', 1],
+    ['Summary', expect.any(Number)],
   ]);
   expect(await accessibilityFaults(page, 'Export spreadsheet')).toEqual([]);
   expect(await pdfText((await printed(page, 'Print')).pdf)).toMatch(/Crew.*Ana Ruiz.*Minerals.*412.375.*Issues.*Dust/);
@@ -98,7 +99,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Tongatapu']) {
     const page = await openFiled(await newPhone({ timezoneId }), account, filedLog('2027-03-14', manyEmployees(1)));
     const { name, sheets } = await downloadedSheets(page);
     expect(name).toContain('2027-03-14');
-    expect(sheets.Crew[1].slice(5, 8)).toEqual([8, '2027-03-14', SITE]);
+    expect(sheets.Crew[1].slice(5, 8)).toEqual([8, new Date('2027-03-14'), SITE]);
 
     await choice(page, 'PDF').click();
     expect(await pdfText((await printed(page, 'Print or save as PDF')).pdf)).toContain('Sun 14 Mar 2027');

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { copyFileSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 import { asideOnStderr, root, runTool } from './run.mjs';
@@ -46,14 +46,19 @@ export function buildCli() {
   return buildIfStale(cliFile, SERVER_SOURCES, async () => {
     // Loaded late: this file is imported before anything is installed.
     const { build } = await import('esbuild');
-    await build({
-      absWorkingDir: root,
-      entryPoints: ['server/cli.ts'],
-      outfile: cliFile,
-      bundle: true,
-      packages: 'external',
-      platform: 'node',
-      target: 'node20',
-    });
+    const bundle = (entry, outfile) =>
+      build({
+        absWorkingDir: root,
+        entryPoints: [entry],
+        outfile,
+        bundle: true,
+        packages: 'external',
+        platform: 'node',
+        target: 'node20',
+      });
+    await bundle('server/cli.ts', cliFile);
+    // The command looks beside itself for its report threads' code, and they for their template.
+    await bundle('server/reports/reportFiles.ts', join(root, 'dist', 'reportWorker.cjs'));
+    copyFileSync(join(root, 'server', 'reports', 'report.typ'), join(root, 'dist', 'report.typ'));
   });
 }

@@ -1,9 +1,8 @@
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { EmailRequest } from '../../src/rules/email/email';
-import type { PhotoLoader } from '../../src/rules/report/photos';
 import type { ServerContext } from '../context';
-import { shrinkPhotoFile } from '../reports/photoFile';
+import { reportFiles } from '../reports/reportThreads';
 import { mediaPath } from '../services/mediaFiles';
 import { digestOf } from '../services/secrets';
 import type { MediaLinks } from './body';
@@ -25,15 +24,16 @@ export async function composeMail(
   { source, files, links }: Materials & { links: MediaLinks },
 ): Promise<Omit<OutgoingMail, 'deliverTo'>> {
   const paths = new Map(files.map((file) => [file.attachment_id, mediaPath(settings.dataDir, file)]));
-  const loadPhoto: PhotoLoader = async ({ id }, edge) => {
-    const path = paths.get(id);
-    if (!path) return undefined;
-    return shrinkPhotoFile(path, edge).catch((err: unknown) => void job.log.warn({ err }, 'A photo is only linked'));
-  };
   const date = new Date(now());
+  const messageId = messageIdOf(job, settings.mailFrom);
+  const contents = await contentsOf(source, job.request, links, async (order) => {
+    const made = await reportFiles(messageId, { ...order, paths, madeAt: date });
+    for (const [id, why] of Object.entries(made.unreadable)) job.log.warn({ id, why }, 'A photo is only linked');
+    return made;
+  });
   return {
-    ...(await contentsOf(source, job.request, { links, loadPhoto, date })),
-    messageId: messageIdOf(job, settings.mailFrom),
+    ...contents,
+    messageId,
     date,
     to: [...new Map(job.request.recipients.map((address) => [address.toLowerCase(), address])).values()],
     replyTo: source.filedBy,

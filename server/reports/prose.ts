@@ -1,25 +1,29 @@
-import type { Style } from 'pdfmake/interfaces';
+import { shortened } from '../../src/rules/report/text';
+import { breakable, type Words } from './longWords';
 
-import { typeset, type Passage } from './typeset';
+export type Paragraph = { words: Words; rtl: boolean };
+export type ProseSetter = (text: string) => Paragraph[];
 
-export type ProseSetter = (text: string, style?: Style) => Passage;
+const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 
-// Time and memory go by the piece, and the server answers nobody meanwhile. The largest log takes 10,000 pieces as
-// ordinary text, but 300,000 as one letter a line.
-const PIECES_IN_A_DOCUMENT = 15_000;
-const PIECES_FOR_ANY_PASSAGE = 50;
+// Time and memory go by the paragraph too: the largest log can hold 300,000 of one letter each.
+const PARAGRAPH_COST = 100;
+const ROOM_FOR_ANY_PASSAGE = 1000;
 const CUT_NOTE = '[Cut short here. The supervisor has the whole text in the app.]';
 
-/** Sets one document's long texts, whole until they have taken some 250 pages. */
-export function proseSetter(width: number): ProseSetter {
-  let left = PIECES_IN_A_DOCUMENT;
-  return (text, style) => {
-    const passage = typeset(text, width, style);
-    const allowed = Math.max(left, PIECES_FOR_ANY_PASSAGE);
-    let used = 0;
-    const kept = passage.stack.filter((line) => (used += line.text.length) <= allowed);
-    left -= used;
-    if (kept.length === passage.stack.length) return passage;
-    return { ...passage, stack: [...kept, ...typeset(CUT_NOTE, width).stack] };
+/** Sets one document's long texts, whole until they have taken `room` characters. */
+export function proseSetter(room: number): ProseSetter {
+  let left = room;
+  return (text) => {
+    let allowed = Math.max(left, ROOM_FOR_ANY_PASSAGE);
+    const kept: string[] = [];
+    for (const line of text === '' ? [] : text.split('\n')) {
+      const fits = line.length <= allowed;
+      kept.push(...(fits ? [line] : [shortened(line, Math.max(allowed, 1)), CUT_NOTE]));
+      allowed -= line.length + PARAGRAPH_COST;
+      left -= line.length + PARAGRAPH_COST;
+      if (!fits) break;
+    }
+    return kept.map((line) => ({ words: breakable(line), rtl: STARTS_RIGHT_TO_LEFT.test(line) }));
   };
 }

@@ -84,6 +84,7 @@ test('check 10: the spreadsheet has sheets Crew, Minerals and Issues with matchi
     ['Crew', 2],
     ['Minerals', 1],
     ['Issues', 1],
+    ['Summary', expect.any(Number)],
   ]);
   expect(wordsOf(phone.printJobs[0]())).toMatch(/Crew .* Ana Ruiz .* Minerals .* 412.375 .* Issues .* Guard missing/);
 });

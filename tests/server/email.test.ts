@@ -25,8 +25,10 @@ test('the office gets the PDF, the spreadsheet and the links, violations first',
     from: { value: [{ address: 'logs@mine.example' }] },
     replyTo: { text: 'sam@mine.example' },
   });
-  expect(message.text).toMatch(/^1 safety violation\n\nGuard is off\n[^]*Total hours: 14.75[^]*Pump is leaking/);
-  expect(message.text).toContain('until Wed, 13 Jan 2027 07:00 UTC');
+  expect(message.text).toMatch(
+    /^1 safety violation · 1 other High issue\n[^]*Total hours: 14.75[^]*Guard is off\n[^]*Pump is leaking/,
+  );
+  expect(message.text).toContain('until Wed 13 Jan 2027, 07:00 (UTC)');
   expect(linksIn(message)).toHaveLength(2);
   for (const link of linksIn(message)) expect(message.html).toContain(`href="${link}"`);
   expect(message.attachments.map(({ filename }) => filename)).toEqual([
@@ -36,7 +38,7 @@ test('the office gets the PDF, the spreadsheet and the links, violations first',
 
   const pdf = attachmentNamed(message, '.pdf').content;
   expect(await pdfText(pdf)).toMatch(/^Tarkwa Hills Mining .* sam@mine.example .* only linked in the email: Audio 1\./);
-  expect(pdf.toString('latin1')).toMatch(/\/Width 1200\s+\/Height 900/);
+  expect(pdf.toString('latin1')).toMatch(/\/Width 1200\s*\/Height 900/);
   expect((await sheetRows(attachmentNamed(message, '.xlsx').content)).Crew).toHaveLength(3);
 });
 
@@ -63,6 +65,7 @@ test("a draft is marked DRAFT, and leaves the server's copy alone", async () => 
   const draft = { ...log, revision: 2, submittedAt: undefined, notes: 'Second thoughts', unfinishedRows: 1 };
   await post(emailOf(log, { draft }));
 
+  expect(inbox.messages[0].subject).toBe('DRAFT: Daily log – West Portal – 2027-01-05');
   expect(inbox.messages[0].text).toContain('DRAFT');
   const text = await pdfText(attachmentNamed(inbox.messages[0], 'DRAFT.pdf').content);
   expect(text).toMatch(/DRAFT.*1 unfinished row.*Revision 2.*Second thoughts/);

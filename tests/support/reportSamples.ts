@@ -61,3 +61,8 @@ export const sourceOf = (log, more = {}) => ({
   filedBy: 'sam@mine.example',
   ...more,
 });
+
+export const earlierIssue = (title, more = {}) => {
+  const { createdAt: _createdAt, attachments: _attachments, ...words } = issue(title);
+  return { ...words, logId: randomUUID(), site: 'West Portal', date: '2027-01-03', shift: 'day', ...more };
+};

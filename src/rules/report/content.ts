@@ -1,18 +1,21 @@
 import { plural } from '../../utils/plural';
-import { countViolations } from '../log/dailyLog';
+import { countViolations, type DraftLog, type Issue } from '../log/dailyLog';
 import { formatHours, totalHours } from '../log/hours';
 import { SHIFT_NAMES } from '../log/vocabulary';
 import { formatDay } from '../values/calendar';
+import { changesSince, type Change } from './changes';
 import { reportName } from './fileName';
-import { reportIssues, type ReportIssue } from './issues';
-import { DRAFT_MARK, type ReportSource } from './source';
+import { headlineOf } from './headline';
+import type { Banner } from './ink';
+import { isGrave, reportEarlierIssue, reportIssue, worstFirst, type ReportIssue } from './issues';
+import { formatMoment } from './mineClock';
+import { noticesOf } from './notices';
+import { markOf, type ReportSource } from './source';
 import { crewTable, mineralTable, type ReportTable } from './tables';
-import { oneLine, printable } from './text';
-
-export type Fact = { label: string; value: string };
+import { dotted, oneLine, printable, type Fact } from './text';
 
 export type ReportSection = { heading: string } & (
-  { text: string } | { table: ReportTable } | { issues: ReportIssue[] }
+  { text: string } | { table: ReportTable } | { issues: ReportIssue[] } | { changes: Change[] }
 );
 
 /** A log as the office reads it. The emailed PDF, the message and the phone's PDF only lay this out. */
@@ -20,72 +23,90 @@ export type Report = {
   name: string;
   title: string;
   company: string;
-  /** Site, date and shift in one line, for the foot of each page. */
+  /** Names the report in one line, for the foot of each page. */
   caption: string;
-  /** What a reader must know before trusting the figures. */
-  warnings: string[];
+  /** What needs attention, then what a reader must know before trusting the figures. */
+  banners: Banner[];
   facts: Fact[];
   figures: Fact[];
-  /** All of them, violations first. */
-  issues: ReportIssue[];
+  /** In the order in which they matter. */
   sections: ReportSection[];
 };
 
-/** Paper is white in any theme. */
-export const INK = { text: '#2b2016', faint: '#6b5a47', rule: '#e6d9c7', tint: '#f7f1e8', alarm: '#b3261e' } as const;
-
-export function leftOutWarning(unfinishedRows: number): string {
-  return `Left out: ${plural(unfinishedRows, 'unfinished row')}.`;
+function listing(heading: string, issues: ReportIssue[]): ReportSection[] {
+  return issues.length > 0 ? [{ heading, issues }] : [];
 }
 
-function warningsOf({ log, isDraft }: ReportSource): string[] {
-  const warnings = isDraft ? [`${DRAFT_MARK}: this log has not been submitted and may change.`] : [];
-  if (log.unfinishedRows) warnings.push(leftOutWarning(log.unfinishedRows));
-  return warnings;
+function written(heading: string, text: string = ''): ReportSection[] {
+  return text.trim() === '' ? [] : [{ heading, text: printable(text) }];
 }
 
-function sectionsOf({ log }: ReportSource, issues: ReportIssue[]): ReportSection[] {
+function sectionsOf(source: ReportSource, changes: Change[]): ReportSection[] {
+  const { crew, minerals, issues, earlierIssues = [], unlistedOpenIssues, notes, conditions } = source.log;
+  const needsAttention = (issue: Issue): boolean => isGrave(issue) || issue.open === true;
+  const shown = (some: Issue[]): ReportIssue[] => some.map((issue) => reportIssue(issue, source));
+  const unlisted = unlistedOpenIssues && `And ${plural(unlistedOpenIssues, 'more issue')}, listed in the app.`;
   const none = { text: 'None recorded.' };
-  const listing = (some: ReportIssue[]): { issues: ReportIssue[] } | typeof none =>
-    some.length > 0 ? { issues: some } : none;
-  const written = (heading: string, text = ''): ReportSection[] =>
-    text.trim() === '' ? [] : [{ heading, text: printable(text) }];
   return [
-    { heading: 'Safety violations', ...listing(issues.filter((issue) => issue.isViolation)) },
-    { heading: 'Crew', ...(log.crew.length > 0 ? { table: crewTable(log.crew) } : none) },
-    { heading: 'Minerals', ...(log.minerals.length > 0 ? { table: mineralTable(log.minerals) } : none) },
-    { heading: 'Other issues', ...listing(issues.filter((issue) => !issue.isViolation)) },
-    ...written('Conditions', log.conditions),
-    ...written('Notes', log.notes),
+    ...listing('Needs attention', shown(worstFirst(issues.filter(needsAttention)))),
+    ...listing('Open from earlier shifts', worstFirst(earlierIssues.filter(({ fix }) => !fix)).map(reportEarlierIssue)),
+    ...written('Also still open', unlisted || ''),
+    ...(changes.length > 0 ? [{ heading: 'What changed', changes }] : []),
+    ...written('Notes', notes),
+    ...written('Conditions', conditions),
+    ...listing('Earlier issues fixed this shift', earlierIssues.filter(({ fix }) => fix).map(reportEarlierIssue)),
+    ...listing('Other issues', shown(issues.filter((issue) => !needsAttention(issue)))),
+    { heading: 'Crew', ...(crew.length > 0 ? { table: crewTable(crew) } : none) },
+    { heading: 'Minerals', ...(minerals.length > 0 ? { table: mineralTable(minerals) } : none) },
   ];
 }
 
-// No instant is shown: it would fall on one date for the phone and on another for the server.
+function figuresOf(log: DraftLog): Fact[] {
+  return [
+    { label: 'Violations', value: String(countViolations(log)) },
+    { label: 'High issues', value: String(log.issues.filter((issue) => issue.severity === 'high').length) },
+    { label: 'People', value: String(new Set(log.crew.map((entry) => entry.employeeId)).size) },
+    { label: 'Total hours', value: formatHours(totalHours(log.crew)) },
+  ];
+}
+
+export function changesOf({ log, isDraft, corrects }: ReportSource): Change[] {
+  return corrects?.earlier && !isDraft ? changesSince(corrects.earlier, log) : [];
+}
+
+/** "Sam Okoro (sam@mine.example)", or the address alone where the phone has no name set. */
+export function filerName({ log, filedBy }: ReportSource): string {
+  const name = oneLine(log.filedBy ?? '');
+  return name ? `${name} (${filedBy})` : filedBy;
+}
+
+const siteOf = (log: DraftLog): string => oneLine(log.site) || 'No site yet';
+
+/** The site is last, since a name in Arabic or Hebrew would turn the figures after it around. */
+export function shiftLine(log: DraftLog): string {
+  return dotted(formatDay(log.date), `${SHIFT_NAMES[log.shift]} shift`, siteOf(log));
+}
+
 export function reportOf(source: ReportSource): Report {
   const { log, isDraft } = source;
-  const site = oneLine(log.site) || 'No site yet';
-  const date = formatDay(log.date);
-  const shift = SHIFT_NAMES[log.shift];
-  const issues = reportIssues(log.issues);
+  const mark = markOf(source);
+  const changes = changesOf(source);
+  const submitted = !isDraft && log.submittedAt && formatMoment(log.submittedAt, log.utcOffsetMinutes);
   return {
     name: reportName(source),
-    title: isDraft ? `Daily shift log – ${DRAFT_MARK}` : 'Daily shift log',
+    title: mark ? `Daily shift log – ${mark}` : 'Daily shift log',
     company: oneLine(source.companyName),
-    caption: [isDraft ? DRAFT_MARK : 'Daily log', date, `${shift} shift`, site].join(' · '),
-    warnings: warningsOf(source),
+    caption: dotted(mark ?? 'Daily log', shiftLine(log)),
+    banners: [headlineOf(log), ...noticesOf(source, changes)],
     facts: [
-      { label: 'Site', value: site },
-      { label: 'Date', value: date },
-      { label: 'Shift', value: shift },
+      { label: 'Site', value: siteOf(log) },
+      { label: 'Date', value: formatDay(log.date) },
+      { label: 'Shift', value: SHIFT_NAMES[log.shift] },
       { label: 'Revision', value: String(log.revision) },
-      { label: 'Filed by', value: source.filedBy },
+      { label: 'Filed by', value: filerName(source) },
+      ...(submitted ? [{ label: 'Submitted', value: submitted }] : []),
     ],
-    figures: [
-      { label: 'Violations', value: String(countViolations(log)) },
-      { label: 'People', value: String(new Set(log.crew.map((entry) => entry.employeeId)).size) },
-      { label: 'Hours', value: formatHours(totalHours(log.crew)) },
-    ],
-    issues,
-    sections: sectionsOf(source, issues),
+    figures: figuresOf(log),
+    sections: sectionsOf(source, changes),
   };
 }

@@ -1,5 +1,5 @@
 import { SHIFT_NAMES } from '../log/vocabulary';
-import { DRAFT_MARK, type ReportSource } from './source';
+import { CORRECTION_MARK, markOf, type ReportSource } from './source';
 
 export const REPORT_FORMATS = {
   pdf: { extension: 'pdf', mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
@@ -16,10 +16,13 @@ export type ReportFormat = keyof typeof REPORT_FORMATS;
 const SITE_LETTERS = 50;
 
 /** "North-Decline_2027-01-05_Night": only the site's letters and digits are kept, in whatever script. */
-export function reportName({ log, isDraft }: ReportSource): string {
+export function reportName(source: ReportSource): string {
+  const { log } = source;
   const words = log.site.normalize('NFC').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? ['Daily', 'log'];
   const site = [...words.join('-')].slice(0, SITE_LETTERS).join('');
-  return [site, log.date, SHIFT_NAMES[log.shift], ...(isDraft ? [DRAFT_MARK] : [])].join('_');
+  const mark = markOf(source);
+  const revision = mark === CORRECTION_MARK && `rev${log.revision}`;
+  return [site, log.date, SHIFT_NAMES[log.shift], mark, revision].filter(Boolean).join('_');
 }
 
 export function reportFileName(source: ReportSource, format: ReportFormat): string {

@@ -1,36 +1,92 @@
 import { plural } from '../../utils/plural';
-import type { Attachment, Issue } from '../log/dailyLog';
-import { ISSUE_TYPE_NAMES, MEDIA_KIND_NAMES, SEVERITY_NAMES } from '../log/vocabulary';
-import { printable } from './text';
+import type { Attachment, EarlierIssue, Issue } from '../log/dailyLog';
+import { ISSUE_TYPE_NAMES, MEDIA_KIND_NAMES, SEVERITY_NAMES, SHIFT_NAMES } from '../log/vocabulary';
+import { formatDay } from '../values/calendar';
+import type { Banner, ReportTone } from './ink';
+import { formatTakenAt } from './mineClock';
+import type { ReportSource } from './source';
+import { dotted, printable, type Fact } from './text';
 
-/** `label` is "Photo 2", numbered within its issue and kind, and the same in the PDF and the email. */
-export type Evidence = Attachment & { label: string };
+export type Evidence = Attachment & {
+  /** "Photo 2", numbered within its issue and kind, and the same in the PDF and the email. */
+  label: string;
+  /** "taken Wed 6 Jan 2027, 01:12"; empty where that is not known. */
+  taken: string;
+  isToFollow: boolean;
+};
 
 export type ReportIssue = {
   title: string;
-  isViolation: boolean;
-  /** "Safety violation · Severity: High" */
+  tone: ReportTone;
+  state?: Banner;
+  /** "Safety violation · Severity: High · At 01:12" */
   grading: string;
   description: string;
+  /** What was done about it. */
+  actions: Fact[];
   /** The files that travel with the log. */
   evidence: Evidence[];
   /** Names the files that it was sent without; empty where there are none. */
   omission: string;
 };
 
-function reportIssue(issue: Issue): ReportIssue {
+type Graded = Pick<Issue, 'type' | 'severity' | 'open'>;
+
+export const STILL_OPEN = 'Still open';
+export const FIXED = 'Fixed';
+
+export function isGrave({ type, severity }: Graded): boolean {
+  return type === 'safety_violation' || severity === 'high';
+}
+
+/** Violations and High issues before the rest; then by severity, the open before the others, and as written. */
+export function worstFirst<Item extends Graded>(issues: readonly Item[]): Item[] {
+  const rank = (issue: Graded): number =>
+    (isGrave(issue) ? 0 : 12) +
+    { high: 0, med: 4, low: 8 }[issue.severity] +
+    (issue.open ? 0 : 2) +
+    (issue.type === 'safety_violation' ? 0 : 1);
+  return [...issues].sort((a, b) => rank(a) - rank(b));
+}
+
+/** An issue that is neither open nor acted on was only noted. */
+export function stateOf({ open, actionTaken }: Pick<Issue, 'open' | 'actionTaken'>): string {
+  if (open) return STILL_OPEN;
+  return open === false && actionTaken ? FIXED : '';
+}
+
+export function labelledFiles({ attachments }: Pick<Issue, 'attachments'>): (Attachment & { label: string })[] {
   const counts = { photo: 0, video: 0, audio: 0 };
-  const files = issue.attachments.map((file) => ({
-    ...file,
-    label: `${MEDIA_KIND_NAMES[file.kind]} ${++counts[file.kind]}`,
-  }));
-  const omitted = files.filter((file) => file.omitted).map((file) => file.label);
+  return attachments.map((file) => ({ ...file, label: `${MEDIA_KIND_NAMES[file.kind]} ${++counts[file.kind]}` }));
+}
+
+function wordsOf(issue: Issue | EarlierIssue, when: string): Omit<ReportIssue, 'tone'> {
   return {
     title: printable(issue.title),
-    isViolation: issue.type === 'safety_violation',
-    grading: `${ISSUE_TYPE_NAMES[issue.type]} · Severity: ${SEVERITY_NAMES[issue.severity]}`,
+    grading: dotted(ISSUE_TYPE_NAMES[issue.type], `Severity: ${SEVERITY_NAMES[issue.severity]}`, when),
     description: printable(issue.description ?? ''),
-    evidence: files.filter((file) => !file.omitted),
+    actions: issue.actionTaken ? [{ label: 'Action taken', value: printable(issue.actionTaken) }] : [],
+    evidence: [],
+    omission: '',
+  };
+}
+
+export function reportIssue(issue: Issue, { log, toFollow }: Pick<ReportSource, 'log' | 'toFollow'>): ReportIssue {
+  const files = labelledFiles(issue);
+  const omitted = files.filter((file) => file.omitted).map((file) => file.label);
+  const tone = isGrave(issue) ? 'danger' : issue.open ? 'warning' : 'neutral';
+  const state = stateOf(issue);
+  return {
+    ...wordsOf(issue, issue.time ? `At ${issue.time}` : ''),
+    tone,
+    state: state ? { text: state, tone: issue.open ? tone : 'success' } : undefined,
+    evidence: files
+      .filter((file) => !file.omitted)
+      .map((file) => ({
+        ...file,
+        taken: file.takenAt ? `taken ${formatTakenAt(file.takenAt, log.utcOffsetMinutes)}` : '',
+        isToFollow: toFollow?.includes(file.id) ?? false,
+      })),
     omission:
       omitted.length === 0
         ? ''
@@ -38,9 +94,14 @@ function reportIssue(issue: Issue): ReportIssue {
   };
 }
 
-/** Violations first, the gravest at the top; the other issues as they were written. */
-export function reportIssues(issues: readonly Issue[]): ReportIssue[] {
-  const rank = ({ type, severity }: Issue): number =>
-    type === 'safety_violation' ? { high: 0, med: 1, low: 2 }[severity] : 3;
-  return [...issues].sort((a, b) => rank(a) - rank(b)).map(reportIssue);
+export function reportEarlierIssue(issue: EarlierIssue): ReportIssue {
+  const { date, shift, time, fix } = issue;
+  const words = wordsOf(issue, `Raised ${formatDay(date)}, ${SHIFT_NAMES[shift]} shift${time ? `, ${time}` : ''}`);
+  const tone = isGrave(issue) ? 'danger' : 'warning';
+  if (!fix) return { ...words, tone, state: { text: STILL_OPEN, tone } };
+  const done = {
+    label: fix.time ? `${FIXED} at ${fix.time}` : FIXED,
+    value: printable(fix.actionTaken || 'No details given.'),
+  };
+  return { ...words, tone: 'success', state: { text: FIXED, tone: 'success' }, actions: [...words.actions, done] };
 }

@@ -17,9 +17,14 @@ function edgeFor(count: number): number {
 }
 
 /** Every issue's first photo before any issue's second, so that none goes unillustrated for another's sake. */
-export function photosByTurn({ issues }: Report): Evidence[] {
-  return issues
-    .flatMap((issue) => issue.evidence.filter((file) => file.kind === 'photo').map((photo, turn) => ({ photo, turn })))
+export function photosByTurn({ sections }: Report): Evidence[] {
+  return sections
+    .flatMap((section) => ('issues' in section ? section.issues : []))
+    .flatMap((issue) =>
+      issue.evidence
+        .filter((file) => file.kind === 'photo' && !file.isToFollow)
+        .map((photo, turn) => ({ photo, turn })),
+    )
     .sort((a, b) => a.turn - b.turn)
     .map(({ photo }) => photo);
 }
@@ -42,16 +47,29 @@ export async function fitPhotos(report: Report, room: number, load: PhotoLoader)
   return fitted;
 }
 
-export type IssueEvidence = { pictures: { label: string; uri: string }[]; remarks: string[] };
+export type IssueEvidence = { pictures: { caption: string; uri: string }[]; remarks: string[] };
 
 /** The issue's pictures, and a word on each file that is not among them. `elsewhere` says where those are. */
 export function evidenceOf(issue: ReportIssue, photos: ReportPhotos, elsewhere: string): IssueEvidence {
-  const unseen = issue.evidence.filter((file) => !photos.has(file.id)).map((file) => file.label);
+  const captionOf = ({ label, taken }: Evidence): string => (taken ? `${label} (${taken})` : label);
+  const naming = (lead: string, files: Evidence[]): string =>
+    files.length > 0 ? `${lead}: ${files.map(captionOf).join(', ')}.` : '';
+  const unseen = issue.evidence.filter((file) => !photos.has(file.id));
   return {
-    pictures: issue.evidence.flatMap(({ id, label }) => {
-      const uri = photos.get(id);
-      return uri ? [{ label, uri }] : [];
+    pictures: issue.evidence.flatMap((file) => {
+      const uri = photos.get(file.id);
+      return uri ? [{ caption: captionOf(file), uri }] : [];
     }),
-    remarks: [unseen.length > 0 ? `${elsewhere}: ${unseen.join(', ')}.` : '', issue.omission].filter(Boolean),
+    remarks: [
+      naming(
+        elsewhere,
+        unseen.filter((file) => !file.isToFollow),
+      ),
+      naming(
+        'To follow, by the link in the email',
+        unseen.filter((file) => file.isToFollow),
+      ),
+      issue.omission,
+    ].filter(Boolean),
   };
 }

@@ -10,9 +10,17 @@ export type ReportSource = {
   filedBy: string;
   /** Ids of the attachments that had not reached the server when the report was made. */
   toFollow?: readonly string[];
+  /** Set where the log corrects an earlier version, or replaces another log. A phone may no longer have that one. */
+  corrects?: { earlier?: DraftLog };
 };
 
 export const DRAFT_MARK = 'DRAFT';
+export const CORRECTION_MARK = 'Correction';
+
+/** The word that sets a report apart from a log's first, final one: in its subject, its title and its file names. */
+export function markOf({ isDraft, corrects }: ReportSource): string | undefined {
+  return isDraft ? DRAFT_MARK : corrects && CORRECTION_MARK;
+}
 
 /** Whether a log of that status is reported as a draft. A Failed one is, since the server never took it. */
 export function countsAsDraft(status: LogStatus): boolean {

@@ -1,6 +1,7 @@
 import type { Attachment } from '../../rules/log/dailyLog';
 import { reportOf } from '../../rules/report/content';
 import { reportFileName, type ReportFormat } from '../../rules/report/fileName';
+import { warningsOf } from '../../rules/report/notices';
 import { fitPhotos, photosByTurn, type PhotoLoader } from '../../rules/report/photos';
 import { sheetsOf } from '../../rules/report/sheets';
 import type { ReportSource } from '../../rules/report/source';
@@ -42,11 +43,12 @@ export async function exportReport(source: ReportSource, format: ReportFormat, l
     const photos = await fitPhotos(report, PHOTO_ROOM, photosFrom(locate));
     const unseen = photosByTurn(report).length - photos.size;
     const shortfall = unseen > 0 ? [`The PDF names ${plural(unseen, 'photo')} that it cannot show.`] : [];
-    return { file: await pdfFile(name, reportPage(report, photos)), warnings: [...report.warnings, ...shortfall] };
+    return { file: await pdfFile(name, reportPage(report, photos)), warnings: [...warningsOf(source), ...shortfall] };
   }
   // Required here to keep it out of the app's start. import() would make it a download on the web, and fail offline.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const { workbookOf } = require('../../rules/report/workbook') as typeof import('../../rules/report/workbook');
-  const file = await spreadsheetFile(name, workbookOf(source), () => sheetsPage(report.name, sheetsOf(source)));
-  return { file, warnings: report.warnings };
+  const sheets = sheetsOf(source);
+  const file = await spreadsheetFile(name, workbookOf(sheets), () => sheetsPage(report.name, sheets));
+  return { file, warnings: warningsOf(source) };
 }

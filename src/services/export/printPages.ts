@@ -1,26 +1,36 @@
-import { INK, type Report, type ReportSection } from '../../rules/report/content';
+import { cellText, type Sheet } from '../../rules/report/cells';
+import type { Report, ReportSection } from '../../rules/report/content';
+import { INK, TONES } from '../../rules/report/ink';
 import type { ReportIssue } from '../../rules/report/issues';
 import { evidenceOf, type ReportPhotos } from '../../rules/report/photos';
-import type { Sheet } from '../../rules/report/sheets';
-import type { ReportTable } from '../../rules/report/tables';
-import { escapeHtml, printable } from '../../rules/report/text';
+import { changeTable, type ReportTable } from '../../rules/report/tables';
+import { escapeHtml } from '../../rules/report/text';
+
+const TONE_STYLES = Object.entries(TONES).map(([tone, { ink, tint }]) => `.${tone} { --ink: ${ink}; --tint: ${tint} }`);
 
 const STYLE = `
 @page { margin: 12mm }
 body { margin: 0; font: 10pt/1.35 system-ui, sans-serif; color: ${INK.text}; -webkit-print-color-adjust: exact }
 body * { overflow-wrap: anywhere }
-h1 { margin: 0; font-size: 22pt }
+h1 { margin: 0 0 6pt; font-size: 22pt }
 h2 { margin: 16pt 0 4pt; font-size: 13pt; break-after: avoid }
-h3 { margin: 8pt 0 0; font-size: 11pt; break-after: avoid }
+h3 { margin: 0; font-size: 11pt; break-after: avoid }
 p { margin: 2pt 0; white-space: pre-line; unicode-bidi: plaintext }
-.summary { display: flex; gap: 16pt; margin-top: 8pt }
+.banner { margin: 4pt 0; padding: 5pt 7pt; border-radius: 4pt; color: var(--ink); background: var(--tint) }
+h1 + .banner { font-size: 12pt; font-weight: bold }
+.summary { display: flex; align-items: start; gap: 16pt; margin-top: 8pt }
 .facts { flex: 1 }
-.facts span { display: inline-block; width: 55pt }
-.figure { text-align: right }
-.figure b { display: block; font-size: 16pt }
+.facts span { display: inline-block; width: 58pt }
+.figures { display: grid; grid-template-columns: auto auto; gap: 6pt 20pt; text-align: right }
+.figures b { display: block; font-size: 18pt }
+.issue { margin-top: 8pt; padding-left: 8pt; border-left: 2.5pt solid var(--ink) }
+.grading { color: var(--ink); break-after: avoid }
+.state { margin-right: 6pt; padding: 1pt 4pt; border-radius: 2pt; color: white; background: var(--ink); text-transform: uppercase }
+.state, h4 { font-size: 8pt }
+h4 { margin: 5pt 0 0; color: ${INK.faint}; break-after: avoid }
 table { width: 100%; border-collapse: collapse }
 tr, figure { break-inside: avoid }
-th, td { padding: 3pt 4pt; border-bottom: 0.5pt solid ${INK.rule}; text-align: left; vertical-align: top }
+th, td { padding: 3pt 4pt; border-bottom: 0.5pt solid ${INK.rule}; text-align: left; vertical-align: top; white-space: pre-line }
 th { background: ${INK.tint} }
 .sheet { font-size: 7pt }
 .sheet th, .sheet td { min-width: 4em; padding: 2pt }
@@ -28,7 +38,7 @@ th { background: ${INK.tint} }
 .total { font-weight: bold }
 .number { text-align: right }
 .faint { color: ${INK.faint} }
-.alarm { color: ${INK.alarm}; font-weight: bold }
+${TONE_STYLES.join('\n')}
 figure { display: inline-block; width: 48%; margin: 6pt 2% 0 0; vertical-align: top; font-size: 8pt }
 img { display: block; max-width: 100%; max-height: 210pt }`;
 
@@ -58,17 +68,23 @@ function tableHtml({ columns, rows, totals }: ReportTable, kind: string = ''): s
 
 function issueHtml(issue: ReportIssue, photos: ReportPhotos): string {
   const { pictures, remarks } = evidenceOf(issue, photos, 'Attached to the log, not shown here');
-  return [
+  const state = issue.state ? element('b', issue.state.text, `class="state ${issue.state.tone}"`) : '';
+  const parts = [
     element('h3', issue.title, 'dir="auto"'),
-    element('p', issue.grading, `class="${issue.isViolation ? 'alarm' : 'faint'}"`),
+    `<p class="grading">${state} ${element('span', issue.grading)}</p>`,
     element('p', issue.description),
+    ...issue.actions.map(({ label, value }) => element('h4', label) + element('p', value)),
     ...remarks.map((remark) => element('p', remark, 'class="faint"')),
-    ...pictures.map(({ label, uri }) => `<figure><img src="${uri}" alt="">${element('figcaption', label)}</figure>`),
-  ].join('');
+    ...pictures.map(
+      ({ caption, uri }) => `<figure><img src="${uri}" alt="">${element('figcaption', caption)}</figure>`,
+    ),
+  ];
+  return `<div class="issue ${issue.tone}">${parts.join('')}</div>`;
 }
 
 function sectionHtml(section: ReportSection, photos: ReportPhotos): string {
   if ('table' in section) return tableHtml(section.table);
+  if ('changes' in section) return tableHtml(changeTable(section.changes));
   if ('issues' in section) return section.issues.map((issue) => issueHtml(issue, photos)).join('\n');
   return element('p', section.text);
 }
@@ -78,13 +94,13 @@ export function reportPage(report: Report, photos: ReportPhotos): string {
     ({ label, value }) => `<div>${element('span', label, 'class="faint"')} ${element('b', value, 'dir="auto"')}</div>`,
   );
   const figures = report.figures.map(
-    ({ label, value }) => `<div class="figure">${element('b', value)}${element('span', label, 'class="faint"')}</div>`,
+    ({ label, value }) => `<div>${element('b', value)}${element('span', label, 'class="faint"')}</div>`,
   );
   return page(report.name, [
     element('b', report.company, 'class="faint"'),
     element('h1', report.title),
-    ...report.warnings.map((warning) => element('p', warning, 'class="alarm"')),
-    `<div class="summary"><div class="facts">${facts.join('')}</div>${figures.join('')}</div>`,
+    ...report.banners.map(({ text, tone }) => element('p', text, `class="banner ${tone}"`)),
+    `<div class="summary"><div class="facts">${facts.join('')}</div><div class="figures">${figures.join('')}</div></div>`,
     ...report.sections.map((section) => element('h2', section.heading) + sectionHtml(section, photos)),
   ]);
 }
@@ -92,7 +108,7 @@ export function reportPage(report: Report, photos: ReportPhotos): string {
 /** The spreadsheet as it prints: neither system's printing takes an .xlsx file. */
 export function sheetsPage(title: string, sheets: readonly Sheet[]): string {
   const tables = sheets.map(({ name, rows: cells }) => {
-    const [header = [], ...rows] = cells.map((row) => row.map((cell) => printable(String(cell ?? ''))));
+    const [header = [], ...rows] = cells.map((row) => row.map(cellText));
     const columns = header.map((heading) => ({ name: heading, share: 0 }));
     return element('h2', name) + tableHtml({ columns, rows, totals: [] }, 'sheet');
   });

@@ -14,7 +14,7 @@ import { defaultSubject, emailOptionsSchema } from '../../../../rules/email/emai
 import { readRecipients } from '../../../../rules/email/recipientEntry';
 import { draftLogOf } from '../../../../rules/form/formReview';
 import { readWith } from '../../../../rules/form/formRows';
-import { leftOutWarning } from '../../../../rules/report/content';
+import { leftOutWarning } from '../../../../rules/report/notices';
 import { countsAsDraft } from '../../../../rules/report/source';
 import { LIMITS } from '../../../../rules/values/limits';
 import { tidyName } from '../../../../rules/values/names';

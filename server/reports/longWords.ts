@@ -1,0 +1,31 @@
+// Typst lets a word that is wider than its column run off the page, so such a word is given places to break.
+
+/** Text as the template takes it: a string, or the pieces of one between which a line may break. */
+export type Words = string | string[];
+
+// No user's text holds one by now.
+const SEAM = '\0';
+const UNSPACED = String.raw`\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}`;
+const LETTER = String.raw`(?:[^\s\p{M}\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}${UNSPACED}]\p{M}*)`;
+const JOINERS = '\u094d|\u09cd|\u0a4d|\u0acd|\u0b4d|\u0c4d|\u0ccd|\u0d4d|\u0dca|\u200d';
+const PIECE = new RegExp(`${LETTER}{8,12}?(?<!${JOINERS})(?=${LETTER}{3})`, 'gu');
+
+const wordOf = (letters: number): RegExp => new RegExp(`${LETTER}{${letters},}`, 'gu');
+/** The shortest word that may not fit. */
+export const TOO_LONG = { cell: wordOf(15), fact: wordOf(28), page: wordOf(40) };
+
+// Typst finds the words of scripts that have no spaces, but takes letters that spell nothing for one word.
+const UNSPACED_RUN = new RegExp(`[${UNSPACED}]{60}`, 'gu');
+const dictionary = new Intl.Segmenter('th', { granularity: 'word' });
+
+function seamNearMiddle(run: string): string {
+  const start = dictionary.segment(run).containing(run.length / 2)?.index ?? 0;
+  return start > 0 ? run.slice(0, start) + SEAM + run.slice(start) : run + SEAM;
+}
+
+export function breakable(text: string, tooLong: RegExp = TOO_LONG.page): Words {
+  const seamed = text
+    .replace(tooLong, (word) => word.replace(PIECE, `$&${SEAM}`))
+    .replace(UNSPACED_RUN, seamNearMiddle);
+  return seamed === text ? text : seamed.split(SEAM);
+}
