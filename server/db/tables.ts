@@ -63,6 +63,16 @@ export type Tables = {
   media_uses: { account_id: string; attachment_id: string; log_id: string };
   /** `claim` names the try that is sending it. `progress` is JSON, set once anyone has the message. */
   emails: { account_id: string; id: string; claim: string | null; claimed_at: number; progress: string | null };
+  /** Each content of a log that has been emailed, as JSON. `recipients` is a JSON list of digests. */
+  mailed_versions: {
+    account_id: string;
+    log_id: string;
+    digest: string;
+    revision: number;
+    content: string;
+    recipients: string;
+    first_sent_at: number;
+  };
   links: { token_hash: string; account_id: string; log_id: string; attachment_id: string; expires_at: number };
 };
 

@@ -18,7 +18,14 @@ const EMAIL_LIMIT: RateLimit = {
 };
 
 /** How far a message has come. It is done when nobody is `deferred`. */
-export type Progress = Omit<EmailReply, 'id'> & { deferred: string[]; firstSentAt: number };
+export type Progress = Omit<EmailReply, 'id'> & {
+  deferred: string[];
+  firstSentAt: number;
+  /** How often the mail server took the whole message and did not answer. */
+  lostReplies?: number;
+  /** What the first recipients were sent, and so what the others get. */
+  revision?: number;
+};
 
 export type EmailKey = { accountId: string; id: string };
 export type Claim = EmailKey & { token: string };

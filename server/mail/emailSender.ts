@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
 import type { EmailReply } from '../../src/rules/api/wire';
+import type { ReportSource } from '../../src/rules/report/source';
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
 import { Refusal } from '../errors';
@@ -20,6 +21,7 @@ import {
   type Progress,
 } from './emailRecord';
 import { makeLinks } from './links';
+import { alreadyReached, recordMailed } from './mailedVersions';
 import type { Mailer } from './mailer';
 import { gatherMaterials, type Materials } from './materials';
 
@@ -29,6 +31,8 @@ const POLL_MS = 200;
 const POLLS = (CLAIM_MS + 10_000) / POLL_MS;
 
 type ClaimedEmail = Materials & { claim: Claim; links: MediaLinks; before?: Progress };
+/** What one try has brought about. */
+type Sent = { source: ReportSource; progress: Progress; reached: string[] };
 
 const stillSending = (): Refusal => new Refusal('unavailable', 'This email is still being sent. Try again later.');
 const keyOf = ({ accountId, request }: EmailJob): EmailKey => ({ accountId, id: request.id });
@@ -39,7 +43,8 @@ export class EmailSender {
   /** Work goes on when the phone hangs up, and its repeat waits for the same result. */
   private readonly underWay = new Map<string, Promise<EmailReply>>();
   /** What the mail server took while the database was down. */
-  private readonly unrecorded = new Map<string, Progress>();
+  private readonly unrecorded = new Map<string, Sent>();
+  private readonly stopping = new AbortController();
 
   constructor(
     private readonly context: ServerContext,
@@ -57,13 +62,18 @@ export class EmailSender {
     await Promise.allSettled(this.underWay.values());
   }
 
+  /** Hangs up on the mail server. Phones repeat what is cut off. */
+  abort(): void {
+    this.stopping.abort();
+  }
+
   private async answer(job: EmailJob): Promise<EmailReply> {
-    const progress = this.unrecorded.get(nameOf(job));
-    const { delivery, rejected, deferred } = await (progress ? this.record(job, progress) : this.advance(job));
+    const sent = this.unrecorded.get(nameOf(job));
+    const { delivery, rejected, deferred, unconfirmed } = await (sent ? this.record(job, sent) : this.advance(job));
     if (deferred.length > 0) {
-      throw new Refusal('unavailable', `The mail server has put off ${deferred.join(', ')}. The others have it.`);
+      throw new Refusal('unavailable', `The mail server has not yet taken the message for ${deferred.join(', ')}.`);
     }
-    return { id: job.request.id, delivery, rejected };
+    return { id: job.request.id, delivery, rejected, unconfirmed: unconfirmed?.length ? unconfirmed : undefined };
   }
 
   private async advance(job: EmailJob): Promise<Progress> {
@@ -82,19 +92,41 @@ export class EmailSender {
     const state = await readEmail(locked, keyOf(job));
     if (state.progress?.deferred.length === 0) return state.progress;
     if (state.isClaimed) return undefined;
-    const materials = await gatherMaterials(locked, job.accountId, job.request);
+
+    // A request that names another revision than the last one did is for another message.
+    const revision = job.request.revision ?? state.progress?.revision;
+    const begun = (state.progress?.revision ?? revision) === revision ? state.progress : undefined;
+    const materials = await gatherMaterials(locked, job.accountId, { ...job.request, revision });
+    const before = begun ?? (await this.progressOfOthers(locked, job, materials.source));
+    if (before?.deferred.length === 0) return before;
+
     const claim = await claimEmail(locked, keyOf(job), state);
     const links = await makeLinks(locked, job.baseUrl, job.request.logId, materials.files);
-    return { ...materials, claim, links, before: state.progress };
+    return { ...materials, claim, links, before };
   }
 
-  private async sendClaimed(job: EmailJob, claimed: ClaimedEmail): Promise<Progress> {
+  /** For an email that is to go `once`: how far earlier ones have brought the same content. */
+  private async progressOfOthers(
+    { db, now }: ServerContext,
+    { accountId, request }: EmailJob,
+    { log, isDraft }: ReportSource,
+  ): Promise<Progress | undefined> {
+    const reached = request.once && !isDraft ? await alreadyReached(db, accountId, log, request.recipients) : [];
+    if (reached.length === 0) return undefined;
+    const deferred = request.recipients.filter((address) => !reached.includes(address));
+    return { delivery: this.mailer.delivery, rejected: [], deferred, firstSentAt: now() };
+  }
+
+  private async sendClaimed(job: EmailJob, claimed: ClaimedEmail): Promise<Sent> {
     const renew = (): Promise<boolean> => renewClaim(this.context, claimed.claim);
     const renewals = setInterval(() => void renew().catch((err: unknown) => job.log.warn({ err })), RENEW_MS).unref();
     try {
       const mail = await composeMail(this.context, job, claimed);
       if (!(await renew())) throw stillSending();
-      return await deliver(this.mailer, mail, claimed.before);
+      const sending = { mailer: this.mailer, signal: this.stopping.signal, log: job.log };
+      const { source, before } = claimed;
+      const { progress, reached } = await deliver(sending, mail, before);
+      return { source, reached, progress: { ...progress, revision: source.log.revision } };
     } catch (error) {
       const wasRefused = error instanceof Refusal && error.details.code === 'invalid';
       await (wasRefused ? forgetEmail : releaseClaim)(this.context, claimed.claim);
@@ -104,9 +136,14 @@ export class EmailSender {
     }
   }
 
-  private async record(job: EmailJob, progress: Progress): Promise<Progress> {
-    this.unrecorded.set(nameOf(job), progress);
-    await recordProgress(this.context, keyOf(job), progress);
+  private async record(job: EmailJob, sent: Sent): Promise<Progress> {
+    const { source, progress, reached } = sent;
+    this.unrecorded.set(nameOf(job), sent);
+    await withAccountLock(this.context.db, job.accountId, async (db) => {
+      await recordProgress({ ...this.context, db }, keyOf(job), progress);
+      if (source.isDraft || reached.length === 0) return;
+      await recordMailed(db, job.accountId, { log: source.log, sentAt: this.context.now(), reached });
+    });
     this.unrecorded.delete(nameOf(job));
     return progress;
   }

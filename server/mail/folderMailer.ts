@@ -21,7 +21,7 @@ export function folderMailer(folder: string, from: string): Mailer {
       } finally {
         await rm(unfinished, { force: true });
       }
-      return { rejected: [] };
+      return {};
     },
   };
 }

@@ -1,52 +1,52 @@
 import { createTransport } from 'nodemailer';
 
 import { addressed } from './envelope';
-import type { Mailer, MailOutcome } from './mailer';
+import { MessageRefusedError, ReplyLostError, type Mailer, type MailOutcome, type OutgoingMail } from './mailer';
+import { judgeRecipient, refusesTheMessage, type SmtpReply } from './smtpReplies';
 
-type SmtpFailure = {
-  code?: string;
-  command?: string;
-  response?: string;
-  responseCode?: number;
-  recipient?: string;
-  rejectedErrors?: SmtpFailure[];
-};
+type SmtpResult = SmtpReply & { code?: string; command?: string; recipient?: string; rejectedErrors?: SmtpResult[] };
 
-/** The mail server will never take this message, whoever it is for: too large, say. */
-export class MessageRefusedError extends Error {}
+// The wait for a reply to the message itself stays at nodemailer's 10 minutes, as RFC 5321 asks: giving up sooner
+// makes copies.
+const TIMEOUTS = { connectionTimeout: 20_000, greetingTimeout: 20_000, socketCloseTimeout: 1_000 };
 
-// 530 to 538 are about our sign-in at the mail server, which its operator can mend.
-function isFinal({ responseCode = 0 }: SmtpFailure): boolean {
-  return responseCode >= 500 && Math.floor(responseCode / 10) !== 53;
+function outcomeOf({ rejectedErrors = [] }: SmtpResult, answer?: string): MailOutcome {
+  const refusals = rejectedErrors.map((reply) => ({
+    address: reply.recipient ?? '',
+    verdict: judgeRecipient(reply),
+    answer: reply.response ?? '',
+  }));
+  return { refusals, answer };
 }
 
-function outcomeOf(refusals: readonly SmtpFailure[] = []): MailOutcome {
-  const addressesOf = (some: SmtpFailure[]): string[] => some.flatMap(({ recipient }) => recipient ?? []);
-  return {
-    rejected: addressesOf(refusals.filter(isFinal)),
-    deferred: addressesOf(refusals.filter((refusal) => !isFinal(refusal))),
-  };
+function errorFrom(error: unknown, wasTransmitted: boolean): unknown {
+  const failure = error as SmtpResult;
+  const isTooLarge = failure.command === 'MAIL FROM' && (failure.code === 'EMESSAGE' || failure.responseCode === 552);
+  if (isTooLarge || (failure.command === 'DATA' && refusesTheMessage(failure))) {
+    return new MessageRefusedError(failure.response ?? 'It is too large', { cause: error });
+  }
+  return wasTransmitted && !failure.responseCode ? new ReplyLostError({ cause: error }) : error;
+}
+
+async function transact(url: string, from: string, mail: OutgoingMail, signal?: AbortSignal): Promise<MailOutcome> {
+  const transport = createTransport({ url, ...TIMEOUTS });
+  let wasTransmitted = false;
+  transport.use('stream', ({ message }, done) => {
+    message.processFunc((content) => content.once('end', () => (wasTransmitted = true)));
+    done();
+  });
+  try {
+    const result = (await transport.sendMail({ ...addressed(mail, from), signal })) as SmtpResult;
+    return outcomeOf(result, result.response);
+  } catch (error) {
+    const failure = error as SmtpResult;
+    if (failure.command === 'RCPT TO' && failure.rejectedErrors) return outcomeOf(failure);
+    throw errorFrom(error, wasTransmitted);
+  } finally {
+    transport.close();
+  }
 }
 
 export function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport({ url, connectionTimeout: 20_000, greetingTimeout: 20_000 });
-  return {
-    delivery: 'smtp',
-    async send(mail) {
-      try {
-        return outcomeOf(((await transport.sendMail(addressed(mail, from))) as SmtpFailure).rejectedErrors);
-      } catch (error) {
-        const failure = error as SmtpFailure;
-        if (failure.command === 'RCPT TO' && failure.rejectedErrors?.every(isFinal)) {
-          return outcomeOf(failure.rejectedErrors);
-        }
-        const isTooLarge =
-          failure.command === 'MAIL FROM' && (failure.code === 'EMESSAGE' || failure.responseCode === 552);
-        if (isTooLarge || (failure.command === 'DATA' && isFinal(failure))) {
-          throw new MessageRefusedError(failure.response ?? 'It is too large', { cause: error });
-        }
-        throw error;
-      }
-    },
-  };
+  return { delivery: 'smtp', send: (mail, signal) => transact(url, from, mail, signal) };
 }

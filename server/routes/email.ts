@@ -10,13 +10,22 @@ import { publicUrl } from '../http/publicUrl';
 import { EmailSender } from '../mail/emailSender';
 import type { Mailer } from '../mail/mailer';
 
-/** A message that goes out after the database has closed is sent again later, so shutdown waits this long for it. */
+/** A message that is cut off may be sent twice, so shutdown waits this long for it. */
 const CLOSING_MS = 10_000;
+/** For those that it then cuts off to record how far they came. */
+const RECORDING_MS = 2_000;
+
+async function stop(sender: EmailSender): Promise<void> {
+  const idleWithin = (ms: number): Promise<void> => Promise.race([sender.idle(), pause(ms, undefined, { ref: false })]);
+  await idleWithin(CLOSING_MS);
+  sender.abort();
+  await idleWithin(RECORDING_MS);
+}
 
 export function emailRoutes(mailer: Mailer): (app: FastifyInstance, context: ServerContext) => void {
   return (app, context) => {
     const sender = new EmailSender(context, mailer);
-    app.addHook('onClose', () => Promise.race([sender.idle(), pause(CLOSING_MS, undefined, { ref: false })]));
+    app.addHook('onClose', () => stop(sender));
 
     app.post('/email', async ({ accountId, body, log }) => {
       const request = parseInput(emailRequestSchema, body);

@@ -9,7 +9,7 @@ import { logsReplacedBy } from './replacedLogs';
 import { conflictRefusal, isKnownTo, lineageIn, recordChange } from './storedLogs';
 
 /** The tables whose rows go with their log. */
-const PARTS_OF_A_LOG = ['revisions', 'media_uses', 'links'] as const;
+const PARTS_OF_A_LOG = ['revisions', 'media_uses', 'links', 'mailed_versions'] as const;
 
 /** Gives the files that no other log needs. */
 async function eraseLog(db: Database, accountId: string, logId: string, terms: WriteTerms = {}): Promise<StoredFile[]> {
