@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
 
-import { accountAdd, accountRemove, accountReset } from './commands/account';
+import { accountAdd, accountList, accountRemove, accountReset } from './commands/account';
 import { backup } from './commands/backup';
 import { serve } from './commands/serve';
 import { tryIt } from './commands/tryIt';
@@ -14,20 +14,22 @@ const USAGE = `Usage: mining-daily-log [COMMAND]
 
   (no command)          Serve, and make a first account if there is none
   serve                 Serve the API and the web app
+  account list          List the accounts, with their logs and media
   account add EMAIL     Make an account; the password is read from standard input
   account reset EMAIL   Set a new password, and end the account's sessions
-  account remove EMAIL  Remove an account, with its logs and media
+  account remove EMAIL  Remove an account, with its logs and media; a terminal asks first
   backup DIR            Copy the database and media into a new folder
 
 Settings come from the environment: HOST, PORT, DATA_DIR, DATABASE_URL, SMTP_URL,
 MAIL_FROM, PUBLIC_URL, LOG_LEVEL and WEB_DIR.`;
 
-/** The commands that take one argument, do their work and say how it went. */
+/** The commands that do their work and say how it went. `_` stands for an argument. */
 const TASKS = new Map<string, (context: ServerContext, argument: string) => Promise<string>>([
-  ['account add', accountAdd],
-  ['account reset', accountReset],
-  ['account remove', accountRemove],
-  ['backup', backup],
+  ['account list', accountList],
+  ['account add _', accountAdd],
+  ['account reset _', accountReset],
+  ['account remove _', accountRemove],
+  ['backup _', backup],
 ]);
 
 /** Checked before the database is opened, which would make an empty one and back that up. */
@@ -42,7 +44,7 @@ async function run(words: string[]): Promise<void> {
   if (words.length === 0) return tryIt({ ...settings, logLevel: settings.logLevel ?? 'error' });
   if (words.join(' ') === 'serve') return void (await serve({ ...settings, logLevel: settings.logLevel ?? 'info' }));
 
-  const task = TASKS.get(words.slice(0, -1).join(' '));
+  const task = TASKS.get([...words.slice(0, -1), '_'].join(' ')) ?? TASKS.get(words.join(' '));
   const argument = words.at(-1);
   if (!task || !argument) throw new OperatorError(USAGE);
   if (task === backup) checkCanBackUp(settings);

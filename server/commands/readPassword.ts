@@ -1,9 +1,8 @@
 import { createInterface } from 'node:readline';
 import { Writable } from 'node:stream';
 
+import { newPasswordSchema } from '../../src/rules/account/password';
 import { OperatorError } from '../errors';
-
-const SHORTEST_PASSWORD = 8;
 
 /** The first line of standard input. On a terminal it asks twice, and shows nothing of what is typed. */
 export async function readPassword(): Promise<string> {
@@ -22,9 +21,8 @@ export async function readPassword(): Promise<string> {
 
   try {
     const password = await ask('Password: ');
-    if (password.length < SHORTEST_PASSWORD) {
-      throw new OperatorError(`The password must have at least ${SHORTEST_PASSWORD} characters.`);
-    }
+    const { error } = newPasswordSchema.safeParse(password);
+    if (error) throw new OperatorError(error.issues[0]?.message);
     if (terminal && (await ask('Once more: ')) !== password) throw new OperatorError('The two passwords differ.');
     return password;
   } finally {

@@ -1,6 +1,7 @@
 import { CompiledQuery, Kysely } from 'kysely';
 
 import { Refusal } from '../errors';
+import { isLocked } from './patientSqlite';
 import type { Database, Tables } from './tables';
 
 type Write = {
@@ -50,7 +51,7 @@ export class SharedCommitDatabase extends Kysely<Tables> {
       for (const answer of answers) answer();
     } catch (error) {
       // One write's failure must not become another's: each gets a try of its own.
-      if (writes.length === 1) writes[0]?.reject(error);
+      if (writes.length === 1 || isLocked(error)) for (const write of writes) write.reject(error);
       else for (const write of writes) await this.commit([write]);
     }
   }

@@ -2,6 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { SqliteDialect, type SqliteStatement } from 'kysely';
 import { join } from 'node:path';
 
+import { PatientSqliteDriver } from './patientSqlite';
 import { SharedCommitDatabase } from './sharedCommits';
 import type { Database } from './tables';
 
@@ -16,6 +17,7 @@ export function connectSqlite(path: string): Database {
   connection.pragma('synchronous = FULL');
   // macOS flushes the drive's own cache only when asked this way.
   connection.pragma('fullfsync = ON');
+  connection.pragma('busy_timeout = 0');
 
   const statements = new Map<string, SqliteStatement>();
   function prepare(text: string): SqliteStatement {
@@ -28,7 +30,7 @@ export function connectSqlite(path: string): Database {
     return statement;
   }
 
-  return new SharedCommitDatabase({
-    dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }),
-  });
+  const config = { database: { prepare, close: () => connection.close() } };
+  const createDriver = (): PatientSqliteDriver => new PatientSqliteDriver(config, () => connection.inTransaction);
+  return new SharedCommitDatabase({ dialect: Object.assign(new SqliteDialect(config), { createDriver }) });
 }

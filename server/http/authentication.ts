@@ -21,7 +21,7 @@ export function bearerToken(request: FastifyRequest): string {
 export function requireSignIn(scope: FastifyInstance, context: ServerContext): void {
   scope.decorateRequest('accountId', '');
   scope.addHook('onRequest', async (request) => {
-    const accountId = await resumeSession(context, bearerToken(request));
+    const accountId = await resumeSession(context, bearerToken(request), (err) => request.log.warn({ err }));
     if (!accountId) throw new Refusal('unauthorized', 'Your session has ended. Sign in again.');
     request.accountId = accountId;
   });

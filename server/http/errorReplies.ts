@@ -1,10 +1,10 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Socket } from 'node:net';
+import { finished } from 'node:stream';
 
 import { ERROR_STATUSES } from '../../src/rules/api/wire';
-import { codeOf, Refusal } from '../errors';
+import { codeOf, isDiskFull, Refusal } from '../errors';
 
-const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
 /** What a request for part of a file, or for one that has changed, may be told. */
 const FILE_STATUSES = [412, 416];
 
@@ -16,7 +16,7 @@ function refusalOf(error: unknown): Refusal {
   const code = codeOf(error) ?? '';
   if (code === 'FST_ERR_CTP_BODY_TOO_LARGE') return new Refusal('too_large', 'The request is too large.');
   if (code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') return new Refusal('invalid', 'Content-Type is not valid.');
-  const problem = DISK_FULL_CODES.includes(code) ? "The server's disk is full." : 'The server could not do this now.';
+  const problem = isDiskFull(error) ? "The server's disk is full." : 'The server could not do this now.';
   return new Refusal('unavailable', `${problem} Try again later.`, { cause: error });
 }
 
@@ -35,10 +35,12 @@ export function sendError(error: unknown, request: FastifyRequest, reply: Fastif
     request.log[request.raw.socket?.destroyed ? 'warn' : 'error']({ err: cause ?? refusal });
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   if (isAboutFile) reply.headers(headers);
-  reply
-    .code(isAboutFile ? status : ERROR_STATUSES[details.code])
-    .type('application/json')
-    .send({ error: details });
+  reply.code(isAboutFile ? status : ERROR_STATUSES[details.code]).type('application/json');
+
+  // Given an early answer, a proxy cuts a slow upload off, and the phone never reads why.
+  const send = (): void => void reply.send({ error: details });
+  if (request.raw.complete === false && details.code !== 'too_large') finished(request.raw, send);
+  else send();
 }
 
 /** Answers what Node could not read as HTTP, which includes a request that was cut short. */

@@ -10,6 +10,7 @@ import { compressReplies } from '../http/compression';
 import { parseInput } from '../http/parseInput';
 import { changesSince } from '../services/changeFeed';
 import { deleteLog } from '../services/deleteLog';
+import { withRoomToDelete } from '../services/diskSpace';
 import { readLog } from '../services/storedLogs';
 import { writeLog } from '../services/writeLog';
 
@@ -40,7 +41,8 @@ export async function logRoutes(app: FastifyInstance, context: ServerContext): P
 
   app.delete('/logs/:id', async ({ accountId, params, query }): Promise<DeleteReply> => {
     const { id } = parseInput(addressSchema, params);
-    await deleteLog(context, accountId, id, parseInput(deleteQuerySchema, query));
+    const terms = parseInput(deleteQuerySchema, query);
+    await withRoomToDelete(context.settings.dataDir, () => deleteLog(context, accountId, id, terms));
     return { id, deleted: true };
   });
 }

@@ -10,11 +10,13 @@ import { sendMedia } from '../http/sendMedia';
 import { checkLogsNaming, confirmFiles } from '../services/lostFiles';
 import { findMedia, receiveMedia } from '../services/media';
 import { isWhole } from '../services/mediaFiles';
+import { checkUploadLimit } from '../services/uploadLimit';
 
 export async function mediaRoutes(app: FastifyInstance, context: ServerContext): Promise<void> {
   await app.register(multipart);
 
   app.post('/media', async (request) => {
+    await checkUploadLimit(context.db, request.accountId);
     const received = await receiveMedia(context, request.accountId, await readUpload(request));
     await checkLogsNaming(context, request.accountId, received.attachmentId);
     return received;

@@ -17,14 +17,20 @@ export async function openSession({ db, now }: ServerContext, accountId: string)
 }
 
 /** The id of the token's account, if its session is live. Use extends a session, with at most one write a day. */
-export async function resumeSession({ db, now }: ServerContext, token: string): Promise<string | undefined> {
+export async function resumeSession(
+  { db, now }: ServerContext,
+  token: string,
+  warn: (problem: unknown) => void,
+): Promise<string | undefined> {
   const tokenHash = digestOf(token);
   const session = await db.selectFrom('sessions').selectAll().where('token_hash', '=', tokenHash).executeTakeFirst();
   if (!session || session.expires_at <= now()) return undefined;
 
   const renewed = now() + SESSION_MS;
   if (renewed - session.expires_at > millisecondsInDay) {
-    await db.updateTable('sessions').set({ expires_at: renewed }).where('token_hash', '=', tokenHash).execute();
+    const renewal = db.updateTable('sessions').set({ expires_at: renewed }).where('token_hash', '=', tokenHash);
+    // A database that cannot be written can still be read, and the next request tries again.
+    await renewal.execute().catch(warn);
   }
   return session.account_id;
 }

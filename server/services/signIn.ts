@@ -1,16 +1,17 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import type { PasswordChange } from '../../src/rules/account/password';
 import type { SignInReply } from '../../src/rules/api/wire';
-import { oneAtATime } from '../../src/utils/oneAtATime';
+import { oneAtATime, type TaskLine } from '../../src/utils/oneAtATime';
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
 import { Refusal } from '../errors';
-import { findAccount, tidyEmail } from './accounts';
-import { passwordMatches } from './passwords';
+import { findAccount, setPassword, tidyEmail } from './accounts';
+import { hashPassword, passwordMatches } from './passwords';
 import { resetAllowance, spendAllowance, type RateLimit } from './rateLimit';
 import { digestOf } from './secrets';
 import { openSession } from './sessions';
-import { userOf } from './users';
+import { readUser, userOf } from './users';
 
 export const SIGN_IN_LIMIT: RateLimit = {
   name: 'sign-in',
@@ -39,8 +40,28 @@ async function attempt(context: ServerContext, email: string, password: string):
 // line: each attempt counts as wrong until it proves right, and many right ones at once must not be a lock-out.
 const [evenLine, oddLine] = [oneAtATime(), oneAtATime()];
 
+const lineFor = (email: string): TaskLine => (digestOf(email).charCodeAt(0) % 2 === 0 ? evenLine : oddLine);
+
 export function signIn(context: ServerContext, typedEmail: string, password: string): Promise<SignInReply> {
   const email = tidyEmail(typedEmail);
-  const line = digestOf(email).charCodeAt(0) % 2 === 0 ? evenLine : oddLine;
-  return line(() => attempt(context, email, password));
+  return lineFor(email)(() => attempt(context, email, password));
+}
+
+/** Ends every session but this one. Wrong passwords count as they do at sign-in. */
+export async function changePassword(
+  context: ServerContext,
+  { accountId, token }: { accountId: string; token: string },
+  { currentPassword, newPassword }: PasswordChange,
+): Promise<void> {
+  const { email } = await readUser(context.db, accountId);
+  return lineFor(email)(async () => {
+    await spendAllowance(context, SIGN_IN_LIMIT, email);
+    const hash = (await findAccount(context, email))?.password_hash;
+    // The new one already holds when this is a repeat.
+    if (!(await passwordMatches(currentPassword, hash)) && !(await passwordMatches(newPassword, hash))) {
+      throw new Refusal('invalid', 'The current password is wrong.');
+    }
+    await setPassword(context, accountId, await hashPassword(newPassword), token);
+    await resetAllowance(context, SIGN_IN_LIMIT, email);
+  });
 }

@@ -1,3 +1,4 @@
+import { withoutShorterSubscription } from '../../src/rules/account/entitlement';
 import type { User, UserChanges } from '../../src/rules/account/user';
 import { withAccountLock } from '../db/accountLock';
 import type { AccountRow, Database } from '../db/tables';
@@ -21,7 +22,8 @@ export async function readUser(db: Database, accountId: string): Promise<User> {
 
 export function changeUser(db: Database, accountId: string, changes: UserChanges): Promise<User> {
   return withAccountLock(db, accountId, async (transaction) => {
-    const { id, email, ...profile } = { ...(await readUser(transaction, accountId)), ...changes };
+    const before = await readUser(transaction, accountId);
+    const { id, email, ...profile } = { ...before, ...withoutShorterSubscription(before, changes) };
     await transaction
       .updateTable('accounts')
       .set({ profile: JSON.stringify(profile) })

@@ -3,7 +3,7 @@ import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
 
-import { CLI, runCommand } from '../support/serverProcess';
+import { CLI, runCommand, startProgram } from '../support/serverProcess';
 import { uploadForm } from '../support/testServer';
 import {
   fileLogWithPhoto,
@@ -121,4 +121,24 @@ test('a start that cannot work stops with a message that names the setting', asy
 
 test('an unknown command shows the usage', async () => {
   expect(await runCommand(['account', 'add'], (await storageForTest()).env)).toMatchObject(failure('Usage:'));
+});
+
+test('account list gives each account with its logs and media', async () => {
+  const { server } = await setUp();
+  await fileLogWithPhoto(await server.addAccount('sam@mine.example'));
+  const { stdout } = await runCommand(['account', 'list'], server.storage.env);
+  expect(stdout).toContain('sam@mine.example\t1 log and 1 KB of media\n');
+  expect(stdout).toContain('\t0 logs and 0 KB of media\n');
+});
+
+test.each([
+  ['no\n', 1, '200'],
+  ['yes\n', 0, '401 unauthorized'],
+])('on a terminal, account remove says what will go, and is answered %j', async (answer, status, afterwards) => {
+  const { server, ana } = await setUp();
+  await fileLogWithPhoto(ana);
+  const asTerminal = ['--import', 'data:text/javascript,process.stdin.isTTY=true'];
+  const { ended } = startProgram([...asTerminal, CLI, 'account', 'remove', ana.email], server.storage.env, answer);
+  expect(await ended).toMatchObject({ status, stderr: expect.stringContaining('with its 1 log and 1 KB of media') });
+  expect(outcome(await ana.call('GET', '/me'))).toBe(afterwards);
 });

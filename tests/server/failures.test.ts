@@ -28,6 +28,7 @@ test.each([
   ['an id that is none', 'DELETE', '/logs/a%00b', undefined, {}, '422 invalid'],
   ['bad JSON', 'PUT', logAddress, '{"id":', JSON_TYPE, '422 invalid'],
   ['JSON that is no log', 'PUT', logAddress, 'null', JSON_TYPE, '422 invalid'],
+  ['JSON nested 20,000 deep', 'PUT', logAddress, '['.repeat(20_000) + ']'.repeat(20_000), JSON_TYPE, '422 invalid'],
   ['no body', 'PUT', logAddress, undefined, {}, '422 invalid'],
   ['another type of body', 'PATCH', '/me', 'a=1', { 'content-type': 'text/plain' }, '422 invalid'],
   ['a garbled type', 'PATCH', '/me', '{}', { 'content-type': ';;' }, '422 invalid'],

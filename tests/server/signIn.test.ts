@@ -4,7 +4,7 @@ import { createAccount } from '../../server/services/accounts';
 import { hashPassword } from '../../server/services/passwords';
 import { signInReplySchema } from '../../src/rules/api/wire';
 import { callsOf } from '../support/testServer';
-import { DAY, outcome, setUp } from './support';
+import { DAY, outcome, setUp, signInAt } from './support';
 
 const signIn = (server, email, password) =>
   server.app.inject({ method: 'POST', url: '/auth/login', payload: { email, password } });
@@ -97,4 +97,36 @@ test('PATCH /me changes only the fields sent, never id or email, and loses none 
     '422 invalid',
     'defaultRecipients[0]: "office" is not an email address',
   ]);
+});
+
+test('changing the password ends the other sessions, keeps this one, and can be repeated', async () => {
+  const { server, ana } = await setUp();
+  const url = await server.listen();
+  const { token } = await (await signInAt(url, ana.email, ana.password)).json();
+  const otherPhone = async () => outcome(await ana.call('GET', '/me', undefined, { authorization: `Bearer ${token}` }));
+  const change = async (currentPassword, newPassword) =>
+    outcome(await ana.call('POST', '/auth/password', { currentPassword, newPassword }));
+
+  expect([await change('a wrong guess', 'a new phrase'), await change(ana.password, 'short')]).toEqual([
+    '422 invalid',
+    '422 invalid',
+  ]);
+  expect(await otherPhone()).toBe('200');
+
+  expect([await change(ana.password, 'a new phrase'), await change(ana.password, 'a new phrase')]).toEqual([
+    '200',
+    '200',
+  ]);
+  expect([await otherPhone(), outcome(await ana.call('GET', '/me'))]).toEqual(['401 unauthorized', '200']);
+  expect((await signInAt(url, ana.email, ana.password)).status).toBe(401);
+  expect((await signInAt(url, ana.email, 'a new phrase')).status).toBe(200);
+});
+
+test('a shorter subscription, bought on a phone that was out of date, does not replace a longer one', async () => {
+  const { ana } = await setUp();
+  const yearly = { subscription: 'yearly', subscriptionExpiresAt: '2028-01-06T00:00:00.000Z' };
+  const monthly = { subscription: 'monthly', subscriptionExpiresAt: '2027-02-06T00:00:00.000Z' };
+  await ana.call('PATCH', '/me', yearly);
+  const user = (await ana.call('PATCH', '/me', { ...monthly, companyName: 'Ridge' })).json();
+  expect(user).toMatchObject({ ...yearly, companyName: 'Ridge' });
 });

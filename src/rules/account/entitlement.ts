@@ -23,3 +23,13 @@ export function isSubscribed({ subscription, subscriptionExpiresAt }: Entitlemen
 export function maySubmit(entitlement: Entitlement, usedThisMonth: number, now: number): boolean {
   return usedThisMonth < FREE_SUBMISSIONS || isSubscribed(entitlement, now);
 }
+
+/** A phone that has not heard of another's purchase must not cut it short with its own. */
+export function withoutShorterSubscription<Changes extends Partial<Entitlement>>(
+  current: Entitlement,
+  changes: Changes,
+): Changes {
+  const { subscription, subscriptionExpiresAt } = current;
+  const isShorter = (changes.subscription ?? 'none') !== 'none' && paidUntil(changes) < paidUntil(current);
+  return isShorter ? { ...changes, subscription, subscriptionExpiresAt } : changes;
+}
