@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +9,7 @@ import { PAGE_CONTENT } from './column';
 import { Footer } from './Footer';
 import { FormScroll } from './FormScroll';
 import { HeaderBand, type HeaderBandProps } from './HeaderBand';
+import { Toaster } from './overlay/Toaster';
 
 export type PageProps = HeaderBandProps & {
   children: ReactNode;
@@ -24,6 +26,7 @@ export type PageProps = HeaderBandProps & {
 export function Page({ children, pinned, footer, list, aboveTabs, scrollRef, ...header }: PageProps): ReactElement {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
+  const isScreen = useContext(NavigationContext) !== undefined;
   return (
     <AboveKeyboard style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
       <HeaderBand {...header} />
@@ -37,9 +40,15 @@ export function Page({ children, pinned, footer, list, aboveTabs, scrollRef, ...
           </FormScroll>
         )}
       </View>
+      {isScreen && <ScreenToaster />}
       <Footer aboveTabs={aboveTabs}>{footer}</Footer>
     </AboveKeyboard>
   );
+}
+
+/** Screens further down the stack, and other tabs, stay mounted. */
+function ScreenToaster(): ReactElement | null {
+  return useIsFocused() ? <Toaster level="page" /> : null;
 }
 
 const useStyles = themed(({ page }) => ({

@@ -9,7 +9,8 @@ import { countsAsTap } from './doubleTaps';
 import { Footer } from './Footer';
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
-import { Overlays } from './overlay/Overlays';
+import { Questions } from './overlay/Overlays';
+import { Toaster } from './overlay/Toaster';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -56,6 +57,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Props): React
           onPress={(event) => countsAsTap(event) && onClose()}
           style={StyleSheet.absoluteFill}
         />
+        <Toaster level="sheet" />
         <Animated.View style={[COLUMN, styles.sheet, { transform: [{ translateY: drop }] }]}>
           <Row style={styles.head}>
             <View style={styles.titles}>
@@ -74,7 +76,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Props): React
           <Footer>{footer}</Footer>
         </Animated.View>
       </AboveKeyboard>
-      <Overlays />
+      <Questions level="sheet" />
     </Modal>
   );
 }

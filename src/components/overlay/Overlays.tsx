@@ -1,28 +1,25 @@
-import { useEffect, useId, type ReactElement } from 'react';
-import { create } from 'zustand';
+import type { ReactElement } from 'react';
 
 import { Dialog } from './Dialog';
 import { useDialogs } from './dialogs';
 import { Toaster } from './Toaster';
+import { createTopmost, type Level } from './topmost';
 
-const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
+const useIsTopmost = createTopmost();
 
-/** Goes last in the app and in every modal. Only the newest one draws, so dialogs and toasts are always on top. */
-export function Overlays(): ReactElement | null {
-  const id = useId();
-  const isTopmost = useLayers(({ ids }) => ids[ids.length - 1] === id);
-  const dialog = useDialogs(({ open }) => open[0]);
-
-  useEffect(() => {
-    useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
-
-  if (!isTopmost) return null;
+/** Goes last in the app. */
+export function Overlays(): ReactElement {
   return (
     <>
-      <Toaster />
-      {dialog && <Dialog {...dialog} />}
+      <Toaster level="app" />
+      <Questions level="app" />
     </>
   );
+}
+
+/** Goes last in every modal too, so that a question is always on top. */
+export function Questions({ level }: { level: Level }): ReactElement | null {
+  const isTopmost = useIsTopmost(level);
+  const dialog = useDialogs(({ open }) => open[0]);
+  return isTopmost && dialog ? <Dialog {...dialog} /> : null;
 }

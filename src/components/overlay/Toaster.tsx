@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -8,20 +8,25 @@ import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { hideToast, useToast, type ToastContent } from './toasts';
+import { createTopmost, type Level } from './topmost';
 
 const ICONS = { success: 'checkmark-circle', danger: 'alert-circle', info: 'information-circle' } as const;
 const GLANCE_MS = 3000;
 const READING_MS = 8000;
-// Clears a footer and the tab bar, so that the main action is never covered.
-const ABOVE_FOOTER = 148;
+const SLIDE = { type: 'timing', duration: 200 } as const;
 
-function ToastBar({ message, tone = 'success', action }: ToastContent): ReactElement {
+function ToastBar({
+  message,
+  tone = 'success',
+  action,
+  onLayout,
+}: ToastContent & Pick<ViewProps, 'onLayout'>): ReactElement {
   const styles = useStyles();
   return (
-    <View pointerEvents="box-none" style={[styles.bar, tone === 'danger' && styles.alarm]}>
-      <View role="status" pointerEvents="none" style={styles.words}>
+    <View onLayout={onLayout} style={[styles.bar, tone === 'danger' && styles.alarm]}>
+      <View role="status" style={styles.words}>
         <Icon name={ICONS[tone]} color={CONSTANT_INKS.stripText} />
-        <Text variant="strong" style={styles.message}>
+        <Text variant="strong" maxFontSizeMultiplier={1.4} style={styles.message}>
           {message}
         </Text>
       </View>
@@ -33,7 +38,7 @@ function ToastBar({ message, tone = 'success', action }: ToastContent): ReactEle
             action.onPress();
           }}
         >
-          <Text variant="heading" style={styles.actionText}>
+          <Text variant="heading" maxFontSizeMultiplier={1.4} style={styles.actionText}>
             {action.label}
           </Text>
         </Tappable>
@@ -42,32 +47,55 @@ function ToastBar({ message, tone = 'success', action }: ToastContent): ReactEle
   );
 }
 
-const CONFIG: ToastConfig = {
-  bar: ({ isVisible, props }: ToastConfigParams<ToastContent>) => (isVisible ? <ToastBar {...props} /> : null),
-};
+const useIsTopmost = createTopmost();
 
-export function Toaster(): ReactElement {
+/** Toasts get room of their own in the layout, so that they never cover a control or a field. */
+export function Toaster({ level }: { level: Level }): ReactElement | null {
+  const isTopmost = useIsTopmost(level);
   const toast = useToast((state) => state.current);
+  return isTopmost && toast ? <ToastRoom toast={toast} level={level} /> : null;
+}
+
+function ToastRoom({ toast, level }: { toast: ToastContent; level: Level }): ReactElement {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const [height, setHeight] = useState(TARGET);
+  const config = useMemo(
+    (): ToastConfig => ({
+      bar: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
+        isVisible ? <ToastBar {...props} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} /> : null,
+    }),
+    [],
+  );
   useEffect(() => {
-    if (!toast) return Toast.hide();
     Toast.show({ type: 'bar', props: toast });
     const timer = setTimeout(hideToast, toast.action || toast.tone === 'danger' ? READING_MS : GLANCE_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   return (
-    <Toast
-      config={CONFIG}
-      position="bottom"
-      bottomOffset={bottom + ABOVE_FOOTER}
-      keyboardOffset={0}
-      autoHide={false}
-      swipeable={false}
-    />
+    <View
+      pointerEvents="box-none"
+      style={[
+        styles.room,
+        level === 'app' && styles.beneathApp,
+        { height: height + 2 * SPACE.sm + (level === 'app' ? bottom : 0) },
+      ]}
+    >
+      <Toast
+        config={config}
+        position="top"
+        topOffset={SPACE.sm}
+        autoHide={false}
+        swipeable={false}
+        animationConfig={SLIDE}
+      />
+    </View>
   );
 }
 
 const useStyles = themed(({ band, outline }) => ({
+  room: { overflow: 'hidden' },
+  beneathApp: { backgroundColor: band },
   bar: {
     alignItems: 'center',
     backgroundColor: band,

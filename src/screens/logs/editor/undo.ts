@@ -11,7 +11,7 @@ export function offerUndo({ edit }: Editor, message: string, undo: Undo): void {
   showToast(message, { tone: 'info', action: { label: 'Undo', onPress: () => edit(undo) } });
 }
 
-/** Removals in a row share one Undo, since a double tap also removes the row that moved up under the finger. */
+/** Removals in a row share one Undo, so that the second does not put the first out of reach. */
 export function offerUndoOfRemoval(editor: Editor, name: string, undo: Undo): void {
   const shown = useToast.getState().current;
   const removals = [undo, ...((shown && removalsOf.get(shown)) ?? [])];
