@@ -26,9 +26,9 @@ test('a week of shifts: days, a second shift, a night filed at 06:00, and a corr
   const phone = await newPhone({ time: '2027-01-04T15:00Z' });
   const page = await seedPhone(phone, account.user.id, { employees: manyEmployees(4) });
 
-  async function startFromLastShiftAt(time) {
+  async function startFromLastShiftAt(time, shift?) {
     await page.clock.setSystemTime(time);
-    await newLog(page);
+    await newLog(page, { shift });
     await button(page, 'Start from last shift').click();
     await button(page, 'Undo').waitFor();
   }
@@ -52,6 +52,7 @@ test('a week of shifts: days, a second shift, a night filed at 06:00, and a corr
 
   // The day is filed, so this is the night, and the day's times would be wrong for it.
   await startFromLastShiftAt('2027-01-05T22:30Z');
+  await words(page, 'This is now the Night shift').waitFor();
   expect(await choice(page, 'Night').isChecked()).toBe(true);
   await tab(page, 'Crew').click();
   await textOf(group(page, 'Ana Ruiz')).toContain('No times yet');
@@ -64,7 +65,7 @@ test('a week of shifts: days, a second shift, a night filed at 06:00, and a corr
   await submitLog(page);
 
   // The question is missed on the first screen, and caught on the Submit sheet.
-  await startFromLastShiftAt('2027-01-07T06:00Z');
+  await startFromLastShiftAt('2027-01-07T06:00Z', 'Night');
   await words(page, 'Started yesterday?').waitFor();
   await enterCopper('55');
   const sheet = await openSubmitSheet(page);
@@ -86,8 +87,8 @@ test('a week of shifts: days, a second shift, a night filed at 06:00, and a corr
   expect(lines.sort()).toEqual([
     '2027-01-04 day r1 4 06:00 400 90 Only about Monday',
     '2027-01-05 day r1 3 06:00 410',
-    '2027-01-05 night r1 3 22:00 300',
-    '2027-01-06 day r1 3 06:00 420',
-    '2027-01-06 night r2 3 22:00 505',
+    '2027-01-05 night r1 4 22:00 300',
+    '2027-01-06 day r1 4 06:00 420',
+    '2027-01-06 night r2 4 22:00 505',
   ]);
 });

@@ -162,9 +162,11 @@ export async function openSubmitSheet(page: Page) {
   return dialog(page, 'Submit this log');
 }
 
-/** Both taps. It ends on the Logs list, or on Plans when the month's submissions are used up. */
+/** Both taps, standing by the date if the clock says that the shift has not begun. It ends on the Logs list, or on Plans when the month's submissions are used up. */
 export async function submitLog(page: Page) {
   const sheet = await openSubmitSheet(page);
+  await sheet.waitFor();
+  if ((await words(sheet, /has not begun/).count()) > 0) await button(sheet, /^(No, today|Keep this date)$/).click();
   await button(sheet, 'Submit').click();
   await standing(page).waitFor({ state: 'hidden' });
 }

@@ -70,6 +70,7 @@ test("the system's calendar sets the local day, and dismissing it changes nothin
 
 test('a log is written, its numbers on the decimal pad, and submitted', async () => {
   await library.act(() => account.roster.save({ name: 'Ana Ruiz', active: true }));
+  await app.tap('Day before');
   await app.tap('Crew', 'tab');
   await app.tap('Add from roster');
   await app.tap('Ana Ruiz', 'checkbox');

@@ -8,27 +8,41 @@ const [ana, kofi, mei] = ['Ana', 'Kofi', 'Mei'].map((name) => employee(name));
 const noPlan = [];
 const lines = (crew) => crew.map((row) => `${row.name} ${row.start}-${row.end}/${row.breakMinutes}`);
 
-test('new rows take their times from the schedule, else from the row above', () => {
+test('new rows take their times from the schedule, else from most of the crew', () => {
   const planned = [{ employeeId: mei.id, start: '08:00', end: '16:00' }];
-  expect(lines(addCrew([crewRow(ana)], [kofi, mei], planned, newId))).toEqual([
+  expect(lines(addCrew(form({ crew: [crewRow(ana)] }), [mei, kofi], planned, newId))).toEqual([
     'Ana 06:00-14:30/30',
-    'Kofi 06:00-14:30/30',
     'Mei 08:00-16:00/30',
+    'Kofi 06:00-14:30/30',
   ]);
+});
+
+test("someone added below a late row gets the crew's times", () => {
+  const crew = [crewRow(ana), crewRow(kofi), crewRow(employee('Late'), '09:15')];
+  expect(lines(addCrew(form({ crew }), [mei], noPlan, newId)).at(-1)).toBe('Mei 06:00-14:30/30');
+});
+
+test.each([
+  ['day', '22:00', '06:00', undefined, '06:00-14:30'],
+  ['night', '07:00', '15:00', undefined, '06:00-14:30'],
+  ['day', '07:00', '15:00', 'South Pit', '06:00-14:30'],
+  ['day', '07:00', '15:00', 'north decline', '07:00-15:00'],
+  ['night', '18:00', '06:00', undefined, '18:00-06:00'],
+  ['day', '14:00', '22:00', undefined, '14:00-22:00'],
+  ['other', '22:00', '06:00', undefined, '22:00-06:00'],
+])('on a %s log, someone planned for %s to %s at %s gets %s', (shift, start, end, site, times) => {
+  const planned = [{ employeeId: mei.id, start, end, site }];
+  expect(lines(addCrew(form({ shift, crew: [crewRow(ana)] }), [mei], planned, newId))[1]).toBe(`Mei ${times}/30`);
 });
 
 test('with neither, no times are made up', () => {
-  expect(lines(addCrew([], [ana], noPlan, newId))).toEqual(['Ana -/']);
+  expect(lines(addCrew(form(), [ana], noPlan, newId))).toEqual(['Ana -/']);
 });
 
 test("a second row goes empty beneath the person's first, and is not copied by the next person", () => {
-  expect(lines(addCrew([crewRow(kofi), crewRow(ana, '07:00')], [kofi, ana, mei], noPlan, newId))).toEqual([
-    'Kofi 06:00-14:30/30',
-    'Kofi -/',
-    'Ana 07:00-14:30/30',
-    'Ana -/',
-    'Mei 07:00-14:30/30',
-  ]);
+  expect(
+    lines(addCrew(form({ crew: [crewRow(kofi), crewRow(ana, '07:00')] }), [kofi, ana, mei], noPlan, newId)),
+  ).toEqual(['Kofi 06:00-14:30/30', 'Kofi -/', 'Ana 07:00-14:30/30', 'Ana -/', 'Mei 06:00-14:30/30']);
 });
 
 test('setting times for all leaves split shifts alone', () => {

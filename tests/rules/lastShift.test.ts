@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { findPrecedent, startFrom, undoStart, likelyStartDay } from '../../src/rules/form/lastShift';
+import { submittedContent } from '../../src/rules/form/formReview';
+import { findPrecedent, startFrom, undoStart } from '../../src/rules/form/lastShift';
 import { crewRow, employee, form, issueRow, mineralRow, newId } from './support';
 
 describe('which shift is the last', () => {
@@ -12,21 +13,53 @@ describe('which shift is the last', () => {
   test.each([
     ['a day supervisor', '04 day North, 05 day North', '06 day', '05 day North', 'day'],
     ['a night supervisor, next morning', '03 night North, 04 night North', '06 day', '04 night North', 'night'],
-    ['one who has just moved to nights', '03 day North, 04 night North', '06 day', '04 night North', 'night'],
+    ['one who covered a night', '03 day North, 04 night North', '06 day', '03 day North', 'day'],
+    [
+      'one who covered a night between days',
+      '04 day North, 04 night North, 05 day North',
+      '06 day',
+      '05 day North',
+      'day',
+    ],
+    [
+      'one who has moved to nights',
+      '02 day North, 03 night North, 04 night North',
+      '06 day',
+      '04 night North',
+      'night',
+    ],
     ['the second shift of one day', '05 night North, 06 day North', '06 day', '05 night North', 'night'],
     ['the first night ever', '06 day North', '06 day', '06 day North', 'night'],
     ['every shift, after a night', '05 day North, 05 night North', '06 day', '05 day North', 'day'],
-    ['every shift, a night next morning', '04 night North, 05 day North', '06 day', '04 night North', 'night'],
+    [
+      'every shift, a night next morning',
+      '03 night North, 04 day North, 04 night North, 05 day North',
+      '06 day',
+      '04 night North',
+      'night',
+    ],
     ['a site that was typed', '04 day South, 05 day North', '06 day south', '04 day South', 'day'],
     ['a new site on the same day', '06 day North', '06 day East', '06 day North', 'day'],
     ['a missed day filed late', '03 day North, 05 day North', '04 day', '03 day North', 'day'],
   ])('%s', (_, logs, fresh, source, shift) => {
-    expect(findPrecedent(logs.split(', ').map(slot), slot(fresh), false)).toEqual({ source: slot(source), shift });
+    expect(findPrecedent(logs.split(', ').map(slot).reverse(), slot(fresh), false)).toMatchObject({
+      source: slot(source),
+      shift,
+    });
   });
 
   test('a shift that was chosen is followed', () => {
-    const logs = ['01 night North', '04 day North', '05 day North'].map(slot);
-    expect(findPrecedent(logs, slot('06 night'), true)).toEqual({ source: logs[0], shift: 'night' });
+    const logs = ['05 day North', '04 day North', '01 night North'].map(slot);
+    expect(findPrecedent(logs, slot('06 night'), true)).toEqual({ source: logs[2], recent: [logs[2]], shift: 'night' });
+  });
+
+  test("the crew is drawn from that site and shift's last five", () => {
+    const logs = ['09', '08', '07', '06', '05', '04'].flatMap((day) =>
+      ['day North', 'day South'].map((rest) => slot(`${day} ${rest}`)),
+    );
+    expect(findPrecedent(logs, slot('10 day'), false).recent).toEqual(
+      logs.filter(({ site }) => site === 'North').slice(0, 5),
+    );
   });
 
   test('a first log has none', () => expect(findPrecedent([], slot('06 day'), false)).toBeUndefined());
@@ -34,14 +67,18 @@ describe('which shift is the last', () => {
 
 describe('starting from it', () => {
   const [ana, kofi, gone] = [employee('Ana'), employee('Kofi'), employee('Gone', { active: false })];
-  const last = form({
-    date: '2027-01-05',
-    conditions: 'Wet',
-    notes: 'Pump down',
-    crew: [ana, kofi, gone].map((person) => crewRow(person)),
-    minerals: [mineralRow('Gold', '5'), mineralRow('gold', '2'), mineralRow('Waste', '9', { unit: 'm3' })],
-    issues: [issueRow('Guard missing')],
-  });
+  const last = [
+    submittedContent(
+      form({
+        date: '2027-01-05',
+        conditions: 'Wet',
+        notes: 'Pump down',
+        crew: [ana, kofi, gone].map((person) => crewRow(person)),
+        minerals: [mineralRow('Gold', '5'), mineralRow('gold', '2'), mineralRow('Waste', '9', { unit: 'm3' })],
+        issues: [issueRow('Guard missing')],
+      }),
+    ),
+  ];
   const around = { shift: 'day', roster: [{ ...ana, name: 'Ana Ruiz' }, kofi, gone], planned: [], newId };
 
   test('takes the site, active crew and mineral names, and nothing else', () => {
@@ -61,7 +98,7 @@ describe('starting from it', () => {
       ],
       issues: [],
     });
-    expect(started.crew[0].id).not.toBe(last.crew[0].id);
+    expect(started.crew[0].id).not.toBe(last[0].crew[0].id);
   });
 
   test('keeps all that was typed', () => {
@@ -90,12 +127,34 @@ describe('starting from it', () => {
   });
 });
 
-test.each([
-  ['night', '2027-01-01', 6, '2026-12-31'],
-  ['night', '2027-01-01', 11, '2026-12-31'],
-  ['night', '2027-01-01', 12, undefined],
-  ['night', '2026-12-31', 6, undefined],
-  ['day', '2027-01-01', 6, undefined],
-])('a %s shift dated %s, at %i on New Year’s Day, may have started on %s', (shift, date, hour, day) => {
-  expect(likelyStartDay({ shift, date }, new Date(2027, 0, 1, hour, 59).getTime())).toBe(day);
+describe('the usual crew', () => {
+  const people = Object.fromEntries([...'ABCDXYZ'].map((name) => [name, employee(name)]));
+  /** "A B7 C6-9": A from 06:00, B from 07:00, and C from 06:00 to 09:00. */
+  const filed = (text) => {
+    const rows = text.split(' ').map((word) => crewRow(people[word[0]], ...word.slice(1).split('-').filter(Boolean)));
+    return submittedContent(form({ crew: rows }));
+  };
+  const written = ({ name, start, end }) =>
+    name +
+    (start === '06:00' && end === '14:30' ? '' : `${parseInt(start)}${end === '14:30' ? '' : `-${parseInt(end)}`}`);
+
+  test.each([
+    [
+      'drops lateness, overtime, absence and an extra hand',
+      'A B C D, A B C D, A B C D, A B C D, A7 B6-18 D X',
+      'A B C D',
+    ],
+    ['does so after a single plain day', 'A B C D, A7 B6-18 D X', 'A B C D'],
+    ["prefers the crew's times to a first day's lateness", 'A7 B C, A B C', 'A B C'],
+    ["keeps someone's own habit", 'A7 B C, A7 B C, A B C', 'A7 B C'],
+    ['keeps a habitual split shift', 'A6-9 A15-18 B, A6-9 A15-18 B, A B', 'A6-9 A15-18 B'],
+    ['leaves out someone on two logs of five', 'A B, A B, A B, A B X, A B X', 'A B'],
+    ['takes in someone on three of five', 'A B, A B, A B X, A B X, A B X', 'A B X'],
+    ['is the full crew after a skeleton day', 'A B C D, A B C D, A', 'A B C D'],
+    ['follows a rotation at once', 'A B C, A B C, A B C, A B C, X Y Z', 'X Y Z'],
+  ])('%s', (_, days, usual) => {
+    const recent = days.split(', ').map(filed).reverse();
+    const { crew } = startFrom(form(), recent, { shift: 'day', roster: Object.values(people), planned: [], newId });
+    expect(crew.map(written).sort()).toEqual(usual.split(' ').sort());
+  });
 });

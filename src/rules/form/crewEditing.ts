@@ -1,6 +1,10 @@
+import { commonest, tally } from '../../utils/tally';
+import { minutesBetween, type TimeSpan } from '../log/hours';
+import type { Shift } from '../log/vocabulary';
 import type { Employee, PlannedShift } from '../people/roster';
 import { minuteOfDay, parseBreak, parseTime, timeAtMinute } from '../values/clockTime';
-import type { CrewRow } from './logForm';
+import { nameKey } from '../values/names';
+import type { CrewRow, LogForm } from './logForm';
 
 export type CrewTimes = Pick<CrewRow, 'start' | 'end' | 'breakMinutes'>;
 export type TimeField = keyof CrewTimes;
@@ -16,44 +20,52 @@ export function crewRowFor({ id, name, role }: Employee, rowId: string, times: C
   return { id: rowId, employeeId: id, name, ...(role ? { role } : {}), ...timesOf(times) };
 }
 
-export function planFor(employee: Employee, planned: readonly PlannedShift[]): PlannedShift | undefined {
-  return planned.find((shift) => shift.employeeId === employee.id);
+/** Day shifts have their middle from 06:00 to 18:00, and nights from 18:00 to 06:00. */
+function suitsShift({ start, end }: TimeSpan, shift: Shift): boolean {
+  const middle = timeAtMinute(minuteOfDay(start) + Math.floor(minutesBetween(start, end) / 2));
+  if (shift === 'other') return true;
+  return shift === 'day' ? middle >= '06:00' && middle <= '18:00' : middle >= '18:00' || middle <= '06:00';
+}
+
+/** What is planned for someone on the log's day, unless that is another site's work or another shift's. */
+export function planFor(
+  employee: Employee,
+  { site, shift }: Pick<LogForm, 'site' | 'shift'>,
+  planned: readonly PlannedShift[],
+): PlannedShift | undefined {
+  const plan = planned.find(({ employeeId }) => employeeId === employee.id);
+  const isElsewhere = plan?.site && nameKey(site) !== '' && nameKey(plan.site) !== nameKey(site);
+  return plan && !isElsewhere && suitsShift(plan, shift) ? plan : undefined;
 }
 
 /**
- * Adds a row for each employee, with the times planned for them that day, else those of the row above.
+ * Adds a row for each employee, with the times planned for them on this shift, else the crew's usual times.
  * Someone who is on the crew already gets an empty second row beneath their first: a split shift.
  */
 export function addCrew(
-  crew: readonly CrewRow[],
+  form: Pick<LogForm, 'site' | 'shift' | 'crew'>,
   employees: readonly Employee[],
   planned: readonly PlannedShift[],
   newId: () => string,
 ): CrewRow[] {
-  const rows = [...crew];
-  for (const employee of employees) {
-    const ownRow = rows.map((row) => row.employeeId).lastIndexOf(employee.id);
-    if (ownRow >= 0) {
-      rows.splice(ownRow + 1, 0, crewRowFor(employee, newId(), NO_TIMES));
-    } else {
-      const above = firstRowsOnly(rows).pop() ?? NO_TIMES;
-      rows.push(crewRowFor(employee, newId(), { ...above, ...planFor(employee, planned) }));
-    }
-  }
-  return rows;
+  const usual = usualTimes(form.crew);
+  return employees.reduce((crew, employee) => {
+    const isOnCrew = crew.some((row) => row.employeeId === employee.id);
+    const times = isOnCrew ? NO_TIMES : { ...usual, ...planFor(employee, form, planned) };
+    return withCrewRow(crew, crewRowFor(employee, newId(), times));
+  }, form.crew);
 }
 
-/** Each person's first row, without the later parts of split shifts. */
-function firstRowsOnly(crew: readonly CrewRow[]): CrewRow[] {
-  const seen = new Set<string>();
-  return crew.filter((row) => !seen.has(row.employeeId) && seen.add(row.employeeId));
+/** Puts the row beneath that person's others, or last. */
+export function withCrewRow(crew: readonly CrewRow[], row: CrewRow): CrewRow[] {
+  const position = crew.map(({ employeeId }) => employeeId).lastIndexOf(row.employeeId) + 1 || crew.length;
+  return [...crew.slice(0, position), row, ...crew.slice(position)];
 }
 
 /** The rows that "Set times for all" changes. Split shifts keep theirs, which one span would make overlap. */
 export function singleShiftRows(crew: readonly CrewRow[]): CrewRow[] {
-  const firstRows = new Set(firstRowsOnly(crew));
-  const split = new Set(crew.filter((row) => !firstRows.has(row)).map((row) => row.employeeId));
-  return crew.filter((row) => !split.has(row.employeeId));
+  const rowCounts = tally(crew.map((row) => row.employeeId));
+  return crew.filter((row) => rowCounts.get(row.employeeId) === 1);
 }
 
 export function setTimesForAll(crew: readonly CrewRow[], times: CrewTimes): CrewRow[] {
@@ -67,17 +79,16 @@ export function restoreTimes(crew: readonly CrewRow[], before: readonly CrewRow[
   return crew.map((row) => ({ ...row, ...earlier.get(row.id) }));
 }
 
-/** The times that most rows have. */
-export function usualTimes(crew: readonly CrewRow[]): CrewTimes {
-  const counts = new Map<string, number>();
-  let usual = { times: NO_TIMES, count: 0 };
-  for (const times of crew.filter((row) => row.start && row.end).map(tidyTimes)) {
-    const key = JSON.stringify(times);
-    const count = (counts.get(key) ?? 0) + 1;
-    counts.set(key, count);
-    if (count > usual.count) usual = { times, count };
-  }
-  return usual.times;
+/** Equal for the same times, however they were typed. */
+export function timesKey(times: CrewTimes): string {
+  const { start, end, breakMinutes } = tidyTimes(times);
+  return `${start}-${end}/${breakMinutes || 0}`;
+}
+
+/** The times that most rows have; of two that are as common, the first. */
+export function usualTimes(crew: readonly CrewTimes[]): CrewTimes {
+  const timed = crew.filter((row) => row.start && row.end);
+  return tidyTimes(commonest(timed, timesKey) ?? NO_TIMES);
 }
 
 /** "630" as "06:30" and "1h" as "60". What cannot be read stays as it was typed. */

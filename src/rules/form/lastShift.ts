@@ -1,16 +1,19 @@
+import type { LogContent } from '../log/dailyLog';
 import type { Shift } from '../log/vocabulary';
 import type { Employee, PlannedShift } from '../people/roster';
-import { daysAfter, localDay } from '../values/calendar';
+import { daysAfter } from '../values/calendar';
 import { nameKey, tidyName } from '../values/names';
-import { crewRowFor, NO_TIMES, planFor, tidyTimes } from './crewEditing';
+import { crewRowFor, NO_TIMES, planFor } from './crewEditing';
 import type { LogForm, MineralRow } from './logForm';
+import { usualCrew } from './usualCrew';
 
 type Slot = Pick<LogForm, 'date' | 'site' | 'shift'>;
 
-/** The log to copy from, and the shift that the new log is for. */
-export type ShiftPrecedent<Log> = { source: Log; shift: Shift };
+/** The log to copy from; that and the few of its site and shift before it; and the shift that the new log is for. */
+export type ShiftPrecedent<Log> = { source: Log; recent: Log[]; shift: Shift };
 
-const ORDER_IN_DAY: Record<Shift, number> = { day: 0, other: 1, night: 2 };
+const LOGS_TO_SEARCH = 100;
+const RECENT_LOGS = 5;
 const NEXT_SHIFT: Record<Shift, Shift> = { day: 'night', night: 'day', other: 'other' };
 
 function followsAtOnce(later: Slot, earlier: Slot): boolean {
@@ -18,9 +21,22 @@ function followsAtOnce(later: Slot, earlier: Slot): boolean {
   return later.date === (earlier.shift === 'day' ? earlier.date : daysAfter(earlier.date, 1));
 }
 
+/** The shift that a new log is most likely for, given the site's logs, latest first. One odd shift moves nothing. */
+function likelyShift(history: readonly Slot[], shown: Slot, isFiled: boolean): Shift {
+  const [last, beforeLast = last] = history;
+  if (!last) return shown.shift;
+  const filesEveryShift = [0, 1, 2].every((position) => {
+    const [later, earlier] = history.slice(position);
+    return later && earlier && followsAtOnce(later, earlier);
+  });
+  if (isFiled) return NEXT_SHIFT[shown.shift];
+  if (filesEveryShift) return NEXT_SHIFT[last.shift];
+  return beforeLast?.shift === last.shift ? last.shift : shown.shift;
+}
+
 /**
- * Picks what "Start from last shift" copies. Most supervisors repeat their last shift. One who files every shift, or
- * who has filed this day's Day already, is taken to the next, and starts from the last of that kind.
+ * Picks what "Start from last shift" copies, from filed logs that are given latest first. It keeps the shift on show,
+ * unless that one is filed already, the last two were both another, or every shift is being filed in turn.
  * A site that was typed and a shift that was chosen are followed.
  */
 export function findPrecedent<Log extends Slot>(
@@ -28,22 +44,20 @@ export function findPrecedent<Log extends Slot>(
   form: Slot,
   shiftWasChosen: boolean,
 ): ShiftPrecedent<Log> | undefined {
-  const earlier = logs
-    .filter((log) => log.date <= form.date && log.site !== '')
-    .sort((a, b) => (a.date === b.date ? ORDER_IN_DAY[b.shift] - ORDER_IN_DAY[a.shift] : a.date < b.date ? 1 : -1))
-    .slice(0, 100);
-  const at = (site: string): Log[] => earlier.filter((log) => nameKey(log.site) === nameKey(site));
+  const earlier = logs.filter((log) => log.date <= form.date).slice(0, LOGS_TO_SEARCH);
+  const at = (site: string): Log[] => {
+    const key = nameKey(site);
+    return earlier.filter((log) => nameKey(log.site) === key);
+  };
 
   const [last] = [...at(form.site), ...earlier];
   if (!last) return undefined;
   const history = at(last.site);
-  const beforeLast = history[1];
+  const isFiled = at(form.site.trim() || last.site).some((log) => log.date === form.date && log.shift === form.shift);
+  const shift = shiftWasChosen ? form.shift : likelyShift(history, form, isFiled);
 
-  const dayIsFiled = last.shift === 'day' && at(form.site.trim() || last.site)[0]?.date === form.date;
-  const filesEveryShift = beforeLast && followsAtOnce(last, beforeLast);
-  const guess = dayIsFiled || filesEveryShift ? NEXT_SHIFT[last.shift] : last.shift;
-  const shift = shiftWasChosen ? form.shift : guess;
-  return { source: history.find((log) => log.shift === shift) ?? last, shift };
+  const source = history.find((log) => log.shift === shift) ?? last;
+  return { source, recent: history.filter((log) => log.shift === source.shift).slice(0, RECENT_LOGS), shift };
 }
 
 type Surroundings = {
@@ -54,30 +68,35 @@ type Surroundings = {
 };
 
 /**
- * Adds the last shift's site, active crew and mineral names to the form, and takes nothing away from it.
- * Quantities, issues and notes are never copied; nor are times from another kind of shift.
+ * Adds the last shift's site and mineral names to the form, with the usual crew of that log and those before it, and
+ * takes nothing away. Quantities, issues and notes are never copied; nor are times from another kind of shift.
  */
-export function startFrom(form: LogForm, last: LogForm, { shift, roster, planned, newId }: Surroundings): LogForm {
+export function startFrom(
+  form: LogForm,
+  recent: readonly [LogContent, ...LogContent[]],
+  { shift, roster, planned, newId }: Surroundings,
+): LogForm {
+  const [last] = recent;
+  const site = tidyName(form.site) === '' ? tidyName(last.site) : form.site;
   const available = new Map(roster.filter((employee) => employee.active).map((employee) => [employee.id, employee]));
   for (const row of form.crew) available.delete(row.employeeId);
 
-  const crew = last.crew.flatMap((row) => {
-    const employee = available.get(row.employeeId);
+  const crew = usualCrew(recent.map((log) => log.crew)).flatMap(({ employeeId, spans }) => {
+    const employee = available.get(employeeId);
     if (!employee) return [];
-    if (shift === last.shift) return [crewRowFor(employee, newId(), tidyTimes(row))];
-    available.delete(employee.id);
-    return [crewRowFor(employee, newId(), { ...NO_TIMES, ...planFor(employee, planned) })];
+    const times = shift === last.shift ? spans : [{ ...NO_TIMES, ...planFor(employee, { site, shift }, planned) }];
+    return times.map((span) => crewRowFor(employee, newId(), span));
   });
 
-  const keyOf = (row: MineralRow): string => `${row.unit}|${nameKey(row.mineral)}`;
+  const keyOf = (row: Pick<MineralRow, 'mineral' | 'unit'>): string => `${row.unit}|${nameKey(row.mineral)}`;
   const present = new Set(form.minerals.map(keyOf));
   const minerals = last.minerals
-    .filter((row) => tidyName(row.mineral) !== '' && !present.has(keyOf(row)) && present.add(keyOf(row)))
+    .filter((row) => !present.has(keyOf(row)) && present.add(keyOf(row)))
     .map((row) => ({ id: newId(), mineral: tidyName(row.mineral), quantity: '', unit: row.unit, carried: true }));
 
   return {
     ...form,
-    site: tidyName(form.site) === '' ? tidyName(last.site) : form.site,
+    site,
     shift,
     crew: [...form.crew, ...crew],
     minerals: [...form.minerals, ...minerals],
@@ -95,10 +114,4 @@ export function undoStart(form: LogForm, before: LogForm, started: LogForm): Log
     crew: form.crew.filter((row) => !copied.has(row)),
     minerals: form.minerals.filter((row) => !copied.has(row)),
   };
-}
-
-/** A night shift written up before noon most likely began the day before: that day, where it is worth asking. */
-export function likelyStartDay({ date, shift }: Pick<LogForm, 'date' | 'shift'>, now: number): string | undefined {
-  const isThisMorning = date === localDay(now) && new Date(now).getHours() < 12;
-  return shift === 'night' && isThisMorning ? daysAfter(date, -1) : undefined;
 }

@@ -7,7 +7,7 @@ export type TimeSpan = { start: string; end: string };
 export type WorkedSpan = TimeSpan & { breakMinutes: number };
 
 // Wall-clock arithmetic, so a night on which clocks change counts like any other.
-function minutesBetween(start: string, end: string): number {
+export function minutesBetween(start: string, end: string): number {
   return (minuteOfDay(end) - minuteOfDay(start) + minutesInDay) % minutesInDay;
 }
 

@@ -3,6 +3,7 @@ import type { User } from '../../rules/account/user';
 import type { KeyValue } from '../../types/keyValue';
 import { Attachments } from './logs/attachments';
 import { AutosaveTimers } from './logs/autosaveTimers';
+import { DraftChoices } from './logs/draftChoices';
 import { FileCleanup } from './logs/fileCleanup';
 import { FiledLogs } from './logs/filedLogs';
 import { LogActions } from './logs/logActions';
@@ -58,10 +59,12 @@ async function assemble(storage: KeyValue, user: User, environment: StoreEnviron
   const serverChanges = await ServerChanges.open(parts);
   await keeper.run((lock) => logCleanup.finishInterrupted(lock)).catch(warn);
 
+  const logActions = new LogActions(parts);
   const logs = {
     ...keeper.expose(openLogs, { free: ['create', 'edit'], locked: ['open', 'read'] }),
-    ...keeper.expose(new LogActions(parts), { locked: ['close', 'save', 'submit', 'email', 'remove'] }),
-    ...keeper.expose(new FiledLogs(parts), { locked: ['filedBetween'] }),
+    ...keeper.expose(logActions, { locked: ['close', 'save', 'submit', 'email', 'remove'] }),
+    ...keeper.expose(new DraftChoices({ ...parts, logActions }), { locked: ['discardChanges', 'absorb'] }),
+    ...keeper.expose(new FiledLogs(parts), { locked: ['filedBetween', 'readFiled'] }),
     ...keeper.expose(new Attachments(parts), { locked: ['attach', 'detach'] }),
     async saveAll(): Promise<void> {
       await Promise.all(copies.unsavedLogIds().map((logId) => logs.save(logId)));

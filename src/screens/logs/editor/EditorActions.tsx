@@ -11,6 +11,7 @@ import { useAccount } from '../../../state/account';
 import { useLogSummary } from '../../../state/logs';
 import { SPACE } from '../../../theme';
 import { ExportSheet } from '../export/ExportSheet';
+import { DiscardChanges } from './DiscardChanges';
 import { useEditor } from './editorContext';
 import { EmailSheet } from './sending/EmailSheet';
 import { SubmitSheet } from './sending/SubmitSheet';
@@ -44,6 +45,7 @@ export const EditorActions = memo(function EditorActions(): ReactElement {
 
   return (
     <Row wrap>
+      {!isCramped && <DiscardChanges />}
       {!isCramped && (
         <Row wrap gap={0} style={styles.lesser}>
           <LesserAction icon="save-outline" label="Save draft" onPress={() => void saveDraft().catch(showFailure)} />

@@ -52,7 +52,7 @@ export function EmployeePickerScreen({ navigation, route }: Props): ReactElement
     if (problem) throw new Error(problem);
     const planned = await schedule.load(form ? [form.date] : []);
     const employees = roster.filter((employee) => chosen.has(employee.id));
-    logs.edit(logId, (current) => ({ ...current, crew: addCrew(current.crew, employees, planned, newId) }));
+    logs.edit(logId, (current) => ({ ...current, crew: addCrew(current, employees, planned, newId) }));
     navigation.goBack();
   });
 

@@ -7,9 +7,10 @@ import { askToConfirm } from '../../../components/overlay/dialogs';
 import { showFailure } from '../../../components/overlay/toasts';
 import { holdsNothing } from '../../../rules/form/formFigures';
 import { useAccount } from '../../../state/account';
-import { useLogSummaries, useLogSummary, type LogSummary } from '../../../state/logs';
+import { isFirstDraft, useLogSummaries, useLogSummary, type LogSummary } from '../../../state/logs';
 import { dayAndShift, siteName } from '../logNames';
 import { useEditor, useForm, useView } from './editorContext';
+import { TwinDraftNotice } from './TwinDraftNotice';
 
 // Lets a tap on another shift or day, which is what took the cursor out of the site, land first.
 const PROMPT_DELAY_MS = 400;
@@ -34,7 +35,7 @@ function useOpenInstead(): { keepsThisOne: () => boolean; open: (existing: LogSu
   const summary = useLogSummary(editor.logId);
   const keepsThisOne = (): boolean => {
     const form = editor.form();
-    return !form || !holdsNothing(form) || summary?.revision !== 1;
+    return !form || !holdsNothing(form) || !isFirstDraft(summary);
   };
   return {
     keepsThisOne,
@@ -70,13 +71,17 @@ export function useDuplicatePrompt(): void {
 
 export function DuplicateNotice({ existing }: { existing: LogSummary }): ReactElement {
   const { open } = useOpenInstead();
+  const summary = useLogSummary(useEditor().logId);
+  const isNew = !summary || isFirstDraft(summary);
+  const openButton = <Button variant="secondary" label="Open existing log" onPress={() => open(existing)} />;
+  if (isFirstDraft(existing)) return <TwinDraftNotice twin={existing}>{isNew && openButton}</TwinDraftNotice>;
+
+  const advice = isNew
+    ? 'Open it to move in what you wrote here, or change this one’s site, date or shift.'
+    : 'To submit this one, change its site, date or shift.';
   return (
-    <Notice
-      tone="warning"
-      title="Open existing log?"
-      message={`${describe(existing)} To submit this one, change its site, date or shift, or delete the other.`}
-    >
-      <Button variant="secondary" label="Open existing log" onPress={() => open(existing)} />
+    <Notice tone="warning" title="Open existing log?" message={`${describe(existing)} ${advice}`}>
+      {openButton}
     </Notice>
   );
 }

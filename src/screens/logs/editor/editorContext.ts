@@ -21,7 +21,8 @@ export type EditorView = {
   /** Submit was tried, so empty fields show their errors too. */
   reviewed: boolean;
   shiftWasChosen: boolean;
-  startedToday: boolean;
+  /** The date and shift that the user stood by when asked. */
+  confirmedWhen?: string;
   typingSite: boolean;
 };
 
@@ -39,7 +40,6 @@ export function createEditor({ openLogs, logs }: ScreenAccount, logId: string, s
     section,
     reviewed: false,
     shiftWasChosen: false,
-    startedToday: false,
     typingSite: false,
   }));
   return {

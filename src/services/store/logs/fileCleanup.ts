@@ -43,7 +43,10 @@ export class FileCleanup {
   ): Promise<Result> {
     const before = logIds.flatMap((logId) => this.neededFiles(logId));
     const result = await change();
-    await this.removeFiles(before, new Set(logIds.flatMap((logId) => this.neededFiles(logId))));
+    const needed = new Set(logIds.flatMap((logId) => this.neededFiles(logId)));
+    const spare = before.filter((name) => !needed.has(name));
+    // A file may have moved, with its issue, to another log.
+    if (spare.length > 0) await this.removeFiles(spare, this.allUnsentFiles());
     await this.forgetUploads(lock, before, new Set(logIds.flatMap((logId) => this.unsentFiles(logId))));
     return result;
   }

@@ -46,6 +46,12 @@ export class FiledLogs {
     return { logs, leftOut };
   }
 
+  /** In the order asked, without those that have no such revision or cannot be read. */
+  async readFiled(_lock: WriteLock, logIds: readonly string[]): Promise<LogContent[]> {
+    const submitted = await this.needs.serverCopies.read(logIds);
+    return logIds.flatMap((logId) => this.queuedRevision(logId) ?? submitted.find(({ id }) => id === logId) ?? []);
+  }
+
   private queuedRevision(logId: string): FiledLog | undefined {
     const { copies, queue } = this.needs;
     const submits = queue.submitsOf(logId);

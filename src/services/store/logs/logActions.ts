@@ -15,7 +15,7 @@ import { instantNow } from '../storage/environment';
 import type { WriteLock } from '../storage/writeLock';
 import type { FileCleanup } from './fileCleanup';
 import type { LogCleanup } from './logCleanup';
-import type { LogList, LogSummary } from './logList';
+import { blocksSubmit, type LogList, type LogSummary } from './logList';
 import { LOG_GONE_MESSAGE } from './openLogs';
 import type { OpenLogs } from './openLogs';
 import { newestKnownRevision } from './revisionNumbers';
@@ -142,7 +142,7 @@ export class LogActions {
     if (problems.length > 0) return { outcome: 'invalid', problems };
 
     const existing = logList.duplicateOf(logId, form);
-    if (existing) return { outcome: 'duplicate', existing };
+    if (existing && blocksSubmit(existing, logList.summary(logId))) return { outcome: 'duplicate', existing };
 
     const month = localMonth(clock.now());
     if (!maySubmit(this.needs.profile.user(), queue.submissionsIn(month), clock.now()))

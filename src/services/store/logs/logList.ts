@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { withEarlierIssues } from '../../../rules/form/earlierIssues';
+import { storesAlike } from '../../../rules/form/formChanges';
 import type { LogForm } from '../../../rules/form/logForm';
 import { OpenIssues } from '../../../rules/log/openIssues';
 import type { LogStatus, Shift } from '../../../rules/log/vocabulary';
@@ -14,8 +15,25 @@ import type { WorkingCopies } from './workingCopies';
 
 type Needs = { copies: WorkingCopies; queue: OutboxQueue; serverCopies: ServerCopies };
 
-/** `lastError` is set while any revision of the log stands refused, and `refusal` while a draft mends one. */
-export type LogSummary = LogOutline & { status: LogStatus; lastError?: string; refusal?: string };
+export type LogSummary = LogOutline & {
+  status: LogStatus;
+  /** Set while any revision of the log stands refused. */
+  lastError?: string;
+  /** Set while a draft mends a refused revision. */
+  refusal?: string;
+  /** On a draft of a log that was submitted before: the revision that it was made from. */
+  revisionBeneath?: number;
+};
+
+/** Whether the log is a draft with no submitted revision beneath it. */
+export function isFirstDraft(log: LogSummary | undefined): boolean {
+  return log?.status === 'draft' && log.revisionBeneath === undefined;
+}
+
+/** A stray draft of the same shift does not hold up the correction of a log that has been submitted. */
+export function blocksSubmit(twin: LogSummary, log: LogSummary | undefined): boolean {
+  return !isFirstDraft(twin) || !log || isFirstDraft(log);
+}
 
 const SHIFT_RANKS: Record<Shift, number> = { day: 0, other: 1, night: 2 };
 
@@ -39,10 +57,29 @@ function withInserted(sorted: LogSummary[], fresh: LogSummary[]): LogSummary[] {
   return sorted;
 }
 
+/** By halving, since it is asked at every keystroke. */
+function datedOn(sorted: readonly LogSummary[], date: string): LogSummary[] {
+  const firstWhere = (isPast: (day: string) => boolean): number => {
+    let [low, high] = [0, sorted.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (isPast(sorted[middle]?.date ?? '')) high = middle;
+      else low = middle + 1;
+    }
+    return low;
+  };
+  return sorted.slice(
+    firstWhere((day) => day <= date),
+    firstWhere((day) => day < date),
+  );
+}
+
 /** The list of logs with their status. It is never stored: it follows from the copies and the outbox. */
 export class LogList {
   /** Newest first. */
   readonly state = createStore<readonly LogSummary[]>(() => []);
+  /** Open logs. A save that changes only such a log's time is not published until it closes. */
+  readonly editing = new Set<string>();
   private readonly byId = new Map<string, LogSummary>();
   private issues: OpenIssues | undefined;
 
@@ -54,13 +91,14 @@ export class LogList {
     return this.byId.get(logId);
   }
 
-  /** Another log of the same site, date and shift. */
+  /** Another log of the same site, date and shift. One that has been submitted comes before a mere draft. */
   duplicateOf(logId: string, log: { site: string; date: string; shift: Shift }): LogSummary | undefined {
     if (log.site.trim() === '') return undefined;
     const key = shiftKey(log);
-    return this.state
-      .getState()
-      .find((other) => other.date === log.date && other.id !== logId && shiftKey(other) === key);
+    const twins = datedOn(this.state.getState(), log.date).filter(
+      (other) => other.id !== logId && shiftKey(other) === key,
+    );
+    return twins.find((twin) => !isFirstDraft(twin)) ?? twins[0];
   }
 
   /** The same object until the list changes. */
@@ -78,7 +116,8 @@ export class LogList {
     for (const logId of logIds) {
       const before = this.byId.get(logId);
       const summary = this.summarise(logId);
-      if (before ? JSON.stringify(before) === JSON.stringify(summary) : !summary) continue;
+      const isQuiet = before && summary && this.editing.has(logId);
+      if (storesAlike(before, isQuiet ? { ...summary, updatedAt: before.updatedAt } : summary)) continue;
       if (summary) this.byId.set(logId, summary);
       else this.byId.delete(logId);
       changed.set(logId, summary);
@@ -112,7 +151,17 @@ export class LogList {
       status,
       lastError,
       refusal: copy.refusal,
+      revisionBeneath: submit ? undefined : this.newestSubmitted(id),
     };
+  }
+
+  private newestSubmitted(logId: string): number | undefined {
+    const { copies, queue, serverCopies } = this.needs;
+    const frozen = copies
+      .of(logId)
+      .filter((copy) => queue.submitOf(copy))
+      .at(-1);
+    return frozen ? numbersOf(this.needs, frozen).revision : serverCopies.outline(logId)?.revision;
   }
 
   /** A draft or a Failed log can raise an issue but never close one: the office has not been told. */

@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
+import { growsTooLarge, storesAlike } from '../../../rules/form/formChanges';
 import { blankForm, formFromLog, type LogForm } from '../../../rules/form/logForm';
-import { isTooLarge, LOG_TOO_LARGE_MESSAGE } from '../../../rules/log/dailyLog';
+import { LOG_TOO_LARGE_MESSAGE } from '../../../rules/log/dailyLog';
 import type { DecimalMark } from '../../../rules/log/quantity';
 import { localDay } from '../../../rules/values/calendar';
 import type { Clock } from '../../../types/clock';
@@ -87,9 +88,8 @@ export class OpenLogs {
     if (!open || this.locked.has(logId)) return;
 
     const form = change(open.form);
-    const [before, after] = [JSON.stringify(open.form), JSON.stringify(form)];
-    if (before === after) return;
-    if (after.length > before.length && isTooLarge(form)) throw new Error(LOG_TOO_LARGE_MESSAGE);
+    if (storesAlike(open.form, form)) return;
+    if (growsTooLarge(open.form, form)) throw new Error(LOG_TOO_LARGE_MESSAGE);
 
     const draft = this.unfrozenCopy(logId);
     const updatedAt = instantNow(this.needs.clock);
@@ -184,6 +184,7 @@ export class OpenLogs {
   }
 
   private show(logId: string, open: OpenLog | undefined): void {
+    this.needs.logList.editing[open ? 'add' : 'delete'](logId);
     this.state.setState(({ [logId]: _before, ...others }) => (open ? { ...others, [logId]: open } : others), true);
   }
 }

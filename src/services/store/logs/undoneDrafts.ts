@@ -1,13 +1,11 @@
 import { fixedEarlierIssues } from '../../../rules/form/earlierIssues';
 import { blankForm, formFromLog, logFormSchema, type LogForm } from '../../../rules/form/logForm';
-import { localDay } from '../../../rules/values/calendar';
-import type { Clock } from '../../../types/clock';
 import type { OutboxQueue } from '../outbox/outboxQueue';
 import type { WriteLock } from '../storage/writeLock';
 import type { ServerCopies } from './serverCopies';
 import type { WorkingCopies, WorkingCopy } from './workingCopies';
 
-type Needs = { clock: Clock; copies: WorkingCopies; queue: OutboxQueue; serverCopies: ServerCopies };
+type Needs = { copies: WorkingCopies; queue: OutboxQueue; serverCopies: ServerCopies };
 
 /** What the user wrote, which the issues still open from earlier logs are not. Parsing puts the fields in one order. */
 function textOf(form: LogForm): string {
@@ -16,15 +14,14 @@ function textOf(form: LogForm): string {
 }
 
 /** What the log held before this draft was begun, where that is still known. */
-async function formBefore(
-  { copies, queue, serverCopies, clock }: Needs,
-  draft: WorkingCopy,
-): Promise<LogForm | undefined> {
+async function formBefore({ copies, queue, serverCopies }: Needs, draft: WorkingCopy): Promise<LogForm | undefined> {
   const { logId, revision, leftThePhone, form } = draft;
   const previous = copies.of(logId).at(-2);
   if (previous) return previous.revision === revision - 1 && queue.submitOf(previous) ? previous.form : undefined;
   if (serverCopies.revision(logId) !== revision - 1) return undefined;
-  if (revision === 1) return leftThePhone ? undefined : blankForm(localDay(clock.now()), form.decimalMark);
+  // A date and a shift alone are not worth a draft.
+  if (revision === 1)
+    return leftThePhone ? undefined : { ...blankForm(form.date, form.decimalMark), shift: form.shift };
   const [log] = await serverCopies.read([logId]);
   return log && formFromLog(log, form.decimalMark);
 }

@@ -8,19 +8,16 @@ import { IconButton } from '../../../../components/IconButton';
 import { Row } from '../../../../components/Row';
 import { Tappable } from '../../../../components/Tappable';
 import { Text } from '../../../../components/Text';
-import { crewFigures, crewReading } from '../../../../rules/form/formFigures';
-import { OVERLAP_MESSAGE, type CrewEntry } from '../../../../rules/log/dailyLog';
+import { crewFigures, crewNames, crewReading } from '../../../../rules/form/formFigures';
+import { OVERLAP_MESSAGE } from '../../../../rules/log/dailyLog';
 import { formatHours, workedHours } from '../../../../rules/log/hours';
 import { SPACE, themed } from '../../../../theme';
 import { useEditor, useForm, useRow, useView } from '../editorContext';
 import type { RowProps } from '../RowList';
 import { usePatientErrors } from '../usePatientErrors';
 import { useRowActions } from '../useRowActions';
+import { describeTimes } from './describeTimes';
 import { TimesFields } from './TimesFields';
-
-function describeTimes({ start, end, breakMinutes }: CrewEntry): string {
-  return `${start}–${end} · ${breakMinutes > 0 ? `${breakMinutes} min break` : 'no break'}`;
-}
 
 /** One line a person, so that a whole crew can be checked at a glance. A tap opens the times. */
 export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElement | null {
@@ -30,6 +27,8 @@ export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElemen
   const { change, remove } = useRowActions('crew', rowId);
   const isOpen = useView((state) => state.openCrewRowId === rowId);
   const overlaps = useForm((form) => crewFigures(form.crew).overlappingIds.has(rowId));
+  const isOdd = useForm((form) => crewFigures(form.crew).oddIds.has(rowId));
+  const name = useForm((form) => crewNames(form.crew).get(rowId)) ?? '';
   const { entry, errors } = row ? crewReading(row) : { entry: undefined, errors: {} };
   const { shown, settle } = usePatientErrors(row, overlaps ? { hours: OVERLAP_MESSAGE } : errors);
   if (!row) return null;
@@ -37,7 +36,7 @@ export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElemen
   const times = entry ? describeTimes(entry) : row.start || row.end ? 'Check the times' : 'No times yet';
   const hours = entry && formatHours(workedHours(entry));
   return (
-    <Card role="group" aria-label={row.name} style={[styles.card, isOpen && styles.open]}>
+    <Card role="group" aria-label={name} style={[styles.card, isOdd && styles.odd, isOpen && styles.open]}>
       <Row gap={0}>
         <Tappable
           aria-expanded={isOpen}
@@ -48,7 +47,7 @@ export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElemen
           <Row wrap spread gap={SPACE.xs} style={styles.words}>
             <View style={styles.who}>
               <Text variant="strong" style={styles.name}>
-                {row.name}
+                {name}
               </Text>
               <Text variant="detail" ink={entry ? 'secondary' : 'warning'}>
                 {times}
@@ -59,18 +58,23 @@ export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElemen
                 <Text variant="heading" ink="accent">
                   {hours}
                 </Text>
-                <Text variant="caption" ink="faint">
-                  hours
-                </Text>
+                <Row gap={2}>
+                  {isOdd && <Icon name="time" size={14} ink="text" />}
+                  <Text variant="caption" ink={isOdd ? 'text' : 'faint'}>
+                    {isOdd ? 'differs' : 'hours'}
+                  </Text>
+                </Row>
               </View>
             )}
           </Row>
         </Tappable>
-        <IconButton icon="close" label={`Remove ${row.name}`} onPress={() => remove(row.name)} />
+        <IconButton icon="close" label={`Remove ${name}`} onPress={() => remove(name)} />
       </Row>
       {(isOpen || shown.hours) && (
         <View style={styles.times}>
-          {isOpen && <TimesFields owner={row} times={row} errors={shown} onChange={change} onLeave={settle} />}
+          {isOpen && (
+            <TimesFields owner={{ id: rowId, name }} times={row} errors={shown} onChange={change} onLeave={settle} />
+          )}
           <FieldError message={shown.hours} />
         </View>
       )}
@@ -80,6 +84,7 @@ export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElemen
 
 const useStyles = themed(({ tones }) => ({
   card: { gap: 0, padding: 0, paddingRight: SPACE.xs },
+  odd: { backgroundColor: tones.accent.tint },
   open: { borderColor: tones.accent.ink },
   summary: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACE.sm, padding: SPACE.sm, minHeight: 60 },
   words: { flex: 1 },

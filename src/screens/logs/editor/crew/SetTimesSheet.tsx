@@ -2,9 +2,16 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../../../components/Button';
 import { FieldError } from '../../../../components/FieldError';
+import { closeUnlessEdited } from '../../../../components/overlay/closeUnlessEdited';
 import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
-import { restoreTimes, setTimesForAll, singleShiftRows, usualTimes } from '../../../../rules/form/crewEditing';
+import {
+  restoreTimes,
+  setTimesForAll,
+  singleShiftRows,
+  timesKey,
+  usualTimes,
+} from '../../../../rules/form/crewEditing';
 import { readCrewRow } from '../../../../rules/form/formRows';
 import { formatHours, workedHours } from '../../../../rules/log/hours';
 import { plural } from '../../../../utils/plural';
@@ -18,7 +25,8 @@ const EVERYONE = { id: 'everyone', name: 'everyone' };
 export function SetTimesSheet({ onClose }: { onClose: () => void }): ReactElement {
   const editor = useEditor();
   const crew = useForm((form) => form.crew) ?? [];
-  const [times, setTimes] = useState(() => usualTimes(crew));
+  const [offered] = useState(() => usualTimes(crew));
+  const [times, setTimes] = useState(offered);
   const [tried, setTried] = useState(false);
   const { entry, errors } = crew[0] ? readCrewRow({ ...crew[0], ...times }) : { entry: undefined, errors: {} };
   const patient = usePatientErrors(times, errors);
@@ -38,7 +46,7 @@ export function SetTimesSheet({ onClose }: { onClose: () => void }): ReactElemen
     <Sheet
       title="Set times for all"
       subtitle={changing < crew.length ? 'Split shifts keep their own times.' : undefined}
-      onClose={onClose}
+      onClose={() => closeUnlessEdited(timesKey(times) !== timesKey(offered), onClose)}
       footer={<Button label={`Set for ${people}`} onPress={apply} />}
     >
       <TimesFields

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../../components/Card';
@@ -7,14 +7,14 @@ import { DateField } from '../../../../components/DateField';
 import { FormScroll } from '../../../../components/FormScroll';
 import { Pills } from '../../../../components/Pills';
 import { SHIFT_NAMES, SHIFTS } from '../../../../rules/log/vocabulary';
-import { useLogSummary } from '../../../../state/logs';
+import { isFirstDraft, useLogSummary } from '../../../../state/logs';
 import { SPACE } from '../../../../theme';
 import { LogFailure } from '../../../outbox/LogFailure';
+import { StartedYesterday } from '../dateQuestions';
 import { DuplicateNotice, useDuplicate } from '../duplicates';
 import { useEditor, useForm } from '../editorContext';
 import { OpenIssuesNotice } from '../issues/OpenIssuesNotice';
 import { LogFigures } from '../LogFigures';
-import { StartedYesterday } from '../StartedYesterday';
 import { usePatientErrors } from '../usePatientErrors';
 import { DeleteLogButton } from './DeleteLogButton';
 import { FreeTextField, SiteField } from './DetailFields';
@@ -23,16 +23,19 @@ import { RevisionNote } from './RevisionNote';
 
 export function DetailsSection(): ReactElement {
   const { logId, goTo } = useEditor();
+  // One that is there on opening goes first. One that typing brings about goes under the site, and moves no field.
+  const [hadTwin] = useState(useDuplicate() !== undefined);
   return (
     <FormScroll contentContainerStyle={PAGE_CONTENT}>
       <LogFailure logId={logId} />
+      {hadTwin && <StandingDuplicate />}
       <LastShiftOffer otherwise={<LogFigures />} />
       <RevisionNote />
       <Card style={styles.fields}>
         <DateAndShift />
         <StartedYesterday />
         <SiteField />
-        <StandingDuplicate />
+        {!hadTwin && <StandingDuplicate />}
       </Card>
       <OpenIssuesNotice onReview={() => goTo({ section: 'issues' })} />
       <Card style={styles.fields}>
@@ -71,7 +74,8 @@ function StandingDuplicate(): ReactElement | null {
   const existing = useDuplicate();
   const { shown } = usePatientErrors(undefined, { duplicate: existing?.id });
   const status = useLogSummary(useEditor().logId)?.status;
-  return existing && shown.duplicate && status === 'draft' ? <DuplicateNotice existing={existing} /> : null;
+  const isOffered = status === 'draft' || isFirstDraft(existing);
+  return existing && shown.duplicate && isOffered ? <DuplicateNotice existing={existing} /> : null;
 }
 
 const styles = StyleSheet.create({ fields: { gap: SPACE.lg } });

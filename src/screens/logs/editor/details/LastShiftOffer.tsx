@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '../../../../components/Button';
@@ -7,7 +7,7 @@ import { showFailure } from '../../../../components/overlay/toasts';
 import { Text } from '../../../../components/Text';
 import { findPrecedent, startFrom, undoStart, type ShiftPrecedent } from '../../../../rules/form/lastShift';
 import { useAccount } from '../../../../state/account';
-import { useLogSummaries, useLogSummary, type LogSummary } from '../../../../state/logs';
+import { isFirstDraft, useLogSummaries, useLogSummary, type LogSummary } from '../../../../state/logs';
 import { dayAndShift, shiftName, siteName } from '../../logNames';
 import { useEditor, useForm, useView } from '../editorContext';
 import { offerUndo } from '../undo';
@@ -23,36 +23,49 @@ export function LastShiftOffer({ otherwise }: { otherwise: ReactElement }): Reac
       crew.length + minerals.length === 0 ? { date, site, shift } : undefined,
     ),
   );
-  const isNew = !summary || (summary.status === 'draft' && summary.revision === 1);
-  if (!slot || !isNew) return otherwise;
-
-  const worthCopying = logs.filter((log) => log.id !== logId && log.crewCount + log.minerals.length > 0);
-  const precedent = findPrecedent(worthCopying, slot, shiftWasChosen || slot.shift !== 'day');
-  return precedent ? <Offer {...precedent} /> : otherwise;
+  const isNew = !summary || isFirstDraft(summary);
+  const precedent = useMemo(
+    () => (slot && isNew ? findPrecedent(worthCopying(logs), slot, shiftWasChosen || slot.shift !== 'day') : undefined),
+    [logs, slot, isNew, shiftWasChosen],
+  );
+  return precedent ? <Offer {...precedent} changesShift={precedent.shift !== slot?.shift} /> : otherwise;
 }
 
-function Offer({ source, shift }: ShiftPrecedent<LogSummary>): ReactElement {
+/** Never a draft, which may have been abandoned. Beneath a correction's draft lies a filed log, though. */
+function worthCopying(logs: readonly LogSummary[]): LogSummary[] {
+  return logs.filter((log) => log.status !== 'failed' && !isFirstDraft(log) && log.crewCount + log.minerals.length > 0);
+}
+
+function Offer({
+  source,
+  recent,
+  shift,
+  changesShift,
+}: ShiftPrecedent<LogSummary> & { changesShift: boolean }): ReactElement {
   const { logs, schedule, roster, newId } = useAccount();
   const editor = useEditor();
+  const kind = shiftName({ shift });
 
   async function start(): Promise<void> {
-    const last = await logs.read(source.id);
+    const [last, ...earlier] = await logs.readFiled(recent.map(({ id }) => id));
     const planned = await schedule.load([editor.form()?.date ?? source.date]);
     if (!last) throw new Error('That log cannot be read on this phone. Add the crew from the roster instead.');
 
     const before = editor.form();
     if (!before || before.crew.length + before.minerals.length > 0) return;
-    const after = startFrom(before, last, { shift, roster: roster.state.getState(), planned, newId });
+    const after = startFrom(before, [last, ...earlier], { shift, roster: roster.state.getState(), planned, newId });
     editor.edit(() => after);
-    offerUndo(editor, 'Last shift copied', (form) => undoStart(form, before, after));
+    const message = `Last shift copied${changesShift ? `. This is now the ${kind}` : ''}`;
+    offerUndo(editor, message, (form) => undoStart(form, before, after));
   }
 
   return (
     <Card>
       <Button icon="repeat" label="Start from last shift" onPress={() => void start().catch(showFailure)} />
       <Text variant="detail" ink="secondary">
-        Copies the crew and mineral names of {siteName(source)}, {dayAndShift(source)}
-        {shift === source.shift ? '.' : `, into this ${shiftName({ shift })}. You set the times.`}
+        {changesShift && <Text variant="strong" ink="accent">{`Makes this the ${kind}. `}</Text>}
+        Copies the {recent.length > 1 ? 'usual ' : ''}crew and mineral names of {siteName(source)}, as of{' '}
+        {dayAndShift(source)}.{shift !== source.shift && ' You set the times.'}
       </Text>
     </Card>
   );

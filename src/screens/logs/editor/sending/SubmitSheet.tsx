@@ -7,13 +7,15 @@ import { Text } from '../../../../components/Text';
 import { reviewForm } from '../../../../rules/form/formReview';
 import { placeProblems } from '../../../../rules/form/problemPlaces';
 import { useAccount, useUsage } from '../../../../state/account';
+import { blocksSubmit } from '../../../../state/logs';
 import { dayAndShift, siteName } from '../../logNames';
+import { StartedYesterday, useIsYetToBegin, YetToBegin } from '../dateQuestions';
 import { DuplicateNotice, useDuplicate } from '../duplicates';
 import { useEditor, useForm, type Place } from '../editorContext';
 import { OpenIssuesNotice } from '../issues/OpenIssuesNotice';
 import { LogFigures } from '../LogFigures';
-import { StartedYesterday } from '../StartedYesterday';
 import { Blockers } from './Blockers';
+import { CrewWarnings } from './CrewWarnings';
 import { EmailOnSubmit } from './EmailOnSubmit';
 import { MineralTotals } from './MineralTotals';
 import { useSubmit } from './useSubmit';
@@ -25,10 +27,11 @@ export function SubmitSheet({ onClose }: { onClose: () => void }): ReactElement 
   const duplicate = useDuplicate();
   const { used, limit, subscribed } = useUsage();
   const { submit, busy, error } = useSubmit(onClose);
+  const isYetToBegin = useIsYetToBegin();
   if (!form) return null;
 
   const problems = placeProblems(form, reviewForm(logList.withOpenIssues(logId, form)).problems);
-  const isBlocked = problems.length > 0 || duplicate !== undefined;
+  const isBlocked = problems.length > 0 || (duplicate !== undefined && blocksSubmit(duplicate, logList.summary(logId)));
 
   function leaveFor(place?: Place): void {
     if (problems.length > 0) view.setState({ reviewed: true });
@@ -44,16 +47,18 @@ export function SubmitSheet({ onClose }: { onClose: () => void }): ReactElement 
       footer={
         <>
           {error && <Notice tone="danger" title="Not submitted" message={error} />}
-          <Button icon="paper-plane" label="Submit" disabled={isBlocked} busy={busy} onPress={submit} />
+          <Button icon="paper-plane" label="Submit" disabled={isBlocked || isYetToBegin} busy={busy} onPress={submit} />
         </>
       }
     >
+      {isYetToBegin && <YetToBegin form={form} onChangeDate={() => leaveFor({ section: 'details' })} />}
       <LogFigures />
       <Blockers problems={problems} onJump={leaveFor} />
       {duplicate && <DuplicateNotice existing={duplicate} />}
-      <StartedYesterday />
+      {!isYetToBegin && <StartedYesterday />}
       {!isBlocked && (
         <>
+          <CrewWarnings form={form} />
           <MineralTotals form={form} />
           <OpenIssuesNotice onReview={() => leaveFor({ section: 'issues' })} />
           <EmailOnSubmit onLeave={onClose} />
