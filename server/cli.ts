@@ -4,6 +4,7 @@ import { existsSync } from 'node:fs';
 import { accountAdd, accountList, accountRemove, accountReset } from './commands/account';
 import { backup } from './commands/backup';
 import { serve } from './commands/serve';
+import { testEmail } from './commands/testEmail';
 import { tryIt } from './commands/tryIt';
 import { openContext, type ServerContext } from './context';
 import { sqlitePath } from './db/sqlite';
@@ -18,6 +19,7 @@ const USAGE = `Usage: mining-daily-log [COMMAND]
   account add EMAIL     Make an account; the password is read from standard input
   account reset EMAIL   Set a new password, and end the account's sessions
   account remove EMAIL  Remove an account, with its logs and media; a terminal asks first
+  mail test ADDRESS     Send a test email, and print the mail server's answer
   backup DIR            Copy the database and media into a new folder
 
 Settings come from the environment: HOST, PORT, DATA_DIR, DATABASE_URL, SMTP_URL,
@@ -44,8 +46,11 @@ async function run(words: string[]): Promise<void> {
   if (words.length === 0) return tryIt({ ...settings, logLevel: settings.logLevel ?? 'error' });
   if (words.join(' ') === 'serve') return void (await serve({ ...settings, logLevel: settings.logLevel ?? 'info' }));
 
-  const task = TASKS.get([...words.slice(0, -1), '_'].join(' ')) ?? TASKS.get(words.join(' '));
+  const pattern = [...words.slice(0, -1), '_'].join(' ');
   const argument = words.at(-1);
+  if (pattern === 'mail test _' && argument) return console.log(await testEmail(settings, argument));
+
+  const task = TASKS.get(pattern) ?? TASKS.get(words.join(' '));
   if (!task || !argument) throw new OperatorError(USAGE);
   if (task === backup) checkCanBackUp(settings);
   const context = await openContext(settings);
