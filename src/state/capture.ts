@@ -3,17 +3,31 @@ import { Platform } from 'react-native';
 import { blankIssue } from '../rules/form/logForm';
 import { withRow } from '../rules/form/rowEditing';
 import { systemClock } from '../services/clock';
-import type { Captured, PickSource } from '../services/media/captured';
+import type { Captured, CaptureSource, PickSource } from '../services/media/captured';
+import { findLeftover } from '../services/media/leftovers';
 import { discardFile, freeBytes } from '../services/media/localFiles';
-import { openPicker, takeOrphanedPick } from '../services/media/picker';
-import { preparePick } from '../services/media/preparePick';
+import { openPicker } from '../services/media/picker';
+import { preparePhoto } from '../services/media/preparePhoto';
 import { requireAccess } from '../services/media/sensorAccess';
 import type { ScreenAccount } from './account';
+import { videoIntakeOf, type IntakeEntry } from './videos';
 
 const VIDEO_ROOM_BYTES = 200 * 2 ** 20;
+const PICKER_STUCK =
+  'Android has left the camera and the library stuck. Close this app from the list of recent apps, then open it again. Your log is saved.';
 
 /** With `newIssue`, the issue is made only once there is a picture for it. */
 export type CaptureTarget = { logId: string; issueId: string; newIssue?: boolean };
+
+/** Hears of a video that is safe on the phone, but could not be attached. */
+export type OnHeld = (video: IntakeEntry) => void;
+
+/** What became of a capture that the app did not live to finish. */
+export type Recovery = { source: CaptureSource; logId?: string; wasKept: boolean };
+
+/** The capture that a screen is waiting for. */
+let underWay: { source: CaptureSource } | undefined;
+let pickerIsStuck = false;
 
 /** The free space, if it is too little to record a video without a warning. */
 export async function scantSpace(): Promise<number | undefined> {
@@ -21,44 +35,104 @@ export async function scantSpace(): Promise<number | undefined> {
   return free !== undefined && free < VIDEO_ROOM_BYTES ? free : undefined;
 }
 
-/** Opens the camera or library and attaches what comes back. Resolves false when the user backs out. */
-export async function captureInto(account: ScreenAccount, target: CaptureTarget, source: PickSource): Promise<boolean> {
+/** Stores the log and where the capture belongs, since the system may end the app meanwhile, and then runs it. */
+export async function whileCapturing<Result>(
+  { logs, profile }: ScreenAccount,
+  target: CaptureTarget,
+  source: CaptureSource,
+  capture: () => Promise<Result>,
+): Promise<Result> {
+  await logs.save(target.logId);
+  const pendingCapture = { ...target, source, startedAt: systemClock.now() };
+  underWay = pendingCapture;
+  let isOver = true;
+  try {
+    await profile.prefer({ pendingCapture });
+    return await capture();
+  } catch (error) {
+    // A video that could not be moved is still where the camera left it, and is looked for again.
+    isOver = source !== 'video';
+    throw error;
+  } finally {
+    if (underWay === pendingCapture) {
+      if (isOver) await profile.prefer({ pendingCapture: undefined }).catch(console.warn);
+      underWay = undefined;
+    }
+  }
+}
+
+/**
+ * Opens the camera or library and attaches what comes back; a video is then safe, and follows once it has been shrunk.
+ * Resolves false when the user backs out.
+ */
+export async function captureInto(
+  account: ScreenAccount,
+  target: CaptureTarget,
+  source: PickSource,
+  onHeld: OnHeld,
+): Promise<boolean> {
   if (source !== 'library') await requireAccess('camera');
   // Android's camera app has a microphone permission of its own.
   if (source === 'video' && Platform.OS === 'ios') await requireAccess('microphone');
 
-  // The system may end the app to make room for the camera.
-  await account.logs.save(target.logId);
-  await account.profile.prefer({ pendingCapture: target });
-
-  const picked = await openPicker(source);
-  if (picked) await attachPick(account, target, picked);
-  return picked !== undefined;
+  return whileCapturing(account, target, source, async () => {
+    const picked = await openPicker(source);
+    if (!picked && pickerIsStuck) throw new Error(PICKER_STUCK);
+    if (picked) await keep(account, target, picked, onHeld);
+    return picked !== undefined;
+  });
 }
 
 /**
- * Attaches what the camera took after Android had ended the app, and gives its log's id.
- * The target stays stored when there is nothing yet, since the camera may still be open.
+ * For when the screens are built anew. If Android destroyed them behind the picker and let the process live, the picker
+ * never answers, and calls every later pick cancelled.
  */
-export async function recoverPendingCapture(account: ScreenAccount): Promise<string | undefined> {
-  const target = account.profile.preferences().pendingCapture;
-  const picked = target && (await takeOrphanedPick());
-  if (!target || !picked) return undefined;
-
-  // A new log that began with the photo had nothing to store.
-  const logId = account.logList.summary(target.logId) ? target.logId : account.logs.create();
-  await attachPick(account, { ...target, logId, newIssue: true }, picked);
-  return logId;
+export function abandonCapture(): void {
+  if (underWay && underWay.source !== 'audio') pickerIsStuck = true;
+  underWay = undefined;
 }
 
-async function attachPick({ logs }: ScreenAccount, target: CaptureTarget, picked: Captured): Promise<void> {
+/** Attaches what the camera or the recorder had written when the app was ended. Call with the app in front. */
+export async function recoverCapture(account: ScreenAccount, onHeld: OnHeld): Promise<Recovery | undefined> {
+  const { logs, logList, profile } = account;
+  const pending = profile.preferences().pendingCapture;
+  if (!pending?.source || pending.startedAt === undefined || underWay) return undefined;
+
+  const { source, startedAt, issueId } = pending;
+  const recovering = (underWay = { source });
+  try {
+    const found = await findLeftover(source, startedAt);
+    let logId = logList.summary(pending.logId)?.id;
+    if (typeof found !== 'string') {
+      // A new log that began with the photo had nothing to store.
+      logId ??= logs.create();
+      await keep(account, { logId, issueId, newIssue: true }, found, onHeld);
+    }
+    if (underWay === recovering) await profile.prefer({ pendingCapture: undefined });
+    // A picker that wrote nothing was backed out of.
+    return found === 'nothing' && source !== 'audio'
+      ? undefined
+      : { source, logId, wasKept: typeof found !== 'string' };
+  } finally {
+    if (underWay === recovering) underWay = undefined;
+  }
+}
+
+async function keep(account: ScreenAccount, target: CaptureTarget, captured: Captured, onHeld: OnHeld): Promise<void> {
+  const { logs } = account;
   const { logId, issueId, newIssue } = target;
-  const file = await preparePick(picked);
+  const file = captured.kind === 'photo' ? await preparePhoto(captured) : captured;
   await logs.open(logId);
   try {
     if (newIssue) logs.edit(logId, (form) => withRow(form, 'issues', blankIssue(issueId, systemClock.now())));
-    await logs.attach(logId, issueId, file);
+    if (file.kind === 'video') {
+      const { outcome } = await videoIntakeOf(account).take(target, file);
+      outcome.then((held) => held && onHeld(held), console.warn);
+    } else {
+      await logs.attach(logId, issueId, file);
+    }
   } finally {
-    await Promise.all([logs.close(logId), discardFile(file.uri)]);
+    // A photo is our own copy. A recording is the only one.
+    await Promise.all([logs.close(logId), file.kind === 'photo' && discardFile(file.uri)]);
   }
 }

@@ -9,7 +9,7 @@ import { useWholeAccount } from './account';
 export { AccessDenied, type Captured, type PickSource } from '../services/media/captured';
 export { discardFile, fileSize } from '../services/media/localFiles';
 export { startPlayback, switchToLoudspeaker, type Playback } from '../services/media/playback';
-export { startRecording, type Recording, type RecordingEnd } from '../services/media/recording';
+export { startRecording, type RecordingEnd } from '../services/media/recording';
 export { openAccessSettings, requireAccess } from '../services/media/sensorAccess';
 
 const OUT_OF_REACH = 'This file is on the server, which cannot be reached now. Try again when you have signal.';

@@ -14,6 +14,7 @@ import { clearToken, readToken, writeToken } from '../services/device/tokenVault
 import { openMediaFolder } from '../services/media/mediaFolder';
 import { createTransport } from '../services/transport/transport';
 import { messageOf } from '../utils/messageOf';
+import { openVideoIntake } from './videos';
 
 export { defaultServerUrl, serverUrlIsEditable } from '../services/device/serverAddress';
 
@@ -39,6 +40,7 @@ function block(message: string): void {
 }
 
 function attend(account: Account): void {
+  openVideoIntake(account, () => keeper.account() === account).catch(device.warn);
   account.runner.status.subscribe(({ sendingItemId }, before) => {
     if (Boolean(sendingItemId) !== Boolean(before.sendingItemId)) setKeepAwake(Boolean(sendingItemId));
   });

@@ -5,9 +5,10 @@ import { cacheUri, documentsUri, filesUnder } from './fakes/disk';
 import { photoAsset, videoAsset } from './fakes/imagePicker';
 import { isIos, phone, setAppState } from './fakes/phone';
 import { show } from './screen';
+import { until } from './until';
 
 const server = serveThisFile();
-let account, target, screen, see, tap, eventually, close;
+let account, target, screen, see, tap, press, eventually, close;
 
 const attached = () => attachmentsIn(account, target.logId);
 
@@ -18,12 +19,19 @@ async function record(seconds) {
   phone.recorder.seconds = seconds;
 }
 
+/** Leaves the app, and returns only once the recording is in the log. */
+async function inBackground() {
+  setAppState('background');
+  await until(async () => expect(await attached()).toHaveLength(1));
+  setAppState('active');
+}
+
 beforeEach(async () => {
   account = await server.signIn();
   target = await beginLog(account);
   await account.logs.save(target.logId);
   const { IssueMedia } = appModule('screens/logs/media/IssueMedia');
-  ({ screen, see, tap, eventually, close } = show(account, IssueMedia, target));
+  ({ screen, see, tap, press, eventually, close } = show(account, IssueMedia, target));
 });
 
 afterEach(() => close());
@@ -63,6 +71,20 @@ test('unknown free space is no reason to warn', async () => {
   await see('Video 1');
 });
 
+test('a video from a camera that ignored the cap is offered for sharing, and stays until it is deleted', async () => {
+  phone.picker = async () => videoAsset({ seconds: 150, sizeBytes: 9000 });
+  await tap('Video');
+  await see('The video is not attached');
+  await press(screen.getAllByRole('button', { name: 'Share' }).at(-1));
+  await eventually(() => expect(phone.shared.map(({ bytes }) => bytes.length)).toEqual([9000]));
+  await see(/Recorded .* at most 2 minutes/);
+  expect([await attached(), filesUnder(documentsUri()).length]).toEqual([[], 1]);
+
+  await tap('Delete video');
+  await tap(/^Delete$/);
+  await eventually(() => expect(filesUnder(documentsUri())).toEqual([]));
+});
+
 test('removing an attachment asks first, then frees its file', async () => {
   phone.picker = async () => photoAsset();
   await tap('Photo');
@@ -81,10 +103,10 @@ test('a call at 20 s attaches those 20 s, and they play', async () => {
   await see('0:20');
   // iOS pauses the recorder under a banner; Android's call screen covers the app.
   if (isIos) phone.recorder.live = false;
-  else setAppState('background');
+  else await inBackground();
 
   await see(/The recording was interrupted/);
-  expect(await attached()).toMatchObject([{ kind: 'audio', mimeType: 'audio/mp4', durationSec: 20 }]);
+  expect(await attached()).toMatchObject([{ kind: 'audio', mimeType: 'audio/aac', durationSec: 20 }]);
   await tap(/^Play$/);
   await eventually(() => expect(phone.sounds).toMatchObject([{ codec: 'aac', seconds: 20, audible: true }]));
   await tap('Done');
@@ -92,7 +114,7 @@ test('a call at 20 s attaches those 20 s, and they play', async () => {
 });
 
 test.each([
-  ['going to the background', () => setAppState('background')],
+  ['going to the background', inBackground],
   ['closing the recorder', () => tap('Close')],
   ['leaving the screen', () => screen.unmount()],
 ])('%s keeps the recording and frees the microphone', async (_event, happen) => {

@@ -6,6 +6,7 @@ import { appModule, attachmentsIn, beginLog, launch, serveThisFile, untilStatus 
 import { bytesAt, cacheUri, filesUnder, moveDocuments, purgeCache } from './fakes/disk';
 import { photoAsset, videoAsset } from './fakes/imagePicker';
 import { killApp, phone, resetPhone, setAppState, setNetwork } from './fakes/phone';
+import { until } from './until';
 
 const server = serveThisFile();
 
@@ -42,7 +43,8 @@ test('a log filed underground arrives with its media, after a restart and a reco
   const { crew, minerals } = sampleForm(new Random(1), 0);
   account.logs.edit(logId, (form) => ({ ...form, crew, minerals }));
   await capture(account, target, 'camera', photoAsset());
-  await capture(account, target, 'video', videoAsset({ sizeBytes: 3 * 2 ** 20 }));
+  await capture(account, target, 'video', videoAsset());
+  await until(async () => expect(await attachmentsIn(account, logId)).toHaveLength(2));
   const recording = await appModule('state/media').startRecording(() => {});
   phone.recorder.seconds = 10;
   recording.stop();

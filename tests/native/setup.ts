@@ -9,6 +9,7 @@ jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', 
   jest.requireActual('./fakes/netInfo'),
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => globalThis.fakePhone.inExpoGo }));
 jest.mock('expo-av', () => jest.requireActual('./fakes/av'));
 jest.mock('expo-background-task', () => jest.requireActual('./fakes/backgroundTask'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
@@ -21,6 +22,7 @@ jest.mock('expo-print', () => jest.requireActual('./fakes/print'));
 jest.mock('expo-sharing', () => jest.requireActual('./fakes/sharing'));
 jest.mock('expo-secure-store', () => jest.requireActual('./fakes/secureStore'));
 jest.mock('expo-task-manager', () => jest.requireActual('./fakes/backgroundTask'));
+jest.mock('react-native-compressor', () => jest.requireActual('./fakes/compressor'));
 jest.mock('react-native/Libraries/AppState/AppState', () => jest.requireActual('./fakes/appState'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.requireActual('react-native-gesture-handler/jestSetup');

@@ -1,7 +1,7 @@
 import { afterEach, beforeAll, expect, jest, test } from '@jest/globals';
 
 import { launch, serveThisFile } from './app';
-import { photoAsset } from './fakes/imagePicker';
+import { photoAsset, videoAsset } from './fakes/imagePicker';
 import { isIos, phone, setNetwork } from './fakes/phone';
 import { showApp } from './screen';
 
@@ -48,19 +48,83 @@ test('check 5: on the phone’s own screens, a log with a photo is Queued offlin
   await user.see('Upload done');
 });
 
-if (!isIos) {
-  test('after dying behind the camera, the app reopens on the issue with its photo', async () => {
-    await server.signIn();
-    await restart();
-    await user.tap('New log');
-    await user.type('Site', 'South Decline');
-    await user.tap(/^Issues/, 'tab');
-    phone.picker = () => new Promise(() => (phone.orphanedPick = photoAsset()));
-    await user.tap('Start from photo');
-    await user.eventually(() => expect(phone.orphanedPick).toBeDefined());
+async function openIssuesOfNewLog(site) {
+  await server.signIn();
+  await restart();
+  await user.tap('New log');
+  await user.type('Site', site);
+  await user.tap(/^Issues/, 'tab');
+}
 
-    await restart();
+/** The camera writes its photo, and the picker never answers. */
+async function takePhotoUnheard() {
+  phone.picker = jest.fn(() => new Promise(() => photoAsset()));
+  await user.tap('Start from photo');
+  await user.eventually(() => expect(phone.picker).toHaveBeenCalled());
+}
+
+test('after dying behind the camera, the app reopens on the issue with its photo', async () => {
+  await openIssuesOfNewLog('South Decline');
+  await takePhotoUnheard();
+
+  await restart();
+  await user.see('Photo 1');
+  await user.see('South Decline');
+});
+
+if (!isIos) {
+  test('when Android destroys only the screens, the photo lands, and the stuck camera is explained', async () => {
+    await openIssuesOfNewLog('East Decline');
+    await takePhotoUnheard();
+    await user.close();
+    user = showApp();
     await user.see('Photo 1');
-    await user.see('South Decline');
+
+    await user.tap('Photo');
+    await user.see(/Close this app from the list of recent apps/);
   });
 }
+
+test.each([
+  [20, /What was recorded until then is attached/, [expect.stringMatching(/^Play Audio 1, 0:20/)]],
+  [0, /could not be kept/, []],
+])('a kill %d s into a recording keeps what there is, and says so', async (seconds, told, players) => {
+  await openIssuesOfNewLog(`Adit ${seconds}`);
+  await user.tap('Add issue');
+  await user.tap('Audio');
+  await user.tap('Record');
+  await user.see('Recording');
+  phone.recorder.seconds = seconds;
+
+  const killed = user;
+  await launch();
+  await killed.close();
+  user = showApp();
+  await user.see(told);
+  await user.tap('OK');
+  await user.see('Library');
+  const shown = user.screen.queryAllByRole('button', { name: /^Play Audio/ });
+  expect(shown.map(({ props }) => props.accessibilityLabel)).toEqual(players);
+});
+
+test('while a video shrinks the editor works and shows progress, and Submit waits for it', async () => {
+  await openIssuesOfNewLog('West Decline');
+  await user.tap('Add issue');
+  let finish;
+  phone.picker = async () => videoAsset();
+  phone.encoder = (onProgress) => new Promise((resolve) => ((finish = resolve), onProgress(0.4)));
+  await user.tap('Video');
+  await user.eventually(() => expect(user.screen.getByRole('progressbar', { value: { now: 40 } })).toBeTruthy());
+  await user.type('Title', 'Loose rock');
+  await user.tap('Submit');
+  await user.see('Submit this log');
+  const submit = () => user.screen.getAllByRole('button', { name: 'Submit' }).at(-1);
+  expect(submit().props.accessibilityState.disabled).toBe(true);
+
+  finish();
+  await user.eventually(() => expect(submit().props.accessibilityState.disabled).toBe(false));
+  await user.press(submit());
+  await user.tap(/West Decline.*Submitted/);
+  await user.tap(/^Issues/, 'tab');
+  await user.see('Video 1');
+});

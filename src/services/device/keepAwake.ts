@@ -4,7 +4,7 @@ const held = new Set<string>();
 let changes = Promise.resolve();
 
 /** The screen stays on while any reason holds. */
-export function setKeepAwake(on: boolean, reason: 'sending' | 'recording' = 'sending'): void {
+export function setKeepAwake(on: boolean, reason: 'sending' | 'recording' | 'shrinking' = 'sending'): void {
   changes = changes
     .then(async () => {
       if (on === held.has(reason)) return;

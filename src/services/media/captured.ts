@@ -1,9 +1,11 @@
 import type { MediaKind } from '../../rules/log/vocabulary';
 
 /** A file fresh from the camera, the library or the microphone, still where the system left it. */
-export type Captured = { uri: string; kind: MediaKind; mimeType: string; durationSec?: number };
+export type Captured = { uri: string; kind: MediaKind; mimeType: string; durationSec?: number; takenAt?: string };
 
 export type PickSource = 'camera' | 'library' | 'video';
+
+export type CaptureSource = PickSource | 'audio';
 
 export type Sensor = 'camera' | 'microphone';
 

@@ -16,7 +16,8 @@ export async function discardFile(uri: string): Promise<void> {
   URL.revokeObjectURL(uri);
 }
 
+/** At most this much is free: a browser tells only what it would let the app use, and Safari before 17 not even that. */
 export async function freeBytes(): Promise<number | undefined> {
-  const { quota, usage = 0 } = await navigator.storage.estimate();
+  const { quota, usage = 0 } = (await navigator.storage.estimate?.()) ?? {};
   return quota === undefined ? undefined : quota - usage;
 }

@@ -3,11 +3,12 @@ import { Audio } from 'expo-av';
 import type { OpenMicrophone } from './captured';
 import { discardFile } from './localFiles';
 
-// AAC in .m4a plays on every phone and office computer. Ten minutes of speech at this rate are under 4 MB.
-const SPEECH = { extension: '.m4a', sampleRate: 44_100, numberOfChannels: 1, bitRate: 48_000 };
+// A bare AAC stream plays up to wherever a kill cut it, while an .m4a is unreadable until it is closed.
+// Ten minutes of speech at this rate are under 4 MB.
+const SPEECH = { extension: '.aac', sampleRate: 44_100, numberOfChannels: 1, bitRate: 48_000 };
 
 const OPTIONS: Audio.RecordingOptions = {
-  android: { ...SPEECH, outputFormat: Audio.AndroidOutputFormat.MPEG_4, audioEncoder: Audio.AndroidAudioEncoder.AAC },
+  android: { ...SPEECH, outputFormat: Audio.AndroidOutputFormat.AAC_ADTS, audioEncoder: Audio.AndroidAudioEncoder.AAC },
   ios: { ...SPEECH, outputFormat: Audio.IOSOutputFormat.MPEG4AAC, audioQuality: Audio.IOSAudioQuality.MEDIUM },
   web: {},
 };
@@ -25,7 +26,7 @@ export async function openMicrophone(): Promise<OpenMicrophone> {
     async close() {
       try {
         await recording.stopAndUnloadAsync();
-        return { uri, mimeType: 'audio/mp4' };
+        return { uri, mimeType: 'audio/aac' };
       } catch (error) {
         // Android's answer to a stop that comes before any sound.
         if ((error as { code?: string }).code !== 'E_AUDIO_NODATA') throw error;

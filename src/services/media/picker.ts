@@ -1,17 +1,26 @@
 import {
-  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   UIImagePickerControllerQualityType,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerAsset,
   type ImagePickerResult,
 } from 'expo-image-picker';
 
 import { LIMITS } from '../../rules/values/limits';
+import { systemClock } from '../clock';
 import { AccessDenied, type Captured, type PickSource } from './captured';
+import { takenAtFromExif, takenAtOf } from './takenAt';
 
 const LAUNCHERS: Record<PickSource, () => Promise<ImagePickerResult>> = {
   camera: () => launchCameraAsync({ mediaTypes: 'images' }),
-  library: () => launchImageLibraryAsync({ mediaTypes: 'images' }),
+  library: () =>
+    launchImageLibraryAsync({
+      mediaTypes: 'images',
+      exif: true,
+      // Has iOS convert a HEIC, since the image manipulator fails on one with 10-bit colour.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    }),
   video: () =>
     launchCameraAsync({
       mediaTypes: 'videos',
@@ -27,20 +36,15 @@ export async function openPicker(source: PickSource): Promise<Captured | undefin
     // Before Android 10 the camera also asks for storage access, by itself.
     throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? new AccessDenied('camera') : error;
   });
-  return capturedOf(result);
+  return result.assets?.[0] && capturedOf(result.assets[0], source);
 }
 
-/** What the picker returned while Android had closed the app behind it. */
-export async function takeOrphanedPick(): Promise<Captured | undefined> {
-  const result = await getPendingResultAsync();
-  if (result && 'code' in result) throw new Error(result.message);
-  return result ? capturedOf(result) : undefined;
-}
-
-function capturedOf({ assets }: ImagePickerResult): Captured | undefined {
-  if (!assets?.[0]) return undefined;
-  const { uri, type, mimeType, duration } = assets[0];
-  return type === 'video'
-    ? { uri, kind: 'video', mimeType: mimeType ?? 'video/mp4', durationSec: duration ? duration / 1000 : undefined }
-    : { uri, kind: 'photo', mimeType: mimeType ?? 'image/jpeg' };
+function capturedOf({ uri, type, mimeType, duration, exif }: ImagePickerAsset, source: PickSource): Captured {
+  const takenAt =
+    source === 'library'
+      ? takenAtFromExif(exif?.DateTimeOriginal, exif?.OffsetTimeOriginal)
+      : takenAtOf(systemClock.now());
+  if (type !== 'video') return { uri, kind: 'photo', mimeType: mimeType ?? 'image/jpeg', takenAt };
+  const durationSec = duration ? duration / 1000 : undefined;
+  return { uri, kind: 'video', mimeType: mimeType ?? 'video/mp4', durationSec, takenAt };
 }

@@ -1,18 +1,26 @@
+import { load as readTags } from 'exifreader';
+
 import type { Captured, PickSource } from './captured';
+import { takenAtFromExif, takenAtOf } from './takenAt';
 
 // expo-image-picker's own file chooser never answers when the file is neither a picture nor a video.
 
 export async function openPicker(source: PickSource): Promise<Captured | undefined> {
   const file = await chooseFile(source);
   if (!file) return undefined;
-  const picked = { uri: URL.createObjectURL(file), mimeType: file.type };
-  if (source !== 'video') return { ...picked, kind: 'photo' };
+  // A library's file is dated by when it was copied, which says nothing of the picture.
+  const takenAt = source === 'library' ? undefined : takenAtOf(file.lastModified);
+  const picked = { uri: URL.createObjectURL(file), mimeType: file.type, takenAt };
+  if (source !== 'video') return { ...picked, kind: 'photo', takenAt: (await photoTime(file)) ?? takenAt };
   return { ...picked, kind: 'video', durationSec: await videoSeconds(picked.uri) };
 }
 
-/** A chooser does not outlive its page. */
-export async function takeOrphanedPick(): Promise<Captured | undefined> {
-  return undefined;
+/** Undefined for a picture without tags, and for a file that is no picture. */
+function photoTime(file: File): Promise<string | undefined> {
+  return readTags(file).then(
+    (tags) => takenAtFromExif(tags.DateTimeOriginal?.description, tags.OffsetTimeOriginal?.description),
+    () => undefined,
+  );
 }
 
 function chooseFile(source: PickSource): Promise<File | undefined> {

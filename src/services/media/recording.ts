@@ -1,9 +1,11 @@
 import { AppState } from 'react-native';
 
 import { LIMITS } from '../../rules/values/limits';
+import { systemClock } from '../clock';
 import { setKeepAwake } from '../device/keepAwake';
 import type { Captured } from './captured';
 import { openMicrophone } from './microphone';
+import { takenAtOf } from './takenAt';
 
 const READ_EVERY_MS = 250;
 
@@ -18,6 +20,7 @@ export type Recording = {
 /** Records until it is stopped, reaches the cap, or loses the microphone to a call or to the background. */
 export async function startRecording(onSeconds: (seconds: number) => void): Promise<Recording> {
   const microphone = await openMicrophone();
+  const takenAt = takenAtOf(systemClock.now());
   let finish: (end: RecordingEnd) => void = () => {};
   const ending = new Promise<RecordingEnd>((resolve) => (finish = resolve));
   let durationSec = 0;
@@ -33,7 +36,7 @@ export async function startRecording(onSeconds: (seconds: number) => void): Prom
   }
 
   const reading = setInterval(() => void read(), READ_EVERY_MS);
-  // The file is unplayable until it is closed, and an app in the background may be killed without notice.
+  // Phones give an app in the background silence, and may kill it without notice.
   const watching = AppState.addEventListener('change', (state) => state === 'background' && finish('interrupted'));
   setKeepAwake(true, 'recording');
 
@@ -43,7 +46,7 @@ export async function startRecording(onSeconds: (seconds: number) => void): Prom
     setKeepAwake(false, 'recording');
     await read();
     const file = await microphone.close();
-    return { end, clip: file && ({ ...file, kind: 'audio', durationSec } as const) };
+    return { end, clip: file && ({ ...file, kind: 'audio', durationSec, takenAt } as const) };
   });
   return { stop: () => finish('stopped'), finished };
 }

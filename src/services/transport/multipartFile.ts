@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 
 import type { UploadExchange } from '../../types/transport';
+import { withOpenFile } from '../media/openFile';
 
 const PIECE_BYTES = 2 ** 20;
 
@@ -33,13 +34,4 @@ export async function writeMultipartFile(
     }),
   );
   return `multipart/form-data; boundary=${boundary}`;
-}
-
-async function withOpenFile(uri: string, work: (handle: ReturnType<File['open']>) => Promise<void>): Promise<void> {
-  const handle = new File(uri).open();
-  try {
-    await work(handle);
-  } finally {
-    handle.close();
-  }
 }

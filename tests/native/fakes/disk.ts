@@ -29,7 +29,7 @@ export const bytesAt = (uri) => fs.readFileSync(pathOf(uri));
 
 /** Leaves a file in the cache, as the camera, the recorder and the printer do. */
 export function cacheFile(folder, extension, content) {
-  const uri = `${cacheUri}${folder}/${randomUUID()}${extension}`;
+  const uri = new URL(`${folder}/${randomUUID()}${extension}`, cacheUri).href;
   fs.mkdirSync(dirname(pathOf(uri)), { recursive: true });
   fs.writeFileSync(pathOf(uri), content);
   return uri;

@@ -20,20 +20,28 @@ export class File {
     fs.writeFileSync(pathOf(this.uri), bytes);
   }
 
+  move(destination) {
+    fs.renameSync(pathOf(this.uri), pathOf(destination.uri));
+    this.uri = destination.uri;
+  }
+
   open() {
     const descriptor = fs.openSync(pathOf(this.uri), 'r+');
     phone.openHandles += 1;
     return {
+      offset: 0,
       get size() {
         return fs.fstatSync(descriptor).size;
       },
       readBytes(length) {
         const bytes = new Uint8Array(length);
-        return countRead(bytes.subarray(0, fs.readSync(descriptor, bytes)));
+        const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        this.offset += count;
+        return countRead(bytes.subarray(0, count));
       },
       writeBytes(bytes) {
-        requireSpace(bytes.length);
-        fs.writeSync(descriptor, bytes);
+        requireSpace(this.offset + bytes.length - this.size);
+        this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
       },
       close() {
         fs.closeSync(descriptor);

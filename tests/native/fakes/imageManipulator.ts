@@ -1,5 +1,5 @@
 import { bytesAt, cacheFile, requireSpace } from './disk';
-import { nativeCall, phone } from './phone';
+import { codedError, isIos, nativeCall, phone } from './phone';
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 
@@ -10,7 +10,8 @@ function heldUntilReleased(native) {
 
 /** Both systems turn a picture upright as they load it, and save its pixels alone. */
 function load(uri) {
-  const { width, height, onItsSide } = JSON.parse(bytesAt(uri).toString());
+  const { width, height, onItsSide, bits } = JSON.parse(bytesAt(uri).toString());
+  if (isIos && bits === 10) throw codedError('ERR_IMAGE_CONTEXT_LOST');
   return onItsSide ? { width: height, height: width } : { width, height };
 }
 

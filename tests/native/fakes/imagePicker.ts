@@ -1,23 +1,25 @@
-import { truncateSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 
-import { cacheFile, pathOf } from './disk';
+import { bytesAt, cacheFile, pathOf } from './disk';
+import { writeMovie } from './movies';
 import { codedError, isIos, nativeCall, phone } from './phone';
 
 export const UIImagePickerControllerQualityType = { High: 0, Medium: 1, Low: 2, VGA640x480: 3 };
+export const UIImagePickerPreferredAssetRepresentationMode = { Compatible: 'compatible', Current: 'current' };
+
+// An asset's file is in the cache from the moment that it is made, whether or not the app lives to be told of it.
 
 /** A fake picture is JSON that describes it. This one was taken upright, so it is stored on its side. */
-export function photoAsset(changes = {}) {
+export function photoAsset({ exif = {}, ...changes } = {}) {
   const picture = { format: 'heic', width: 4032, height: 3024, onItsSide: true, gps: [5.3, -1.99], ...changes };
   const uri = cacheFile('ImagePicker', `.${picture.format}`, JSON.stringify(picture));
   const { width, height } = picture;
-  return { uri, type: 'image', mimeType: `image/${picture.format}`, width, height, duration: null, fileSize: 1 };
+  return { uri, type: 'image', mimeType: `image/${picture.format}`, width, height, duration: null, fileSize: 1, exif };
 }
 
-export function videoAsset({ seconds = 30, sizeBytes = 5000 } = {}) {
-  const uri = cacheFile('ImagePicker', isIos ? '.mov' : '.mp4', 'moving pictures');
-  truncateSync(pathOf(uri), sizeBytes);
+export function videoAsset({ seconds = 30, sizeBytes = 5 * 2 ** 20, finished } = {}) {
   return {
-    uri,
+    uri: writeMovie('ImagePicker', isIos ? '.mov' : '.mp4', { seconds, sizeBytes, finished, codec: 'camera' }),
     type: 'video',
     mimeType: isIos ? 'video/quicktime' : 'video/mp4',
     duration: seconds * 1000,
@@ -25,7 +27,22 @@ export function videoAsset({ seconds = 30, sizeBytes = 5000 } = {}) {
   };
 }
 
-const resultOf = (asset) => (asset ? { canceled: false, assets: [asset] } : { canceled: true, assets: null });
+/** Android makes the file before it opens the camera, so backing out leaves an empty one. */
+export const emptyCameraFile = () => cacheFile('ImagePicker', '.jpeg', '');
+
+async function pick(options) {
+  const cancelled = { canceled: true, assets: null };
+  if (!isIos && phone.isPickerOpen) return cancelled;
+  phone.isPickerOpen = true;
+  const asset = await phone.picker(options);
+  phone.isPickerOpen = false;
+  if (!asset) return cancelled;
+
+  // Unless it is asked for a JPEG, iOS hands over the library's own file, whatever its depth.
+  if (isIos && options.preferredAssetRepresentationMode === 'compatible' && bytesAt(asset.uri).includes('"bits":10'))
+    writeFileSync(pathOf(asset.uri), JSON.stringify({ ...JSON.parse(bytesAt(asset.uri)), format: 'jpeg', bits: 8 }));
+  return { canceled: false, assets: [{ ...asset, exif: options.exif ? asset.exif : null }] };
+}
 
 export const permissionRequest = (sensor) =>
   nativeCall(() => {
@@ -38,16 +55,7 @@ export const requestCameraPermissionsAsync = permissionRequest('camera');
 export const launchCameraAsync = nativeCall(async (options) => {
   if (!phone.granted.camera)
     throw codedError(isIos ? 'ERR_MISSING_CAMERA_PERMISSION' : 'ERR_USER_REJECTED_PERMISSIONS');
-  return resultOf(await phone.picker({ ...options, opened: 'camera' }));
+  return pick({ ...options, opened: 'camera' });
 });
 
-export const launchImageLibraryAsync = nativeCall(async (options) =>
-  resultOf(await phone.picker({ ...options, opened: 'library' })),
-);
-
-/** Android only, and only once. */
-export const getPendingResultAsync = nativeCall(() => {
-  const asset = phone.orphanedPick;
-  phone.orphanedPick = undefined;
-  return asset && !isIos ? resultOf(asset) : null;
-});
+export const launchImageLibraryAsync = nativeCall((options) => pick({ ...options, opened: 'library' }));

@@ -11,7 +11,8 @@ export const EncodingType = { UTF8: 'utf8', Base64: 'base64' };
 
 export const getInfoAsync = nativeCall((uri) => {
   const stat = fs.statSync(pathOf(uri), { throwIfNoEntry: false });
-  return stat ? { exists: true, uri, size: stat.size, isDirectory: stat.isDirectory() } : { exists: false, uri };
+  if (!stat) return { exists: false, uri };
+  return { exists: true, uri, size: stat.size, isDirectory: stat.isDirectory(), modificationTime: stat.mtimeMs / 1000 };
 });
 
 export const readAsStringAsync = nativeCall((uri, { encoding = 'utf8' } = {}) =>
@@ -32,6 +33,8 @@ export const makeDirectoryAsync = nativeCall(
 );
 
 export const moveAsync = nativeCall(({ from, to }) => {
+  // iOS checks `from/..`, which passes only inside the cache and the documents.
+  if (from.includes('/app/tmp/')) throw new Error(`File '${from}/..' is not writable`);
   // The folder's new entry takes a little room.
   requireSpace(1);
   fs.renameSync(pathOf(from), pathOf(to));

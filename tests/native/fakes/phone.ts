@@ -24,7 +24,10 @@ const newPhone = () => ({
   asked: [],
   /** Stands for the user in the camera or library: gives an asset, or nothing to cancel. */
   picker: async () => undefined,
-  orphanedPick: undefined,
+  /** Stands for the video encoder at work. It may report progress, throw, or give how many seconds it got through. */
+  encoder: async (_onProgress) => undefined,
+  cancelledEncodings: 0,
+  inExpoGo: false,
   audioMode: {},
   recorder: undefined,
   sounds: [],
@@ -55,6 +58,8 @@ const newProcess = () => ({
   overdueTimers: new Map(),
   appStateListeners: new Set(),
   definedTasks: new Map(),
+  /** Android answers "cancelled" while a picker has not returned, which one whose activity was destroyed never does. */
+  isPickerOpen: false,
   networkChanged: () => {},
 });
 
@@ -79,7 +84,7 @@ export function resetPhone() {
 export function killApp() {
   phone.timers.forEach((timer) => clearTimeout(timer));
   phone.storageReadCache.clear();
-  Object.assign(phone, newProcess());
+  Object.assign(phone, newProcess(), { recorder: undefined });
   jest.resetModules();
 }
 

@@ -19,6 +19,7 @@ import { SPACE } from '../../../theme';
 import { plural } from '../../../utils/plural';
 import { TabPage } from '../../TabPage';
 import { useCaptureRecovery } from '../media/useCaptureRecovery';
+import { WaitingVideos } from '../media/WaitingVideos';
 import { LogCard } from './LogCard';
 import { NothingFound } from './NothingFound';
 import { PullNotices } from './PullNotices';
@@ -98,6 +99,7 @@ export function LogsScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.head}>
             <PullNotices />
+            <WaitingVideos />
             {damaged > 0 && (
               <Notice
                 tone="danger"

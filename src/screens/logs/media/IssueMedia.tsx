@@ -15,6 +15,7 @@ import { AttachmentRow } from './AttachmentRow';
 import { explainCaptureFailure } from './explainCaptureFailure';
 import { RecorderSheet } from './RecorderSheet';
 import { useCapture } from './useCapture';
+import { WaitingVideos } from './WaitingVideos';
 
 type Props = { logId: string; issueId: string };
 
@@ -45,6 +46,7 @@ export function IssueMedia({ logId, issueId }: Props): ReactElement {
         const name = `${MEDIA_KIND_NAMES[attachment.kind]} ${number}`;
         return <AttachmentRow key={attachment.id} logId={logId} attachment={attachment} name={name} />;
       })}
+      <WaitingVideos issueId={issueId} />
       {attachments.length < LIMITS.attachmentsPerIssue ? (
         <Row wrap>
           {pickButton('camera', 'Photo', 'camera')}

@@ -7,10 +7,11 @@ import { captureInto, scantSpace, type CaptureTarget } from '../../../state/capt
 import type { PickSource } from '../../../state/media';
 import { formatBytes } from '../../../utils/formatBytes';
 import { explainCaptureFailure } from './explainCaptureFailure';
+import { offerHeldVideo } from './offerHeldVideo';
 
 /** Neither call rejects: each shows its own failure. */
 export type Capture = {
-  /** The source in use, from the tap until its file is attached. */
+  /** The source in use, from the tap until its file is safe. */
   busyWith?: PickSource;
   addTo(issueId: string, source: PickSource): Promise<boolean>;
   /** Opens the camera, and gives the id of the issue made for the photo. Backing out makes none. */
@@ -32,7 +33,7 @@ export function useCapture(logId: string): Capture {
         throw new Error(`A log can have at most ${LIMITS.issues} issues.`);
       }
       if (source === 'video' && !(await hasRoomOrConsent())) return false;
-      return await captureInto(account, target, source);
+      return await captureInto(account, target, source, offerHeldVideo(account));
     } catch (failure) {
       void explainCaptureFailure(failure);
       return false;

@@ -3,14 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { askToConfirm } from '../../../components/overlay/dialogs';
 import type { Attachment } from '../../../rules/log/dailyLog';
 import { useAccount } from '../../../state/account';
-import {
-  discardFile,
-  fileSize,
-  startRecording,
-  type Captured,
-  type Recording,
-  type RecordingEnd,
-} from '../../../state/media';
+import { whileCapturing } from '../../../state/capture';
+import { discardFile, fileSize, startRecording, type Captured, type RecordingEnd } from '../../../state/media';
 import { messageOf } from '../../../utils/messageOf';
 import { explainCaptureFailure } from './explainCaptureFailure';
 
@@ -23,13 +17,14 @@ export type Recorder = { state: RecorderState; record(): void; stop(): void };
 
 /** However a recording ends, the caller unmounting included, what it holds is attached to the issue. */
 export function useRecorder(logId: string, issueId: string): Recorder {
-  const { logs } = useAccount();
+  const account = useAccount();
   const [state, setState] = useState<RecorderState>({ phase: 'ready' });
-  const current = useRef<Promise<Recording>>(undefined);
+  /** Set from Record until the clip is attached. */
+  const stopper = useRef<AbortController>(undefined);
 
   async function keep(clip: Captured): Promise<Attachment | undefined> {
     try {
-      return await logs.attach(logId, issueId, clip);
+      return await account.logs.attach(logId, issueId, clip);
     } catch (failure) {
       // Once the file has moved, it is in the log, and only the save is still being retried.
       if ((await fileSize(clip.uri)) === undefined) throw failure;
@@ -40,10 +35,11 @@ export function useRecorder(logId: string, issueId: string): Recorder {
     }
   }
 
-  async function recordAndKeep(): Promise<RecorderState> {
-    setState({ phase: 'starting' });
-    current.current = startRecording((seconds) => setState({ phase: 'recording', seconds }));
-    const { clip, end } = await (await current.current).finished;
+  async function recordAndKeep(stopping: AbortSignal): Promise<RecorderState> {
+    const recording = await startRecording((seconds) => setState({ phase: 'recording', seconds }));
+    if (stopping.aborted) recording.stop();
+    stopping.addEventListener('abort', () => recording.stop());
+    const { clip, end } = await recording.finished;
     setState({ phase: 'saving' });
     if (!clip) throw new Error('The recording stopped before any sound. Record it again.');
     const attachment = await keep(clip);
@@ -51,21 +47,18 @@ export function useRecorder(logId: string, issueId: string): Recorder {
   }
 
   function record(): void {
-    if (current.current) return;
-    void recordAndKeep()
+    if (stopper.current) return;
+    const { signal } = (stopper.current = new AbortController());
+    setState({ phase: 'starting' });
+    void whileCapturing(account, { logId, issueId }, 'audio', () => recordAndKeep(signal))
       .then(setState, (failure: unknown) => {
         setState({ phase: 'ready' });
         void explainCaptureFailure(failure);
       })
-      .finally(() => (current.current = undefined));
+      .finally(() => (stopper.current = undefined));
   }
 
-  useEffect(() => () => stopOnceStarted(current.current), []);
+  useEffect(() => () => stopper.current?.abort(), []);
 
-  return { state, record, stop: () => stopOnceStarted(current.current) };
-}
-
-function stopOnceStarted(starting: Promise<Recording> | undefined): void {
-  // A failure to start is shown by whoever started it.
-  void Promise.allSettled([starting?.then((recording) => recording.stop())]);
+  return { state, record, stop: () => stopper.current?.abort() };
 }

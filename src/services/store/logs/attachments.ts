@@ -18,7 +18,7 @@ type Needs = {
 };
 
 /** A file that the camera, library or recorder has just left somewhere temporary. */
-export type CapturedFile = Pick<Attachment, 'kind' | 'mimeType' | 'durationSec'> & { uri: string };
+export type CapturedFile = Pick<Attachment, 'kind' | 'mimeType' | 'durationSec' | 'takenAt'> & { uri: string };
 
 /** Adds and removes an issue's files. The log need not be open. */
 export class Attachments {

@@ -129,8 +129,16 @@ export const profileRecord = z.object({ user: userSchema, unsent: userChangesSch
 export const preferencesRecord = z.object({
   recentRecipients: z.array(text),
   emailOnSubmit: z.boolean(),
-  /** Where the picture belongs, should the system end the app while the camera is open. */
-  pendingCapture: z.object({ logId: text, issueId: text, newIssue: z.boolean().optional() }).optional(),
+  /** Where a capture belongs, should the app be ended during it. Format 1 had no `source` or `startedAt`. */
+  pendingCapture: z
+    .object({
+      logId: text,
+      issueId: text,
+      newIssue: z.boolean().optional(),
+      source: z.enum(['camera', 'library', 'video', 'audio']).optional(),
+      startedAt: z.number().optional(),
+    })
+    .optional(),
 });
 
 export const sessionRecord = z.object({
