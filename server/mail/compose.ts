@@ -7,6 +7,7 @@ import { mediaPath } from '../services/mediaFiles';
 import { digestOf } from '../services/secrets';
 import type { MediaLinks } from './body';
 import { contentsOf } from './contents';
+import { earlierVersion } from './earlierVersion';
 import type { OutgoingMail } from './mailer';
 import type { Materials } from './materials';
 
@@ -19,10 +20,14 @@ function messageIdOf({ accountId, request }: EmailJob, mailFrom: string = ''): s
 }
 
 export async function composeMail(
-  { settings, now }: ServerContext,
+  { db, settings, now }: ServerContext,
   job: EmailJob,
-  { source, files, links }: Materials & { links: MediaLinks },
+  { source: asFiled, files, links }: Materials & { links: MediaLinks },
 ): Promise<Omit<OutgoingMail, 'deliverTo'>> {
+  const earlier = asFiled.isDraft
+    ? undefined
+    : await earlierVersion(db, job.accountId, asFiled.log, job.request.recipients);
+  const source = { ...asFiled, corrects: earlier && { earlier } };
   const paths = new Map(files.map((file) => [file.attachment_id, mediaPath(settings.dataDir, file)]));
   const date = new Date(now());
   const messageId = messageIdOf(job, settings.mailFrom);

@@ -11,11 +11,12 @@ import { dotted, oneLine, printable, shortened } from './text';
 /** One line of a correction. `topic` is the part of the log, and `what` the thing in it. */
 export type Change = { topic: string; what: string; was: string; now: string };
 
-/** A row of a log. `summary` stands for it when it is added or removed, and `fields` are compared one by one. */
+/** A row of a log. If it is added or removed, `summary` stands beside `absence`; otherwise `fields` are compared. */
 type Row = {
   id: string;
   name: string;
   summary: string;
+  absence?: string;
   fields: Record<string, string | undefined>;
   files?: { id: string; label: string }[];
 };
@@ -53,7 +54,13 @@ const ROWS: Record<string, (log: DraftLog) => Row[]> = {
   'Earlier issues': ({ earlierIssues = [] }) =>
     earlierIssues.flatMap(({ id, title, fix }) =>
       fix
-        ? { id, name: title, summary: dotted(FIXED, fix.time), fields: { time: fix.time, fix: fix.actionTaken } }
+        ? {
+            id,
+            name: title,
+            summary: dotted(FIXED, fix.time),
+            absence: 'Not listed as fixed',
+            fields: { time: fix.time, fix: fix.actionTaken },
+          }
         : [],
     ),
   Crew: ({ crew }) => {
@@ -134,7 +141,7 @@ function rowChanges(topic: string, before: readonly Row[], after: readonly Row[]
   return [
     ...after.flatMap((row) => {
       const old = pairs.get(row);
-      if (!old) return { topic, what: nameOf(row), was: 'Not listed', now: row.summary };
+      if (!old) return { topic, what: nameOf(row), was: row.absence ?? 'Not listed', now: row.summary };
       return [
         ...Object.entries(row.fields).flatMap(([field, value]) =>
           changed(topic, `${nameOf(row)}: ${field}`, old.fields[field], value),
@@ -142,7 +149,9 @@ function rowChanges(topic: string, before: readonly Row[], after: readonly Row[]
         ...fileChanges(topic, `${nameOf(row)}: files`, old, row),
       ];
     }),
-    ...before.flatMap((row) => (kept.has(row) ? [] : { topic, what: nameOf(row), was: row.summary, now: 'Removed' })),
+    ...before.flatMap((row) =>
+      kept.has(row) ? [] : { topic, what: nameOf(row), was: row.summary, now: row.absence ?? 'Removed' },
+    ),
   ];
 }
 

@@ -1,0 +1,63 @@
+import type { DraftLog } from '../../src/rules/log/dailyLog';
+import { shiftKey } from '../../src/rules/values/names';
+import type { Database } from '../db/tables';
+import { isSameVersion, mailedVersions } from './mailedVersions';
+
+const logIn = ({ content }: { content: string }): DraftLog => JSON.parse(content) as DraftLog;
+
+/** Logs of this shift that lost their place to another, newest first. Unlike deleted ones, they keep their revisions. */
+async function replacedLogs(db: Database, accountId: string, shifts: readonly DraftLog[]): Promise<DraftLog[]> {
+  const rows = await db
+    .selectFrom('logs')
+    .innerJoin('revisions', (join) =>
+      join
+        .onRef('revisions.account_id', '=', 'logs.account_id')
+        .onRef('revisions.log_id', '=', 'logs.id')
+        .onRef('revisions.revision', '=', 'logs.revision'),
+    )
+    .select('content')
+    .where('logs.account_id', '=', accountId)
+    .where('slot', 'is', null)
+    .orderBy('change_number', 'desc')
+    .execute();
+  const keys = new Set(shifts.map(shiftKey));
+  return rows.map(logIn).filter((replaced) => keys.has(shiftKey(replaced)));
+}
+
+async function revisionBefore(db: Database, accountId: string, log: DraftLog): Promise<DraftLog | undefined> {
+  const row = await db
+    .selectFrom('revisions')
+    .select('content')
+    .where((where) => where.and({ account_id: accountId, log_id: log.id }))
+    .where('revision', '<', log.revision)
+    .orderBy('revision', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row && logIn(row);
+}
+
+/**
+ * The version that this one corrects: the one that its recipients were last sent, and where they differ the oldest,
+ * so that nobody misses a change. A version that was never emailed counts too, since it may have been exported.
+ */
+export async function earlierVersion(
+  db: Database,
+  accountId: string,
+  log: DraftLog,
+  recipients: readonly string[],
+): Promise<DraftLog | undefined> {
+  const before = await revisionBefore(db, accountId, log);
+  const replaced = (await replacedLogs(db, accountId, before ? [log, before] : [log])).filter(
+    ({ id }) => id !== log.id,
+  );
+  const mailed = (await Promise.all([...replaced, log].map(({ id }) => mailedVersions(db, accountId, id))))
+    .flat()
+    .filter((version) => version.log.id !== log.id || version.log.revision <= log.revision)
+    .sort((a, b) => a.sentAt - b.sentAt);
+
+  // Sent again, or to more people, a version corrects what it corrected the first time.
+  const firstSent = mailed.findIndex((version) => isSameVersion(version.log, log));
+  const earlier = firstSent < 0 ? mailed : mailed.slice(0, firstSent);
+  const lastSent = new Set(recipients.map((address) => earlier.findLast((version) => version.hasReached(address))));
+  return (earlier.find((version) => lastSent.has(version)) ?? earlier.at(-1))?.log ?? before ?? replaced[0];
+}
