@@ -7,8 +7,10 @@ import { Text } from '../../../../components/Text';
 import { reviewForm } from '../../../../rules/form/formReview';
 import { placeProblems } from '../../../../rules/form/problemPlaces';
 import { useAccount, useUsage } from '../../../../state/account';
+import { useIsShrinking } from '../../../../state/videos';
 import { blocksSubmit } from '../../../../state/logs';
 import { dayAndShift, siteName } from '../../logNames';
+import { WaitingVideos } from '../../media/WaitingVideos';
 import { StartedYesterday, useIsYetToBegin, YetToBegin } from '../dateQuestions';
 import { DuplicateNotice, useDuplicate } from '../duplicates';
 import { useEditor, useForm, type Place } from '../editorContext';
@@ -28,6 +30,7 @@ export function SubmitSheet({ onClose }: { onClose: () => void }): ReactElement 
   const { used, limit, subscribed } = useUsage();
   const { submit, busy, error } = useSubmit(onClose);
   const isYetToBegin = useIsYetToBegin();
+  const isShrinking = useIsShrinking(logId);
   if (!form) return null;
 
   const problems = placeProblems(form, reviewForm(logList.withOpenIssues(logId, form)).problems);
@@ -47,10 +50,17 @@ export function SubmitSheet({ onClose }: { onClose: () => void }): ReactElement 
       footer={
         <>
           {error && <Notice tone="danger" title="Not submitted" message={error} />}
-          <Button icon="paper-plane" label="Submit" disabled={isBlocked || isYetToBegin} busy={busy} onPress={submit} />
+          <Button
+            icon="paper-plane"
+            label="Submit"
+            disabled={isBlocked || isYetToBegin || isShrinking}
+            busy={busy}
+            onPress={submit}
+          />
         </>
       }
     >
+      <WaitingVideos logId={logId} />
       {isYetToBegin && <YetToBegin form={form} onChangeDate={() => leaveFor({ section: 'details' })} />}
       <LogFigures />
       <Blockers problems={problems} onJump={leaveFor} />
