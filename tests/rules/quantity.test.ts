@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { formatQuantity, mineralTotals, parseQuantity } from '../../src/rules/log/quantity';
+import { countedOn, formatQuantity, mineralTotals, parseQuantity } from '../../src/rules/log/quantity';
 import { SEEDED } from './support';
 
 const thousandths = fc.integer({ min: 1, max: 999_999_999_000 });
@@ -100,4 +100,18 @@ test('totals are exact', () => {
     }),
     SEEDED,
   );
+});
+
+test.each([
+  ['', 1, '1'],
+  ['0', 1, '1'],
+  ['١٢', 1, '13'],
+  ['1,1', -1, '0,1'],
+  ['1', -1, ''],
+  ['', -1, undefined],
+  ['0,5', -1, undefined],
+  ['a few', 1, undefined],
+  ['999999999', 1, undefined],
+])('a tally of "%s" moved by %i is %j', (typed, step, counted) => {
+  expect(countedOn(typed, step, ',')).toBe(counted);
 });
