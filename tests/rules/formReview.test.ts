@@ -52,7 +52,7 @@ test('blank rows and carried-over prompts are not entries', () => {
     issues: [issueRow(' ', { type: 'safety_violation' })],
   });
   expect(reviewForm(typed).problems.map((problem) => problem.message)).toEqual([EMPTY_LOG_MESSAGE]);
-  expect(formFigures(typed)).toEqual({ people: 0, hours: 0, minerals: 0, issues: 0, violations: 0 });
+  expect(formFigures(typed)).toEqual({ people: 0, hours: 0, minerals: 0, issues: 0, violations: 0, highIssues: 0 });
 });
 
 test('a mineral that was named by hand needs its quantity', () => {
