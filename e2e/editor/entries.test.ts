@@ -122,6 +122,7 @@ test('Undo brings back people, their times, and an issue with its photo', async 
 
   await attachPhoto(page, await addIssue(page, 'Loose ground'));
   await button(page, 'Remove issue 1').click();
+  await button(page.getByRole('dialog'), 'Remove').click();
   await words(page, 'Nothing to report yet').waitFor();
   await button(page, 'Undo').click();
   await submitLog(page);

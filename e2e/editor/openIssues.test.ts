@@ -58,7 +58,7 @@ test('an issue left open on one phone is shown on another, and fixed there offli
 });
 
 test('many open issues leave the shift’s own within reach, and each leads to its log and back', async ({ phone, account }) => {
-  const issues = ['Fan', 'Pump', 'Brakes', 'Berm', 'Cable'].map((title) => issue({ title, severity: title === 'Cable' ? 'high' : 'low', open: true }));
+  const issues = ['Fan', 'Pump', 'Brakes', 'Berm', 'Cable'].map((title) => issue(title, { severity: title === 'Cable' ? 'high' : 'low', open: true }));
   const page = await seedPhone(phone, account.user.id, { logs: [filedLog('2026-01-05', [], { issues })] });
   await writeLog(page, { site: SITE });
   await tab(page, 'Issues').click();

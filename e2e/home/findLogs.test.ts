@@ -8,10 +8,10 @@ import { filedLog, manyEmployees, seedPhone } from '../support/seed';
 
 test('offline, logs are found by any of their words, and filtered by site and by issues', async ({ phone, account }) => {
   const [ana, kofi, , tomas] = manyEmployees(4);
-  const brakes = issue({ title: 'Brakes fading', type: 'equipment', severity: 'high', open: true });
+  const brakes = issue('Brakes fading', { type: 'equipment', severity: 'high', open: true });
   const logs = [
     filedLog('2027-01-03', [ana], { shift: 'night', issues: [brakes] }),
-    filedLog('2027-01-02', [kofi], { site: 'South Pit', issues: [issue({ type: 'safety_violation', severity: 'low' })] }),
+    filedLog('2027-01-02', [kofi], { site: 'South Pit', issues: [issue('No hard hat', { severity: 'low' })] }),
     filedLog('2026-12-01', [tomas], { site: 'south  pit', shift: 'other', notes: 'Pump tripped twice' }),
   ];
   const page = await seedPhone(phone, account.user.id, { logs });
