@@ -18,7 +18,7 @@ test('an issue left open on one phone is shown on another, and fixed there offli
   await field(card, 'Description').fill('Level 1240, east drive');
   await field(card, 'Action taken').fill('Belt locked out and taped off');
   expect(await field(card, 'Time found').inputValue()).toMatch(/^02:2\d$/);
-  expect(await card.getByRole('switch', { name: 'Still open' }).isChecked()).toBe(true);
+  expect(await choice(card, 'Still open').isChecked()).toBe(true);
   expect(await accessibilityFaults(night, 'Open issue')).toEqual([]);
   await submitLog(night);
   await textOf(logRow(night, 'Night shift')).toMatch(/Submitted[^]*1 High issue[^]*1 still open/);
@@ -51,7 +51,7 @@ test('an issue left open on one phone is shown on another, and fixed there offli
   await tab(page, 'Issues').click();
   await words(page, 'Recorded as fixed in the log of Wed 6 Jan 2027 · Day shift.').waitFor();
   await second.goOnline();
-  await eventually(() => deliveredLogs(account)).toMatchObject([
+  expect(await deliveredLogs(account, 2)).toMatchObject([
     { revision: 1, issues: [{ open: true }] },
     { earlierIssues: [{ title: TITLE, fix: { time: '09:15', actionTaken: 'New guard fitted' } }] },
   ]);
@@ -80,7 +80,7 @@ test('loads are tallied by tapping, however fast', async ({ phone: { page }, acc
   expect(await button(card, /^\+1/).count()).toBe(0);
   await choice(card, 'loads').click();
   await button(card, '+1 load, Waste rock').click({ clickCount: 4 });
-  await button(card, 'One load fewer, Waste rock').click();
+  await button(card, '−1 load, Waste rock').click();
   expect(await accessibilityFaults(page, 'Loads')).toEqual([]);
   await submitLog(page);
   expect(await deliveredLogs(account)).toMatchObject([{ minerals: [{ quantity: 3, unit: 'loads' }] }]);
