@@ -3,7 +3,24 @@ import { expect } from 'vitest';
 import { issue } from '../../tests/support/reportSamples';
 import { accessibilityFaults } from '../support/accessibility';
 import { eventually, test, textOf } from '../support/fixtures';
-import { addIssue, addMineral, button, choice, field, goBack, group, logRow, newLog, openLog, openSubmitSheet, standing, submitLog, tab, words, writeLog } from '../support/screens';
+import {
+  addIssue,
+  addMineral,
+  button,
+  choice,
+  field,
+  goBack,
+  group,
+  logRow,
+  newLog,
+  openLog,
+  openSubmitSheet,
+  standing,
+  submitLog,
+  tab,
+  words,
+  writeLog,
+} from '../support/screens';
 import { filedLog, seedPhone } from '../support/seed';
 import { deliveredLogs } from './steps';
 
@@ -57,8 +74,13 @@ test('an issue left open on one phone is shown on another, and fixed there offli
   ]);
 });
 
-test('many open issues leave the shift’s own within reach, and each leads to its log and back', async ({ phone, account }) => {
-  const issues = ['Fan', 'Pump', 'Brakes', 'Berm', 'Cable'].map((title) => issue(title, { severity: title === 'Cable' ? 'high' : 'low', open: true }));
+test('many open issues leave the shift’s own within reach, and each leads to its log and back', async ({
+  phone,
+  account,
+}) => {
+  const issues = ['Fan', 'Pump', 'Brakes', 'Berm', 'Cable'].map((title) =>
+    issue(title, { severity: title === 'Cable' ? 'high' : 'low', open: true }),
+  );
   const page = await seedPhone(phone, account.user.id, { logs: [filedLog('2026-01-05', [], { issues })] });
   await writeLog(page, { site: SITE });
   await tab(page, 'Issues').click();

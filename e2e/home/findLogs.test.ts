@@ -6,7 +6,10 @@ import { eventually, test } from '../support/fixtures';
 import { button, choice, dialog, field, words } from '../support/screens';
 import { filedLog, manyEmployees, seedPhone } from '../support/seed';
 
-test('offline, logs are found by any of their words, and filtered by site and by issues', async ({ phone, account }) => {
+test('offline, logs are found by any of their words, and filtered by site and by issues', async ({
+  phone,
+  account,
+}) => {
   const [ana, kofi, , tomas] = manyEmployees(4);
   const brakes = issue('Brakes fading', { type: 'equipment', severity: 'high', open: true });
   const logs = [
@@ -17,7 +20,9 @@ test('offline, logs are found by any of their words, and filtered by site and by
   const page = await seedPhone(phone, account.user.id, { logs });
   await phone.goOffline();
   const days = () =>
-    page.getByRole('button', { name: / shift, / }).evaluateAll((rows) => rows.map((row) => row.ariaLabel?.split(' ')[1]));
+    page
+      .getByRole('button', { name: / shift, / })
+      .evaluateAll((rows) => rows.map((row) => row.ariaLabel?.split(' ')[1]));
   const months = page.getByRole('heading', { level: 2 });
   await eventually(() => months.allTextContents()).toEqual(['January 2027', 'December 2026']);
   await button(page, /Night shift, Submitted, 0 violations, 1 High issue, 1 still open$/).waitFor();

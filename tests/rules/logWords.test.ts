@@ -6,7 +6,13 @@ import { logWords, wordsMatcher } from '../../src/rules/search/logWords';
 
 const random = new Random(1);
 const form = sampleForm(random, 0, 1);
-const earlier = { ...sampleIssue(random), logId: random.uuid(), site: form.site, date: '2026-12-01', shift: 'day' } as const;
+const earlier = {
+  ...sampleIssue(random),
+  logId: random.uuid(),
+  site: form.site,
+  date: '2026-12-01',
+  shift: 'day',
+} as const;
 const words = logWords({
   ...form,
   site: 'Level 1240 Øst',

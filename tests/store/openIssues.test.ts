@@ -31,7 +31,12 @@ async function recordFix(phone: Phone, logId: string, fix: typeof FIX | undefine
 test('an open issue shows in the later logs of its site only, with no signal and after a restart', async () => {
   const { phone } = await startRig();
   phone.setOnline(false);
-  const issues = [issue('Guard missing'), issue('Spill', { open: false }), issue('Old', { open: undefined }), issue('')];
+  const issues = [
+    issue('Guard missing'),
+    issue('Spill', { open: false }),
+    issue('Old', { open: undefined }),
+    issue(''),
+  ];
   await phone.file([], { ...TUESDAY, issues });
   await phone.restart();
 
@@ -60,8 +65,12 @@ test('a second phone carries an issue forward and fixes it, and the first log do
   const [tuesday, wednesday, thursday, ...others] = await received();
   expect(others).toEqual([]);
   expect([tuesday.earlierIssues, tuesday.issues[0].open]).toEqual([undefined, true]);
-  expect(wednesday.earlierIssues).toEqual([{ ...carried, site: 'North Decline', shift: 'day', title: 'Guard missing', type: 'other', severity: 'med' }]);
-  expect(thursday.earlierIssues).toMatchObject([{ ...carried, fix: { time: '09:30', actionTaken: 'New guard fitted' } }]);
+  expect(wednesday.earlierIssues).toEqual([
+    { ...carried, site: 'North Decline', shift: 'day', title: 'Guard missing', type: 'other', severity: 'med' },
+  ]);
+  expect(thursday.earlierIssues).toMatchObject([
+    { ...carried, fix: { time: '09:30', actionTaken: 'New guard fitted' } },
+  ]);
 
   expect(openAt(phone, { date: '2027-01-08' })).toEqual([]);
   expect(openAt(phone, { date: WEDNESDAY.date, shift: 'night' })).toEqual(['Guard missing']);

@@ -1,4 +1,5 @@
 import { gravestFirst, raisedBefore } from '../log/openIssues';
+import { isGrave } from '../report/issues';
 import { shortened } from '../report/text';
 import { parseTime } from '../values/clockTime';
 import { LIMITS } from '../values/limits';
@@ -81,6 +82,5 @@ export function withFix(form: LogForm, issue: EarlierIssueRow, fix: FixRow | und
 
 /** The changes that a new type or severity makes: until the user says otherwise, a violation or a High issue is open. */
 export function regraded(issue: IssueRow, grading: Partial<Pick<IssueRow, 'type' | 'severity'>>): Partial<IssueRow> {
-  const { type, severity } = { ...issue, ...grading };
-  return issue.openByGrading ? { ...grading, open: type === 'safety_violation' || severity === 'high' } : grading;
+  return issue.openByGrading ? { ...grading, open: isGrave({ ...issue, ...grading }) || undefined } : grading;
 }

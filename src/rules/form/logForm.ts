@@ -105,7 +105,6 @@ export function blankIssue(id: string, now: number): IssueRow {
     type: 'other',
     severity: 'med',
     time,
-    open: false,
     openByGrading: true,
     createdAt,
     attachments: [],

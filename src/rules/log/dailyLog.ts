@@ -59,7 +59,7 @@ export const issueSchema = z.object({
   /** When it was found, on the mine's clock. */
   time: timeSchema.optional(),
   actionTaken: optionalText('Action taken').optional(),
-  /** Still open when the shift ended. An issue without the field is not open. */
+  /** True if it was still open when the shift ended, false if it was fixed, and absent if it was only noted. */
   open: z.boolean().optional(),
   createdAt: instantSchema,
   attachments: listOf(attachmentSchema, 'attachments on an issue', LIMITS.attachmentsPerIssue),

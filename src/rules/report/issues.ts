@@ -49,10 +49,10 @@ export function worstFirst<Item extends Graded>(issues: readonly Item[]): Item[]
   return [...issues].sort((a, b) => rank(a) - rank(b));
 }
 
-/** An issue that is neither open nor acted on was only noted. */
-export function stateOf({ open, actionTaken }: Pick<Issue, 'open' | 'actionTaken'>): string {
-  if (open) return STILL_OPEN;
-  return open === false && actionTaken ? FIXED : '';
+/** Empty for an issue that was only noted. */
+export function stateOf({ open }: Pick<Issue, 'open'>): string {
+  if (open === undefined) return '';
+  return open ? STILL_OPEN : FIXED;
 }
 
 export function labelledFiles({ attachments }: Pick<Issue, 'attachments'>): (Attachment & { label: string })[] {

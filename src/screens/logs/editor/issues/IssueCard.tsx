@@ -8,7 +8,6 @@ import { IconButton } from '../../../../components/IconButton';
 import { askToConfirm } from '../../../../components/overlay/dialogs';
 import { Pills } from '../../../../components/Pills';
 import { Row } from '../../../../components/Row';
-import { SwitchRow } from '../../../../components/SwitchRow';
 import { Text } from '../../../../components/Text';
 import { TextField } from '../../../../components/TextField';
 import { regraded } from '../../../../rules/form/earlierIssues';
@@ -23,7 +22,7 @@ import { usePatientErrors } from '../usePatientErrors';
 import { useRowActions } from '../useRowActions';
 import { useWantedField } from '../useWantedField';
 import { ActionFields } from './ActionFields';
-import { FixedLater } from './FixedLater';
+import { IssueState } from './IssueState';
 
 const Media = memo(IssueMedia);
 
@@ -98,13 +97,7 @@ export const IssueCard = memo(function IssueCard({ rowId, number }: RowProps): R
       />
       <Media logId={logId} issueId={rowId} />
       <ActionFields rowId={rowId} labels={ACTION_LABELS} value={row} errors={shown} onChange={change} />
-      <SwitchRow
-        label="Still open"
-        hint="An open issue shows in this site’s later logs until one records its fix."
-        value={row.open ?? false}
-        onChange={(open) => change({ open, openByGrading: undefined })}
-      />
-      {row.open && <FixedLater issueId={rowId} />}
+      <IssueState issue={row} onChange={(open) => change({ open, openByGrading: undefined })} />
     </Card>
   );
 });

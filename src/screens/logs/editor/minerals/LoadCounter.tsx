@@ -28,7 +28,7 @@ export function LoadCounter({ rowId, name }: Props): ReactElement {
         stepper
         variant="secondary"
         label="−1"
-        spokenLabel={`One load fewer, ${name}`}
+        spokenLabel={`−1 load, ${name}`}
         disabled={countedOn(typed, -1, decimalMark) === undefined}
         onPress={() => count(-1)}
         style={styles.fewer}
