@@ -7,13 +7,22 @@ import { submissions } from './migrations/003-submissions';
 import { lineageLosses } from './migrations/004-lineage-losses';
 import { people } from './migrations/005-people';
 import { mailedVersions } from './migrations/006-mailed-versions';
+import { linkSubjects } from './migrations/007-link-subjects';
 import type { Database } from './tables';
 
 /** A statement that both databases accept, or a function for what SQL cannot work out. */
 type Step = string | ((db: Database) => Promise<void>);
 
 /** In order of their numbers. Only ever add to the end. */
-const MIGRATIONS: Step[][] = [accountsLogsMedia, emailsLinks, submissions, lineageLosses, people, mailedVersions];
+const MIGRATIONS: Step[][] = [
+  accountsLogsMedia,
+  emailsLinks,
+  submissions,
+  lineageLosses,
+  people,
+  mailedVersions,
+  linkSubjects,
+];
 
 /** Applies what is missing, all or nothing. `lock` keeps out other servers that start at the same moment. */
 export async function migrate(db: Database, lock?: string): Promise<void> {

@@ -73,7 +73,15 @@ export type Tables = {
     recipients: string;
     first_sent_at: number;
   };
-  links: { token_hash: string; account_id: string; log_id: string; attachment_id: string; expires_at: number };
+  /** `subject` is JSON: what the link's page says of the file when it cannot give it. */
+  links: {
+    token_hash: string;
+    account_id: string;
+    log_id: string;
+    attachment_id: string;
+    expires_at: number;
+    subject: string | null;
+  };
 };
 
 /** The database, or a transaction on it. */

@@ -101,7 +101,7 @@ export class EmailSender {
     if (before?.deferred.length === 0) return before;
 
     const claim = await claimEmail(locked, keyOf(job), state);
-    const links = await makeLinks(locked, job.baseUrl, job.request.logId, materials.files);
+    const links = await makeLinks(locked, job, materials);
     return { ...materials, claim, links, before };
   }
 

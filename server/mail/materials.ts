@@ -1,37 +1,42 @@
 import type { EmailRequest } from '../../src/rules/email/email';
-import { attachmentsOf, type Attachment } from '../../src/rules/log/dailyLog';
+import { attachmentsOf, type DraftLog } from '../../src/rules/log/dailyLog';
 import type { ReportSource } from '../../src/rules/report/source';
 import type { ServerContext } from '../context';
 import type { MediaRow } from '../db/tables';
-import { Refusal } from '../errors';
-import { requireMedia } from '../services/media';
+import { missingMediaRefusal, surveyMedia } from '../services/media';
 import { readUser } from '../services/users';
+import { refuseConflicts } from '../services/writeLog';
 import { logToSend } from './logToSend';
 
 /** What an email is made from. */
 export type Materials = { source: ReportSource; files: MediaRow[] };
 
-/** The phone may have freed its copy of a submitted file, so one that the server has lost does not stop the email. */
-async function survivingMedia(context: ServerContext, accountId: string, files: Attachment[]): Promise<MediaRow[]> {
-  try {
-    return await requireMedia(context, accountId, files);
-  } catch (error) {
-    const lost = error instanceof Refusal && new Set(error.details.attachmentIds);
-    if (!lost) throw error;
-    const surviving = files.filter(({ id }) => !lost.has(id));
-    return requireMedia(context, accountId, surviving);
-  }
+/** The log to send, and which of its files the email can do without. */
+async function contentOf(
+  { db }: ServerContext,
+  accountId: string,
+  request: EmailRequest,
+): Promise<{ log: DraftLog; canLack(attachmentId: string): boolean }> {
+  const { advance, draft } = request;
+  // The phone may have freed its copy of a submitted file, so one that the server has lost does not stop the email.
+  if (!advance) return { log: await logToSend(db, accountId, request), canLack: () => !draft };
+  await refuseConflicts(db, accountId, advance.log, advance.terms);
+  return { log: advance.log, canLack: (attachmentId) => advance.toFollow.includes(attachmentId) };
 }
 
-/** Refuses with `not_found`, `deleted`, `revision_missing` or `media_missing`. */
+/** Refuses with `not_found`, `deleted`, `revision_missing`, `media_missing`, or an advance copy's conflict. */
 export async function gatherMaterials(
   context: ServerContext,
   accountId: string,
   request: EmailRequest,
 ): Promise<Materials> {
-  const log = await logToSend(context.db, accountId, request);
-  const isDraft = request.draft !== undefined;
-  const files = await (isDraft ? requireMedia : survivingMedia)(context, accountId, attachmentsOf(log));
-  const { companyName, email } = await readUser(context.db, accountId);
-  return { source: { log, isDraft, companyName: request.companyName ?? companyName, filedBy: email }, files };
+  const { log, canLack } = await contentOf(context, accountId, request);
+  const { rows: files, missingIds } = await surveyMedia(context, accountId, attachmentsOf(log));
+  const neededIds = missingIds.filter((id) => !canLack(id));
+  if (neededIds.length > 0) throw missingMediaRefusal(neededIds);
+
+  const user = await readUser(context.db, accountId);
+  const companyName = request.companyName ?? user.companyName;
+  const toFollow = request.advance && missingIds;
+  return { source: { log, isDraft: request.draft !== undefined, companyName, filedBy: user.email, toFollow }, files };
 }

@@ -29,9 +29,12 @@ export function emailRoutes(mailer: Mailer): (app: FastifyInstance, context: Ser
 
     app.post('/email', async ({ accountId, body, log }) => {
       const request = parseInput(emailRequestSchema, body);
-      const { draft, logId } = request;
-      if (draft && isTooLarge(draft)) throw new Refusal('too_large', LOG_TOO_LARGE_MESSAGE);
-      if (draft && draft.id !== logId) throw new Refusal('invalid', 'draft.id: Not the same as logId');
+      const { draft, advance, logId } = request;
+      const [field, carried] = advance ? ['advance.log', advance.log] : ['draft', draft];
+      if (draft && advance)
+        throw new Refusal('invalid', 'advance: An email carries a draft or an advance copy, not both');
+      if (carried && isTooLarge(carried)) throw new Refusal('too_large', LOG_TOO_LARGE_MESSAGE);
+      if (carried && carried.id !== logId) throw new Refusal('invalid', `${field}.id: Not the same as logId`);
       return sender.send({ accountId, request, baseUrl: publicUrl(app, context.settings), log });
     });
   };

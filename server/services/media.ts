@@ -9,6 +9,7 @@ import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
 import type { Database, MediaRow, Tables } from '../db/tables';
 import { Refusal } from '../errors';
+import { startLinks } from '../mail/links';
 import { isWhole, removeMediaFiles, writeMediaFile, type StoredFile } from './mediaFiles';
 import { digestOf } from './secrets';
 
@@ -64,6 +65,7 @@ async function recordUpload(context: ServerContext, file: StoredFile, upload: Up
     .values({ ...fresh, attachment_id: upload.attachmentId, remote_key: remoteKey })
     .onConflict((conflict) => conflict.columns(['account_id', 'attachment_id']).doUpdateSet(keepsHeld ? claim : fresh))
     .execute();
+  await startLinks(context, { account_id: file.account_id, log_id: upload.logId, attachment_id: upload.attachmentId });
   if (keepsHeld) return [file];
   return held ? [held] : [];
 }

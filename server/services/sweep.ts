@@ -2,6 +2,7 @@ import { setImmediate as letRequestsIn } from 'node:timers/promises';
 
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
+import { EXPIRED_LINK_MS } from '../mail/links';
 import { checkFilesOf, checkLogsNaming } from './lostFiles';
 import { isInUse } from './media';
 import { isWhole, removeMediaFiles } from './mediaFiles';
@@ -48,6 +49,9 @@ export async function sweep(context: ServerContext): Promise<void> {
     await findLostFiles(context, id);
   }
   await db.deleteFrom('sessions').where('expires_at', '<', now()).execute();
-  await db.deleteFrom('links').where('expires_at', '<', now()).execute();
+  await db
+    .deleteFrom('links')
+    .where('expires_at', '<', now() - EXPIRED_LINK_MS)
+    .execute();
   await db.deleteFrom('rate_limits').where('resets_at', '<', now()).execute();
 }

@@ -6,6 +6,7 @@ import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
 import type { Database, LogRow } from '../db/tables';
 import { Refusal } from '../errors';
+import { reviveLinks } from '../mail/links';
 import { missingMediaRefusal, surveyMedia } from './media';
 import { digestOf } from './secrets';
 import { conflictRefusal, deletedRefusal, isKnownTo, lineageIn, readLog, recordChange } from './storedLogs';
@@ -56,19 +57,18 @@ async function checkRevision(db: Database, write: Write, stored: LogRow): Promis
   throw await conflictRefusal(db, accountId, log.id);
 }
 
-/** Takes site, date and shift from another log if the user chose that. Its revisions and media are kept. */
-async function takeSlot(db: Database, { accountId, terms }: Write, holder: LogRow): Promise<void> {
-  if (terms.replaces !== holder.id || terms.replacesRevision !== holder.revision) {
-    const current = await readLog(db, accountId, holder.id);
-    throw new Refusal('duplicate_log', 'Another log was already filed for this site, date and shift.', { current });
-  }
-  await recordChange(db, { ...holder, slot: null });
+/** Refuses to take site, date and shift from another log unless the user chose that. */
+async function checkSlot(db: Database, { accountId, terms }: Write, holder: LogRow): Promise<void> {
+  if (terms.replaces === holder.id && terms.replacesRevision === holder.revision) return;
+  const current = await readLog(db, accountId, holder.id);
+  throw new Refusal('duplicate_log', 'Another log was already filed for this site, date and shift.', { current });
 }
 
-/** Gives the time of receipt. */
-async function applyWrite(context: ServerContext, write: Write): Promise<number> {
-  const { db } = context;
-  const { accountId, log, content, fingerprint, slot, terms } = write;
+type Standing = { stored?: LogRow; holder?: LogRow; firstReceivedAt?: number };
+
+/** Refuses a write that conflicts. Otherwise gives the log's own row, and that of the log whose shift it takes. */
+async function checkWrite(db: Database, write: Write): Promise<Standing> {
+  const { accountId, log, slot } = write;
   const ofAccount = db.selectFrom('logs').selectAll().where('account_id', '=', accountId);
   const rows = await ofAccount
     .where('id', '=', log.id)
@@ -77,9 +77,20 @@ async function applyWrite(context: ServerContext, write: Write): Promise<number>
 
   const stored = rows.find((row) => row.id === log.id);
   const firstReceivedAt = stored && (await checkRevision(db, write, stored));
-  if (firstReceivedAt !== undefined) return firstReceivedAt;
+  if (firstReceivedAt !== undefined) return { firstReceivedAt };
   const holder = rows.find((row) => row.id !== log.id);
-  if (holder) await takeSlot(db, write, holder);
+  if (holder) await checkSlot(db, write, holder);
+  return { stored, holder };
+}
+
+/** Gives the time of receipt. */
+async function applyWrite(context: ServerContext, write: Write): Promise<number> {
+  const { db } = context;
+  const { accountId, log, content, fingerprint, slot, terms } = write;
+  const { stored, holder, firstReceivedAt } = await checkWrite(db, write);
+  if (firstReceivedAt !== undefined) return firstReceivedAt;
+  // A replaced log keeps its revisions and media.
+  if (holder) await recordChange(db, { ...holder, slot: null });
   const files = attachmentsOf(log).filter(({ omitted }) => !omitted);
   const { missingIds } = await surveyMedia(context, accountId, files);
   if (missingIds.length > 0 && !terms.repair) throw missingMediaRefusal(missingIds);
@@ -105,6 +116,7 @@ async function applyWrite(context: ServerContext, write: Write): Promise<number>
     })
     .execute();
   await recordSubmission(db, accountId, log);
+  if (terms.linkSeed) await reviveLinks(context, accountId, log, terms.linkSeed);
   if (files.length > 0) {
     await db
       .insertInto('media_uses')
@@ -115,20 +127,28 @@ async function applyWrite(context: ServerContext, write: Write): Promise<number>
   return receivedAt;
 }
 
+function writeOf(accountId: string, log: DailyLog, terms: WriteTerms): Write {
+  const content = JSON.stringify(log);
+  return { accountId, log, terms, content, fingerprint: fingerprintOf(log), slot: digestOf(shiftKey(log)) };
+}
+
+/** Refuses as writing the log would, files aside, and writes nothing. Needs the account's lock. */
+export async function refuseConflicts(
+  db: Database,
+  accountId: string,
+  log: DailyLog,
+  terms: WriteTerms,
+): Promise<void> {
+  await checkWrite(db, writeOf(accountId, log, terms));
+}
+
 export async function writeLog(
   context: ServerContext,
   accountId: string,
   log: DailyLog,
   terms: WriteTerms,
 ): Promise<WriteReply> {
-  const write = {
-    accountId,
-    log,
-    terms,
-    content: JSON.stringify(log),
-    fingerprint: fingerprintOf(log),
-    slot: digestOf(shiftKey(log)),
-  };
+  const write = writeOf(accountId, log, terms);
   const receivedAt = await withAccountLock(context.db, accountId, (db) => applyWrite({ ...context, db }, write));
   return { id: log.id, revision: log.revision, receivedAt: new Date(receivedAt).toISOString() };
 }

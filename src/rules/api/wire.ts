@@ -5,6 +5,8 @@ import { attachmentSchema, storedLogSchema } from '../log/dailyLog';
 import { receivedLogSchema } from '../log/newerFields';
 import { idSchema, instantSchema } from '../values/fields';
 
+export { writeTermsSchema, type WriteTerms } from './writeTerms';
+
 // The server's replies. The phone takes nothing else for an answer, since captive portals answer too.
 
 export const ERROR_STATUSES = {
@@ -36,24 +38,6 @@ export const errorReplySchema = z.object({
     /** With `media_missing`. */
     attachmentIds: z.array(idSchema).optional(),
   }),
-});
-
-/** The query of `PUT /logs/:id`: what the phone has seen, and what the user chose to overwrite. */
-export const writeTermsSchema = z.object({
-  /** The newest revision that the phone knows the server to hold, 0 for none. A newer one there is a conflict. */
-  base: z.coerce.number().int().nonnegative().optional(),
-  /** The versions that this one may take the place of, as `lineageText` writes them. Any other is a conflict. */
-  known: z
-    .string()
-    .regex(/^[\w,]{1,1000}$/, 'Not a list of fingerprints')
-    .optional(),
-  /** The server once had this version. It is taken even if some of its files cannot be had any more. */
-  repair: z.literal('true').optional(),
-  /** Bring a deleted log back, if `base` is the revision at which it was deleted. */
-  restore: z.literal('true').optional(),
-  /** Take the site, date and shift from this other log, if it is still at `replacesRevision`. */
-  replaces: idSchema.optional(),
-  replacesRevision: z.coerce.number().int().positive().optional(),
 });
 
 export const FILES_PER_CHECK = 500;
@@ -91,7 +75,6 @@ export const changesReplySchema = z.object({
 });
 
 export type ErrorDetails = z.infer<typeof errorReplySchema>['error'];
-export type WriteTerms = z.infer<typeof writeTermsSchema>;
 export type SignInReply = z.infer<typeof signInReplySchema>;
 export type UploadReply = z.infer<typeof uploadReplySchema>;
 export type WriteReply = z.infer<typeof writeReplySchema>;

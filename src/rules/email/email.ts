@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { draftLogSchema } from '../log/dailyLog';
+import { writeTermsSchema } from '../api/writeTerms';
+import { draftLogSchema, logSchema } from '../log/dailyLog';
 import { idSchema, instantSchema, listOf, optionalText, requiredText } from '../values/fields';
 import { LIMITS } from '../values/limits';
 import { tidyName } from '../values/names';
@@ -23,6 +24,9 @@ export const emailOptionsSchema = z.object({
   attachFiles: z.boolean(),
 });
 
+/** A submitted revision that is emailed before it is written: the body and query of its `PUT`, and the files it lacks. */
+const advanceCopySchema = z.object({ log: logSchema, terms: writeTermsSchema, toFollow: z.array(idSchema) });
+
 export const emailRequestSchema = emailOptionsSchema.extend({
   id: idSchema,
   logId: idSchema,
@@ -34,9 +38,11 @@ export const emailRequestSchema = emailOptionsSchema.extend({
   /** Heads the report in place of the account's, which the phone has changed but not yet sent. */
   companyName: optionalText('Company name', LIMITS.nameLength).optional(),
   draft: draftLogSchema.optional(),
+  advance: advanceCopySchema.optional(),
 });
 
 export type EmailOptions = z.infer<typeof emailOptionsSchema>;
+export type AdvanceCopy = z.infer<typeof advanceCopySchema>;
 export type EmailRequest = z.infer<typeof emailRequestSchema>;
 
 export function defaultSubject({ site, date }: { site: string; date: string }): string {

@@ -1,0 +1,1 @@
+export const linkSubjects: string[] = ['alter table links add column subject text'];
