@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { userChangesSchema, type User } from '../src/rules/account/user';
+import { userChangesSchema, withUserChanges, type User } from '../src/rules/account/user';
 import { ERROR_STATUSES, writeTermsSchema, type ErrorCode, type ErrorDetails } from '../src/rules/api/wire';
 import { emailRequestSchema, type EmailRequest } from '../src/rules/email/email';
 import { attachmentsOf, logSchema, type Attachment, type DailyLog, type StoredLog } from '../src/rules/log/dailyLog';
@@ -62,7 +62,10 @@ export class StandIn {
     }
     if (headers.authorization !== `Bearer ${TOKEN}`) return errorReply('unauthorized');
     if (pathname === '/auth/logout') return jsonReply(200, { ok: true });
-    if (resource === 'me') return jsonReply(200, Object.assign(this.user, userChangesSchema.parse(json ?? {})));
+    if (resource === 'me') {
+      this.user = withUserChanges(this.user, userChangesSchema.parse(json ?? {}));
+      return jsonReply(200, this.user);
+    }
     if (resource === 'usage') return this.usage(searchParams);
     if (resource === 'people') {
       const { changes } = peopleRequestSchema.parse(json ?? { changes: [] });

@@ -1,9 +1,9 @@
 import { withoutShorterSubscription } from '../../src/rules/account/entitlement';
-import type { User, UserChanges } from '../../src/rules/account/user';
+import { withUserChanges, type User, type UserChanges } from '../../src/rules/account/user';
 import { withAccountLock } from '../db/accountLock';
 import type { AccountRow, Database } from '../db/tables';
 
-const DEFAULTS: Required<UserChanges> = {
+const DEFAULTS: Omit<User, 'id' | 'email'> = {
   companyName: '',
   defaultRecipients: [],
   defaultUnit: 't',
@@ -23,7 +23,7 @@ export async function readUser(db: Database, accountId: string): Promise<User> {
 export function changeUser(db: Database, accountId: string, changes: UserChanges): Promise<User> {
   return withAccountLock(db, accountId, async (transaction) => {
     const before = await readUser(transaction, accountId);
-    const { id, email, ...profile } = { ...before, ...withoutShorterSubscription(before, changes) };
+    const { id, email, ...profile } = withUserChanges(before, withoutShorterSubscription(before, changes));
     await transaction
       .updateTable('accounts')
       .set({ profile: JSON.stringify(profile) })

@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { userChangesSchema, type User, type UserChanges } from '../../../rules/account/user';
+import { userChangesSchema, withUserChanges, type User, type UserChanges } from '../../../rules/account/user';
+import { bothChanges, changesBetween, without } from '../../../rules/email/recipientChanges';
+import { forgetting } from '../../../rules/email/rememberedRecipients';
 import { checked } from '../../../rules/values/fields';
 import { preferencesRecord, profileRecord, type Preferences, type ProfileRecord } from '../storage/formats';
 import type { Records } from '../storage/records';
@@ -35,8 +37,13 @@ export class Profile {
 
   /** Takes effect at once, and reaches the server when it can. Rejects with a message fit to show. */
   async change(lock: WriteLock, wanted: UserChanges): Promise<void> {
-    const changes = checked(userChangesSchema, wanted);
-    return this.store(lock, this.user(), { ...this.state.getState().unsent, ...changes });
+    const { user, unsent } = this.state.getState();
+    const { defaultRecipients, ...changes } = checked(userChangesSchema, wanted);
+    const edit = defaultRecipients
+      ? changesBetween(user.defaultRecipients, defaultRecipients)
+      : changes.recipientChanges;
+    const recipientChanges = edit && bothChanges(unsent.recipientChanges, edit);
+    return this.store(lock, user, { ...unsent, ...changes, ...(recipientChanges && { recipientChanges }) });
   }
 
   async prefer(lock: WriteLock, changes: Partial<Preferences>): Promise<void> {
@@ -55,8 +62,10 @@ export class Profile {
 
   private async store(lock: WriteLock, base: User, unsent: UserChanges): Promise<void> {
     const { preferences: _preferences, ...before } = this.state.getState();
-    const profile = { user: { ...base, ...unsent }, unsent };
+    const profile = { user: withUserChanges(base, unsent), unsent };
     if (JSON.stringify(profile) === JSON.stringify(before)) return;
+    const removed = without(before.user.defaultRecipients, profile.user.defaultRecipients);
+    if (removed.length > 0) await this.prefer(lock, forgetting(this.preferences(), removed));
     await this.records.write(lock, 'profile', profile);
     this.state.setState(profile);
   }
