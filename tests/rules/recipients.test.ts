@@ -14,6 +14,10 @@ test.each([
   'ana@mine.example\toffice@mine.example',
   'Ana@Mine.Example, ana@mine.example, office@mine.example.',
   '"Ruiz, Ana" <ana@mine.example>; Site Office <office@mine.example>',
+  'Ruiz, Ana <ana@mine.example>; Office, Site <office@mine.example>',
+  'Ruiz, Ana <ana@mine.example>, Office, Site (Days) <office@mine.example>',
+  'ana@mine.example, Ruiz Peña, Dr. José <office@mine.example>',
+  'ana@mine.example <ana@mine.example>\nO\'Brien, Pat <mailto:office@mine.example>',
   'ana@mine.example Site Office <office@mine.example>',
   'mailto:ana@mine.example，office＠mine.example',
   '\u200eana@mine.example\u00a0office@mine.example',
@@ -29,6 +33,10 @@ test.each(['office', 'office@', 'office@mine', 'office@@mine.example', 'office@m
   '%j is handed back, not dropped',
   (word) => expect(splitRecipients(`${BOTH[0]}, ${word}`)).toEqual({ addresses: [BOTH[0]], rejected: [word] }),
 );
+
+test('a mistyped address is not taken for the surname of the next', () => {
+  expect(splitRecipients('office@mine, Ruiz, Ana <ana@mine.example>').rejected).toEqual(['office@mine']);
+});
 
 test('any list survives any separators', () => {
   const address = fc.stringMatching(/^[a-z][a-z0-9]{0,6}@[a-z]{1,6}\.example$/);

@@ -49,15 +49,15 @@ export function defaultSubject({ site, date }: { site: string; date: string }): 
   return ['Daily log', tidyName(site), date].filter(Boolean).join(' – ');
 }
 
-// "Ruiz, Ana" <ana@mine.example>, as mail programs copy an address.
-const NAMED_ADDRESS = /(?:"[^"]*"\s*|[^,;\n<>@"]*)<([^<>\s]+)>/g;
+// Ruiz, Ana <ana@mine.example>, as mail programs copy an address, with or without quotes. Or else a bare address,
+// which is matched whole so that its ending is not taken for the start of the next name.
+const NAMED_OR_BARE_ADDRESS = /(?:"[^"]*"\s*|[^;\n<>@"]*)<([^<>\s]+)>|([^,;\s<>]*@[^,;\s<>]*)/g;
 
 /** Splits typed or pasted text on commas, semicolons, spaces and line breaks, and drops repeats. */
 export function splitRecipients(text: string): { addresses: string[]; rejected: string[] } {
   const words = text
     .normalize('NFKC')
-    .replace(/[^,;\s]+@[^,;\s]+/g, (word) => (word.includes('<') ? word : `${word},`))
-    .replace(NAMED_ADDRESS, ',$1,')
+    .replace(NAMED_OR_BARE_ADDRESS, ',$1$2,')
     .split(/[,;\s]+/)
     .map((word) => tidyName(word).replace(/^mailto:|^['"]|['".]$/gi, ''))
     .filter(Boolean);
