@@ -1,3 +1,4 @@
+import { attachmentsOf, type Attachment, type StoredLog } from '../../src/rules/log/dailyLog';
 import { localMonth } from '../../src/rules/values/calendar';
 import type { SimulatedPhone } from '../phone';
 import { revisionsHeld, wasDeletedLater } from './audit';
@@ -72,6 +73,10 @@ export async function auditPhone(world: World, phone: SimulatedPhone, report: Re
       report('lost', `${name}: saved draft "${draft.notes}"`);
   }
 
+  // A draft may have dropped a file that the submitted revision beneath it still names.
+  const filed = [...phone.flash.values].filter(([key]) => key.startsWith(`account/${ownerId}/filed/`));
+  for (const [, log] of filed)
+    attachmentIds.push(...attachmentsOf<Attachment>(JSON.parse(log) as StoredLog).map(({ id }) => id));
   await clock.waitFor(files.sweep());
   for (const fileName of phone.filesOf(ownerId).keys()) {
     if (!attachmentIds.includes(fileName.slice(0, 36))) report('leaked', `${name}: stray file ${fileName}`);

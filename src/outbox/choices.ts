@@ -1,4 +1,4 @@
-import { isConflict, type OutboxItem } from './items';
+import { isConflict, writesLog, type OutboxItem } from './items';
 import { hasSteppedAside } from './sendingOrder';
 
 // What the user may decide about an item.
@@ -7,18 +7,20 @@ export type OutboxChoice = 'retry' | 'edit' | 'cancel' | 'sendWithout' | 'keepMi
 
 /** A request that may have arrived cannot be taken back while it still has a fair chance of getting through. */
 export function isCancellable(item: OutboxItem): boolean {
+  // The next pull would only bring it back.
+  if (item.kind === 'repair') return false;
   if (item.kind === 'email' || item.failure || hasSteppedAside(item)) return true;
   return item.kind === 'submit' && !item.dispatched;
 }
 
 export function choicesFor(item: OutboxItem, isSending: boolean): OutboxChoice[] {
-  const { failure, kind } = item;
+  const { failure } = item;
   if (!failure) return isCancellable(item) && !(isSending && item.dispatched) ? ['cancel'] : [];
 
   const choices: OutboxChoice[] = isConflict(failure) ? ['keepMine', 'takeOther'] : [];
   if (failure.cause === 'file') choices.push('sendWithout');
   if (failure.cause !== 'revision_conflict' && failure.cause !== 'deleted') choices.push('retry');
-  if (kind === 'submit') choices.push('edit');
-  if (!isConflict(failure)) choices.push('cancel');
+  if (writesLog(item)) choices.push('edit');
+  if (!isConflict(failure) && isCancellable(item)) choices.push('cancel');
   return choices;
 }

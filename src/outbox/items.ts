@@ -2,6 +2,7 @@ import type { WriteTerms } from '../rules/api/wire';
 import type { EmailOptions } from '../rules/email/email';
 import type { LogForm } from '../rules/form/logForm';
 import type { StoredLog } from '../rules/log/dailyLog';
+import { fingerprintOf, joinLineages, lineageFrom, lineageText } from '../rules/log/lineage';
 import type { Shift } from '../rules/log/vocabulary';
 
 /** Why an item stopped until the user decides something. */
@@ -71,9 +72,23 @@ export type EmailItem = ItemBase & {
   automatic?: boolean;
 };
 
-export type DeleteItem = ItemBase & { kind: 'delete' };
+/** `cameBack`: it had been carried out once, and the server has the log again. */
+export type DeleteItem = ItemBase & { kind: 'delete'; cameBack?: boolean };
 
-export type OutboxItem = SubmitItem | EmailItem | DeleteItem;
+/** Gives the server what it has `lost`: this version of a log, or only files of it. `files` are the ids to upload. */
+export type RepairItem = ItemBase & { kind: 'repair'; log: StoredLog; lost: 'log' | 'files'; files: string[] };
+
+export type OutboxItem = SubmitItem | EmailItem | DeleteItem | RepairItem;
+
+export function writesLog(item: OutboxItem): item is SubmitItem | RepairItem {
+  return item.kind === 'submit' || item.kind === 'repair';
+}
+
+/** The terms on which to overwrite or delete exactly this version, which the user has now seen. */
+export function termsOver(current: StoredLog, terms: WriteTerms = {}): WriteTerms {
+  const known = joinLineages([fingerprintOf(current)], lineageFrom(terms.known));
+  return { ...terms, base: current.revision, known: lineageText(known) };
+}
 
 /** A conflict is settled only by the user's choice; no later revision may replace it. */
 export function isConflict(failure: Failure): boolean {

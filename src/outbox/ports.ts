@@ -11,7 +11,7 @@ export type CallOptions = { signal?: AbortSignal; onProgress?: (sentShare: numbe
 export type Delivery =
   | { kind: 'submit'; log: DailyLog; terms: WriteTerms }
   | { kind: 'email'; request: EmailRequest }
-  | { kind: 'delete'; logId: string; requestId: string; base?: number };
+  | { kind: 'delete'; logId: string; requestId: string; base?: number; known?: string };
 
 /** The server's word that it has an item, with the time by its own clock. */
 export type Acknowledgement = { at: string } & Partial<Pick<EmailReply, 'delivery' | 'rejected'>>;

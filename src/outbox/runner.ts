@@ -198,9 +198,15 @@ export class OutboxRunner {
       return storage.recordProgress(item.id, { failure, terms, heldBy, delay: undefined, nextAttemptAt: undefined });
     }
 
-    const { delay, setbacks, retryAfterMs, unexplained } = verdict;
+    const { delay, setbacks, retryAfterMs, unexplained, followsItsLog } = verdict;
     const schedule = this.waits.begin(item.id, item.attempts, retryAfterMs);
-    await storage.recordProgress(item.id, { ...schedule, setbacks, delay, heldBy });
+    await storage.recordProgress(item.id, {
+      ...schedule,
+      setbacks,
+      delay,
+      heldBy,
+      ...(followsItsLog && { named: undefined }),
+    });
     this.status.setState({ sendingItemId: undefined });
 
     const mayAsk = unexplained && this.status.getState().connected && !this.woken && !this.stopped;

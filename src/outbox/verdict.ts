@@ -1,5 +1,5 @@
 import type { WriteTerms } from '../rules/api/wire';
-import type { Delay, Failure, HeldBy, OutboxItem } from './items';
+import { termsOver, writesLog, type Delay, type Failure, type HeldBy, type OutboxItem } from './items';
 import { SendError } from './sendError';
 import { hasSteppedAside, SETBACKS_TO_STEP_ASIDE } from './sendingOrder';
 import { withBreak } from './signalWindows';
@@ -11,7 +11,14 @@ export type Verdict =
   | { outcome: 'pause' }
   | { outcome: 'fail'; failure: Failure; terms?: WriteTerms }
   /** `unexplained`: the fault may be the link's or this item's, and only another call can tell which. */
-  | { outcome: 'wait'; delay: Delay; setbacks: number; retryAfterMs?: number; unexplained?: boolean };
+  | {
+      outcome: 'wait';
+      delay: Delay;
+      setbacks: number;
+      retryAfterMs?: number;
+      unexplained?: boolean;
+      followsItsLog?: boolean;
+    };
 
 const CHANGED_BEFORE_DELETE =
   'Another phone has changed this log, so it is still on the server. Retry deletes it anyway. Cancel brings it back.';
@@ -26,7 +33,7 @@ function fileFailure({ file }: UploadError, reason: string): Verdict {
 }
 
 function refusalOf(item: OutboxItem, { message, details }: SendError): Failure {
-  if (item.kind === 'submit' && details) {
+  if (writesLog(item) && details) {
     const { code, current, revision = 0 } = details;
     if (code === 'deleted') return { cause: code, message, revision };
     if (current && (code === 'revision_conflict' || code === 'duplicate_log')) return { cause: code, message, current };
@@ -64,7 +71,11 @@ export function judge(item: OutboxItem, thrown: unknown): Verdict {
   if (error.kind === 'unauthorized') return { outcome: 'pause' };
   if (item.kind === 'delete' && error.details?.current) {
     const failure = { cause: 'refused', message: CHANGED_BEFORE_DELETE, current: error.details.current } as const;
-    return { outcome: 'fail', failure, terms: { base: error.details.current.revision } };
+    return { outcome: 'fail', failure, terms: termsOver(failure.current, item.terms) };
+  }
+  // The server has lost something. The pull that follows finds out what, and the email then waits for its repair.
+  if (error.details?.code === 'revision_missing') {
+    return { outcome: 'wait', delay: 'server_error', setbacks: steppedAside(item), followsItsLog: true };
   }
   if (error.kind === 'refused') {
     return upload

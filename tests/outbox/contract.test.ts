@@ -103,7 +103,7 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, start) => {
     const remoteKey = await run(api.upload(log.id, photo));
     expect(await run(api.upload(log.id, photo))).toBe(remoteKey);
     await put(log);
-    expect(await run(api.log(log.id))).toMatchObject({ issues: [{ attachments: [{ remoteKey }] }] });
+    expect(await run(api.changesOf(log.id))).toMatchObject({ logs: [{ issues: [{ attachments: [{ remoteKey }] }] }] });
     folder.files.clear();
     await run(api.download(photo, remoteKey));
     expect(String(folder.files.get(mediaFileName(photo)))).toBe('12345');
@@ -112,7 +112,7 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, start) => {
   test('keeps a log deleted until it is restored on purpose', async () => {
     const { api, run, newLog, put, remove, random } = await connect(await start());
     const [log, requestId] = [newLog(), random.uuid()];
-    expect(await run(api.log(log.id))).toBe('not_found');
+    expect(await run(api.changesOf(log.id))).toMatchObject({ missing: [log.id] });
     await put(log);
     await expect(run(api.deliver({ kind: 'delete', logId: log.id, requestId, base: 0 }))).rejects.toMatchObject(
       refusal('revision_conflict'),
@@ -122,7 +122,7 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, start) => {
 
     await put({ ...log, revision: 2 }, { base: 1, restore: 'true' });
     await remove(log.id, requestId);
-    expect(await run(api.log(log.id))).toMatchObject({ revision: 2 });
+    expect(await run(api.changesOf(log.id))).toMatchObject({ logs: [{ revision: 2 }] });
   });
 
   test('emails a stored log or a draft, and no log that it lacks', async () => {

@@ -88,7 +88,7 @@ test('a log edited while it is being sent arrives unchanged, and revision 2 stay
 
   expect(await received()).toMatchObject([{ revision: 1, notes: 'First', issues: [{ attachments: [{}] }] }]);
   expect(phone.summary(logId)).toMatchObject({ status: 'draft', revision: 2 });
-  expect(phone.files().size).toBe(0);
+  expect(phone.files().size).toBe(1);
 });
 
 test.each([5_000, 12_400, 12_550, 20_000])(

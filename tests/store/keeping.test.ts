@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { STORE_FORMAT } from '../../src/services/store/storage/formats';
 import { HOUR, MINUTE, PHOTO, SECOND, startRig, UNLIMITED } from '../outbox/rig';
 
 const keysOf = (phone: { flash: { values: Map<string, string> } }, part: string) =>
@@ -164,7 +165,7 @@ test('a queued log that could not be read fails in plain words, and goes once it
   expect(phone.status(unreadable)).toBe('submitted');
 });
 
-test("a removed attachment's file goes once no waiting revision needs it", async () => {
+test("a removed attachment's file goes once neither a waiting revision nor the submitted one needs it", async () => {
   const { phone } = await startRig();
   phone.setOnline(false);
   const [queued, draft] = [await phone.file([PHOTO]), await phone.draft([PHOTO])];
@@ -173,6 +174,9 @@ test("a removed attachment's file goes once no waiting revision needs it", async
   }
   expect(phone.files().size).toBe(1);
   phone.setOnline(true);
+  await phone.sync();
+  expect(phone.files().size).toBe(1);
+  await phone.submit(queued);
   await phone.sync();
   expect(phone.files().size).toBe(0);
 });
@@ -204,7 +208,7 @@ test('an edit past 1 MB is refused, and changes nothing', async () => {
 test('a store from a newer version is refused, untouched', async () => {
   const { phone, clock } = await startRig();
   await phone.draft();
-  phone.flash.values.set('format', '2');
+  phone.flash.values.set('format', String(STORE_FORMAT + 1));
   const before = new Map(phone.flash.values);
   await phone.restart();
   await clock.advance(HOUR);

@@ -52,12 +52,16 @@ test('a phone store in format 1 opens whole', async () => {
   expect([account.damaged.getState(), phone.filesOf(server.user.id).size]).toEqual([[], 4]);
 });
 
-test('what a phone had queued in format 1 still arrives', async () => {
+test('what a phone had queued in format 1 still arrives, and so does a submitted log that the server lacks', async () => {
   const { clock, phone, server } = await openFixture();
   phone.setOnline(true);
   await clock.advance(60_000);
 
   const logs = [...server.histories.values()].flatMap(({ revisions }) => revisions.map(({ log }) => log.notes));
-  expect([logs, server.emails.size, server.user.companyName]).toEqual([['Queued'], 2, 'Ridge Mining']);
-  expect([...server.media.values()].map(({ bytes }) => String(bytes))).toEqual(['photo of Queued', 'photo of Draft']);
+  expect([logs, server.emails.size, server.user.companyName]).toEqual([['Queued', 'Submitted'], 2, 'Ridge Mining']);
+  expect([...server.media.values()].map(({ bytes }) => String(bytes))).toEqual([
+    'photo of Queued',
+    'photo of Draft',
+    'photo of Submitted',
+  ]);
 });

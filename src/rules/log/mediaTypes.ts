@@ -35,3 +35,7 @@ export function mediaType({ kind, mimeType = '' }: Pick<Attachment, 'kind' | 'mi
 export function mediaFileName(attachment: Pick<Attachment, 'id' | 'kind' | 'mimeType'>): string {
   return `${attachment.id}.${mediaExtension(mediaType(attachment))}`;
 }
+
+export function attachmentIdOf(fileName: string): string {
+  return fileName.replace(/\.\w+$/, '');
+}

@@ -14,7 +14,12 @@ import { FailureDetails } from './FailureDetails';
 import { FileList } from './FileList';
 import { formatInstant, formatWait } from './outboxWords';
 
-const KIND_NAMES: Record<OutboxItem['kind'], string> = { submit: 'Log', email: 'Email', delete: 'Deletion' };
+const KIND_NAMES: Record<OutboxItem['kind'], string> = {
+  submit: 'Log',
+  email: 'Email',
+  delete: 'Deletion',
+  repair: 'Sending again',
+};
 
 const STATE_CHIPS: Record<OutboxEntry['state'], ChipProps> = {
   waiting: { label: 'Waiting', tone: 'warning', icon: 'time-outline' },

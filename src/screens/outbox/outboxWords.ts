@@ -47,6 +47,7 @@ export type Outcome = { text: string; caveat?: string };
 /** Says no more than the server did: mail that went to its folder, or to nobody, was not sent. */
 export function receiptOutcome({ kind, revision = 1, delivery, recipients = [], rejected = [] }: Receipt): Outcome {
   if (kind === 'delete') return { text: 'Deleted from the server' };
+  if (kind === 'repair') return { text: 'Back on the server after a loss there' };
   if (kind === 'submit') return { text: revision > 1 ? `Revision ${revision} received` : 'Log received' };
   if (delivery === 'folder') {
     const caveat = `The server has no mail set up, so nothing went to ${recipients.join(', ')}.`;

@@ -61,9 +61,10 @@ export async function openAccount(device: Device, credentials: Credentials): Pro
       ...store.outbox,
       takeOther: (itemId) => takeOther(api, store, itemId),
       async cancel(itemId) {
+        const isDeletion = store.queue.items().some(({ id, kind }) => id === itemId && kind === 'delete');
         await store.outbox.cancel(itemId);
         // A log that was spared its deletion has to be fetched again.
-        if (store.serverChanges.nextToCatchUp()) void runner.nudge();
+        if (isDeletion) void runner.nudge();
       },
     },
     api,

@@ -27,16 +27,12 @@ export function refreshing(api: ServerApi, store: AccountStore, clock: Clock): R
 
     const behindId = serverChanges.nextToCatchUp();
     if (behindId) {
-      const log = await api.log(behindId, options);
-      const logs = typeof log === 'string' ? [] : [log];
-      const deleted = log === 'deleted' ? [behindId] : [];
-      const unreadable = log === 'unreadable' ? [behindId] : [];
-      await serverChanges.apply({ logs, deleted, unreadable, caughtUp: [behindId] });
+      await serverChanges.apply(await api.changesOf(behindId, options));
       midway = true;
     } else {
       const page = await api.changesSince(serverChanges.cursor(), options);
       await serverChanges.apply(page);
-      midway = page.more;
+      midway = page.more || serverChanges.nextToCatchUp() !== undefined;
     }
     return midway;
   };

@@ -9,10 +9,10 @@ export async function takeOther(api: ServerApi, { queue, outbox }: AccountStore,
   const failure = queue.items().find((item) => item.id === itemId)?.failure;
   if (failure?.cause !== 'revision_conflict' && failure?.cause !== 'duplicate_log') return outbox.takeOther(itemId);
 
-  const other = await api.log(failure.current.id).catch((error: unknown) => {
+  const { logs, unreadable } = await api.changesOf(failure.current.id).catch((error: unknown) => {
     const needsSignIn = error instanceof SendError && error.kind === 'unauthorized';
     throw new Error(NEEDS_SIGNAL + (needsSignIn ? 'Sign in again.' : 'Try again with signal.'), { cause: error });
   });
-  if (other === 'unreadable') throw new Error('Nothing was discarded: update the app to read the other version.');
-  return outbox.takeOther(itemId, typeof other === 'string' ? undefined : other);
+  if (unreadable.length > 0) throw new Error('Nothing was discarded: update the app to read the other version.');
+  return outbox.takeOther(itemId, logs[0]);
 }

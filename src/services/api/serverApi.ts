@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { Acknowledgement, CallOptions, Delivery, OutboxApi } from '../../outbox/ports';
 import { userSchema, type User, type UserChanges } from '../../rules/account/user';
 import * as wire from '../../rules/api/wire';
-import type { Attachment, StoredLog } from '../../rules/log/dailyLog';
+import type { Attachment } from '../../rules/log/dailyLog';
 import { mediaFileName, mediaType } from '../../rules/log/mediaTypes';
 import { receivedLogSchema } from '../../rules/log/newerFields';
 import { peopleReplySchema, type PeopleChange, type PeopleQuery, type PeopleReply } from '../../rules/people/changes';
@@ -25,6 +25,9 @@ type Call = CallOptions & { body?: object; patienceMs?: number };
 
 /** `unreadable` names the logs that this version of the app cannot read, which must not hold up the rest. */
 export type ChangesPage = wire.ChangesReply & { unreadable: string[] };
+
+/** What the server says of one log: exactly one of the lists names it. */
+export type LogState = Pick<ChangesPage, 'logs' | 'deleted' | 'deletedLineages' | 'unreadable'> & { missing: string[] };
 
 const anyLogSchema = z.looseObject({ id: z.string() });
 const anyPageSchema = wire.changesReplySchema.extend({ logs: z.array(anyLogSchema) });
@@ -65,7 +68,7 @@ export class ServerApi implements OutboxApi {
   }
 
   async changesSince(cursor: string, options: CallOptions = {}): Promise<ChangesPage> {
-    const path = `/logs?cursor=${encodeURIComponent(cursor)}`;
+    const path = `/logs?cursor=${encodeURIComponent(cursor)}&history=true`;
     const page = readReply(await this.send('GET', path, { ...options, patienceMs: LONG_PATIENCE_MS }), anyPageSchema);
     const read = page.logs.map((log) => receivedLogSchema.safeParse(log).data ?? log.id);
     return {
@@ -75,12 +78,14 @@ export class ServerApi implements OutboxApi {
     };
   }
 
-  async log(logId: string, options: CallOptions = {}): Promise<StoredLog | 'deleted' | 'not_found' | 'unreadable'> {
-    const reply = await this.send('GET', `/logs/${logId}`, options);
-    const code = reply.status === 200 ? undefined : errorFrom(reply).details?.code;
-    if (code === 'deleted' || code === 'not_found') return code;
-    const log = readReply(reply, anyLogSchema, ({ id }) => id === logId);
-    return receivedLogSchema.safeParse(log).data ?? 'unreadable';
+  async changesOf(logId: string, options: CallOptions = {}): Promise<LogState> {
+    const nothing = { logs: [], deleted: [], unreadable: [], missing: [] };
+    const reply = await this.send('GET', `/logs/${logId}?history=true`, options);
+    const { code, lineage = [] } = (reply.status !== 200 && errorFrom(reply).details) || {};
+    if (code === 'not_found') return { ...nothing, missing: [logId] };
+    if (code === 'deleted') return { ...nothing, deleted: [logId], deletedLineages: { [logId]: lineage } };
+    const log = receivedLogSchema.safeParse(readReply(reply, anyLogSchema, ({ id }) => id === logId)).data;
+    return log ? { ...nothing, logs: [log] } : { ...nothing, unreadable: [logId] };
   }
 
   async exchangePeople(query: PeopleQuery, changes: PeopleChange[], options: CallOptions = {}): Promise<PeopleReply> {
@@ -102,6 +107,12 @@ export class ServerApi implements OutboxApi {
     );
     const echoes = (body: wire.UploadReply): boolean => body.attachmentId === id && body.sizeBytes === sizeBytes;
     return readReply(reply, wire.uploadReplySchema, echoes).remoteKey;
+  }
+
+  /** The ids of those files that the server has just found whole on its disk. */
+  async confirmFiles(attachments: Pick<Attachment, 'id' | 'sizeBytes'>[]): Promise<string[]> {
+    const reply = await this.send('POST', '/media/check', { body: { attachments } });
+    return readReply(reply, wire.fileCheckReplySchema).held;
   }
 
   /** Puts the server's copy of the file into the media folder. */
@@ -132,8 +143,12 @@ export class ServerApi implements OutboxApi {
         return { at: this.timeOf(reply), delivery: sent.delivery, rejected: sent.rejected };
       }
       case 'delete': {
-        const { logId, requestId, base } = delivery;
-        const reply = await this.send('DELETE', `/logs/${logId}?${queryOf({ request: requestId, base })}`, options);
+        const { logId, requestId, base, known } = delivery;
+        const reply = await this.send(
+          'DELETE',
+          `/logs/${logId}?${queryOf({ request: requestId, base, known })}`,
+          options,
+        );
         readReply(reply, wire.deleteReplySchema, (body) => body.id === logId);
         return { at: this.timeOf(reply) };
       }

@@ -24,6 +24,8 @@ import { Profile } from './people/profile';
 import { Roster } from './people/roster';
 import { RosterActions } from './people/rosterActions';
 import { Schedule } from './people/schedule';
+import { PullPosition } from './pull/pullPosition';
+import { Repairs } from './pull/repairs';
 import { ServerChanges } from './pull/serverChanges';
 import type { StoreEnvironment } from './storage/environment';
 import { Records } from './storage/records';
@@ -54,7 +56,8 @@ async function assemble(storage: KeyValue, user: User, environment: StoreEnviron
   const logCleanup = new LogCleanup({ ...stored, logList, fileCleanup });
   const autosaves = new AutosaveTimers(clock, (logId) => void logs.save(logId).catch(warn));
   const openLogs = new OpenLogs({ ...stored, logList, fileCleanup, autosaves });
-  const parts = { ...stored, logList, fileCleanup, logCleanup, openLogs };
+  const position = await PullPosition.open(stored);
+  const parts = { ...stored, logList, fileCleanup, logCleanup, openLogs, position, repairs: new Repairs(stored) };
 
   const serverChanges = await ServerChanges.open(parts);
   await keeper.run((lock) => logCleanup.finishInterrupted(lock)).catch(warn);

@@ -77,6 +77,7 @@ export class FileCleanup {
     const forms = [
       ...copies.of(logId).flatMap((copy) => [copy.form, copy.savedForm]),
       ...queue.of(logId).map((item) => (item.kind === 'email' ? item.draft : undefined)),
+      queue.repairOf(logId)?.log,
     ];
     return [...forms.flatMap((form) => (form ? fileNamesOf(form) : [])), ...(this.heldByLog.get(logId) ?? [])];
   }
@@ -90,10 +91,9 @@ export class FileCleanup {
     return [...new Set([...copies.logIds(), ...queue.items().map((item) => item.logId), ...this.heldByLog.keys()])];
   }
 
+  /** A submitted file that a draft drops stays until that draft has arrived, since it may be the last copy. */
   private neededFiles(logId: string): string[] {
-    const { copies, serverCopies } = this.needs;
-    const shown = copies.latest(logId)?.savedForm ? [] : (serverCopies.outline(logId)?.files ?? []);
-    return [...this.unsentFiles(logId), ...shown];
+    return [...this.unsentFiles(logId), ...(this.needs.serverCopies.outline(logId)?.files ?? [])];
   }
 
   private async removeFiles(fileNames: readonly string[], except: ReadonlySet<string>): Promise<void> {

@@ -3,11 +3,13 @@ import { maySubmit } from '../../../rules/account/entitlement';
 import { emailOptionsSchema, type EmailOptions } from '../../../rules/email/email';
 import { draftLogOf, reviewForm, type FormProblem } from '../../../rules/form/formReview';
 import { draftLogSchema, isTooLarge, LOG_TOO_LARGE_MESSAGE } from '../../../rules/log/dailyLog';
+import { lineageText } from '../../../rules/log/lineage';
 import { countsAsDraft } from '../../../rules/report/source';
 import { localMonth } from '../../../rules/values/calendar';
 import { checked } from '../../../rules/values/fields';
 import type { Clock } from '../../../types/clock';
 import type { NewEmail, OutboxQueue } from '../outbox/outboxQueue';
+import { knownVersions } from '../outbox/submitDelivery';
 import { automaticEmail } from '../outbox/waitingEmails';
 import type { Profile } from '../people/profile';
 import type { Warn } from '../storage/environment';
@@ -65,6 +67,8 @@ export class LogActions {
     const { openLogs, copies, queue, serverCopies } = this.needs;
     return this.changing(lock, logId, async () => {
       const copy = copies.latest(logId);
+      const repair = queue.repairOf(logId);
+      if (!copy && repair?.failure) return queue.retry(lock, repair).then(() => ({ outcome: 'queued' }));
       if (!copy) {
         const untouched = serverCopies.outline(logId) ? undefined : openLogs.form(logId);
         return untouched ? { outcome: 'invalid', problems: reviewForm(untouched).problems } : { outcome: 'unchanged' };
@@ -115,7 +119,10 @@ export class LogActions {
           kind: 'delete',
           logId,
           label,
-          terms: { base: newestKnownRevision(this.needs, logId) },
+          terms: {
+            base: newestKnownRevision(this.needs, logId),
+            known: lineageText(await knownVersions(this.needs, logId)),
+          },
         });
         await logCleanup.purge(lock, logId).catch(warn);
       }),

@@ -1,4 +1,4 @@
-import { isConflict, type OutboxItem } from '../../../outbox/items';
+import { isConflict, type OutboxItem, type RepairItem } from '../../../outbox/items';
 import type { OutboxQueue } from '../outbox/outboxQueue';
 import { isSpentEmail } from '../outbox/waitingEmails';
 import type { Records } from '../storage/records';
@@ -63,6 +63,12 @@ export class LogCleanup {
     }
   }
 
+  /** A later Submit carries all that the repair would. */
+  private async dropSpentRepair(lock: WriteLock, item: RepairItem): Promise<void> {
+    const { queue } = this.needs;
+    if (queue.submitsOf(item.logId).length > 0) await this.changing(lock, [item.logId], () => queue.remove(lock, item));
+  }
+
   /** Removes all that the phone holds of a log, but for its delete item. */
   async purge(lock: WriteLock, logId: string): Promise<void> {
     const { copies, queue, serverCopies } = this.needs;
@@ -82,6 +88,7 @@ export class LogCleanup {
     for (const item of queue.items()) {
       const { logId } = item;
       if (this.isOrphan(item)) await this.changing(lock, [logId], () => queue.remove(lock, item));
+      else if (item.kind === 'repair') await this.dropSpentRepair(lock, item);
       else if (item.kind === 'email') await this.dropSpentEmails(lock, logId);
       else if (item.kind === 'delete') await this.changing(lock, [logId], () => this.purge(lock, logId));
     }

@@ -134,10 +134,12 @@ export class LogList {
     const { copies, queue, serverCopies } = this.needs;
     if (queue.isDeleting(id)) return undefined;
 
+    const repair = queue.repairOf(id);
     const copy = copies.latest(id);
     if (!copy) {
       const outline = serverCopies.outline(id);
-      return outline && { ...outline, status: 'submitted' };
+      const status = !repair ? 'submitted' : repair.failure ? 'failed' : 'queued';
+      return outline && { ...outline, status, lastError: repair?.failure?.message };
     }
 
     const submit = queue.submitOf(copy);
@@ -149,7 +151,8 @@ export class LogList {
       ...outline,
       ...(status !== 'queued' && this.unfiledHandover(outline)),
       status,
-      lastError,
+      lastError: lastError ?? repair?.failure?.message,
+      lostFiles: serverCopies.outline(id)?.lostFiles,
       refusal: copy.refusal,
       revisionBeneath: submit ? undefined : this.newestSubmitted(id),
     };

@@ -13,17 +13,21 @@ type Needs = { records: Records; warn: Warn };
 const FOLDER = 'filed/';
 const LOGS_PER_READ = 200;
 
-const nameOf = ({ id, revision }: { id: string; revision: number }): string => `${FOLDER}${id}/${revision}`;
+/** A record's number is its revision, unless that is not above the number of the record that it replaces. */
+const nameOf = (logId: string, number: number): string => `${FOLDER}${logId}/${number}`;
+
+const nameInIndex = ({ id, revision, recordNumber = revision }: LogOutline): string => nameOf(id, recordNumber);
 
 // Sixteen parts by the id's first digit each fit one value, even with years of logs.
 const indexPartOf = (logId: string): string => `index/${logId.charAt(0).toLowerCase()}`;
 
 /**
- * The phone's mirror of what the server holds. A record never changes and its key names its revision, so the index is
- * a cache that can be checked against the keys alone.
+ * The phone's mirror of what the server holds. A record never changes and a later one has a higher number, so the index
+ * is a cache that can be checked against the keys alone.
  */
 export class ServerCopies {
   private readonly index = new Map<string, LogOutline>();
+  private readonly numbers = new Map<string, number>();
   private readonly unreadable = new Set<string>();
 
   private constructor(private readonly needs: Needs) {}
@@ -51,30 +55,29 @@ export class ServerCopies {
     return [...this.unreadable];
   }
 
-  wants(log: StoredLog): boolean {
-    return log.revision > this.revision(log.id) || this.unreadable.has(log.id);
-  }
-
   async read(logIds: readonly string[]): Promise<StoredLog[]> {
-    return this.readNamed(logIds.flatMap((id) => this.index.get(id) ?? []).map(nameOf));
+    return this.readNamed(logIds.flatMap((id) => this.index.get(id) ?? []).map(nameInIndex));
   }
 
   async put(lock: WriteLock, logs: readonly StoredLog[]): Promise<void> {
     const { records, warn } = this.needs;
-    const superseded = logs.flatMap(({ id, revision }) => {
-      const earlier = this.index.get(id);
-      return earlier && earlier.revision !== revision ? [nameOf(earlier)] : [];
+    const numbered = logs.map((log) => {
+      const earlier = this.numbers.get(log.id) ?? 0;
+      // A damaged record stays where it is, and `Records` files its successor beside it.
+      return { log, earlier, number: Math.max(log.revision, this.unreadable.has(log.id) ? earlier : earlier + 1) };
     });
     await records.writeMany(
       lock,
-      logs.map((log) => [nameOf(log), log]),
+      numbered.map(({ log, number }) => [nameOf(log.id, number), log]),
     );
-    for (const log of logs) this.addToIndex(log);
+    for (const { log, number } of numbered) this.addToIndex(log, number);
     await this.storeIndex(
       lock,
       logs.map((log) => log.id),
     );
-    for (const name of superseded) await records.remove(lock, name).catch(warn);
+    for (const { log, earlier, number } of numbered) {
+      if (earlier !== number) await records.remove(lock, nameOf(log.id, earlier)).catch(warn);
+    }
   }
 
   async remove(lock: WriteLock, logId: string): Promise<void> {
@@ -84,11 +87,15 @@ export class ServerCopies {
     await records.remove(lock, wordsPartOf(logId));
     for (const name of records.names(`${FOLDER}${logId}/`)) await records.remove(lock, name);
     this.index.delete(logId);
+    this.numbers.delete(logId);
     await this.storeIndex(lock, [logId]);
   }
 
-  private addToIndex(log: StoredLog): void {
-    this.index.set(log.id, outlineOf(log, { id: log.id, revision: log.revision, updatedAt: log.submittedAt }));
+  private addToIndex(log: StoredLog, number: number): void {
+    const { id, revision, submittedAt, lostFiles } = log;
+    const recordNumber = number === revision ? undefined : number;
+    this.index.set(id, { ...outlineOf(log, { id, revision, updatedAt: submittedAt }), lostFiles, recordNumber });
+    this.numbers.set(id, number);
     this.unreadable.delete(log.id);
   }
 
@@ -102,30 +109,28 @@ export class ServerCopies {
   private async loadIndex(lock: WriteLock): Promise<void> {
     const { records, warn } = this.needs;
     const parts = await records.readMany(records.names('index/'), indexRecord, { expendable: true });
-    const cached = new Map([...parts.values()].flat().map((outline) => [nameOf(outline), outline]));
+    const cached = new Map([...parts.values()].flat().map((outline) => [nameInIndex(outline), outline]));
 
-    const newest = new Map<string, { id: string; revision: number }>();
     for (const name of records.names(FOLDER)) {
-      const [, id = '', revision] = name.split('/');
-      const found = { id, revision: Number(revision) };
-      const rival = newest.get(id);
-      if (!rival || rival.revision < found.revision) newest.set(id, found);
-      if (rival) await records.remove(lock, nameOf(rival.revision < found.revision ? rival : found)).catch(warn);
+      const [, id = '', number] = name.split('/');
+      const rival = this.numbers.get(id);
+      this.numbers.set(id, Math.max(Number(number), rival ?? 0));
+      if (rival) await records.remove(lock, nameOf(id, Math.min(Number(number), rival))).catch(warn);
     }
 
     const unindexed = [];
-    for (const log of newest.values()) {
-      const outline = cached.get(nameOf(log));
-      if (outline) this.index.set(log.id, outline);
-      else unindexed.push(log);
+    for (const [id, number] of this.numbers) {
+      const outline = cached.get(nameOf(id, number));
+      if (outline) this.index.set(id, outline);
+      else unindexed.push({ id, name: nameOf(id, number) });
     }
     for (let start = 0; start < unindexed.length; start += LOGS_PER_READ) {
-      const logs = await this.readNamed(unindexed.slice(start, start + LOGS_PER_READ).map(nameOf));
-      for (const log of logs) this.addToIndex(log);
+      const logs = await this.readNamed(unindexed.slice(start, start + LOGS_PER_READ).map(({ name }) => name));
+      for (const log of logs) this.addToIndex(log, this.numbers.get(log.id) ?? log.revision);
     }
     await this.storeIndex(
       lock,
-      unindexed.map((log) => log.id),
+      unindexed.map(({ id }) => id),
     );
   }
 

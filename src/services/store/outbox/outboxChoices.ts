@@ -1,5 +1,5 @@
 import { isCancellable } from '../../../outbox/choices';
-import { isConflict, type Failure, type OutboxItem } from '../../../outbox/items';
+import { isConflict, termsOver, type Failure, type OutboxItem } from '../../../outbox/items';
 import type { LogForm } from '../../../rules/form/logForm';
 import type { StoredLog } from '../../../rules/log/dailyLog';
 import { shiftKey } from '../../../rules/values/names';
@@ -7,6 +7,7 @@ import type { LogCleanup } from '../logs/logCleanup';
 import type { OpenLogs } from '../logs/openLogs';
 import type { ServerCopies } from '../logs/serverCopies';
 import type { WorkingCopies } from '../logs/workingCopies';
+import type { PullPosition } from '../pull/pullPosition';
 import type { ServerChanges } from '../pull/serverChanges';
 import type { Warn } from '../storage/environment';
 import type { Receipt } from '../storage/formats';
@@ -23,6 +24,7 @@ type Needs = {
   serverCopies: ServerCopies;
   openLogs: OpenLogs;
   logCleanup: LogCleanup;
+  position: PullPosition;
   serverChanges: ServerChanges;
 };
 
@@ -31,6 +33,7 @@ const OTHER_IS_GONE = 'The other version has since been deleted or moved, so you
 const TOO_LATE: Record<Receipt['kind'], string> = {
   submit: 'Too late: the log has reached the server. You can still correct or delete it.',
   email: 'Too late: the email has been sent.',
+  repair: 'Too late: the log is back on the server.',
   delete: 'Too late: the log has been deleted from the server.',
 };
 
@@ -64,7 +67,7 @@ export class OutboxChoices {
     if (receipt) throw new Error(TOO_LATE[receipt.kind]);
     await this.deciding(lock, itemId, async (item) => {
       if (!isCancellable(item)) throw new Error('It may already be on the server, so it cannot be cancelled.');
-      if (item.kind === 'delete') await this.needs.serverChanges.markBehind(lock, item.logId);
+      if (item.kind === 'delete') await this.needs.position.awaitConfirmation(lock, item.logId);
       // An earlier try may have arrived with its reply lost, whatever refused the last one.
       const latest = this.needs.copies.latest(item.logId);
       if (latest && item.dispatched) await this.needs.copies.save(lock, Object.assign(latest, { leftThePhone: true }));
@@ -88,7 +91,7 @@ export class OutboxChoices {
       const { failure, terms } = item;
       const { queue } = this.needs;
       if (failure?.cause === 'revision_conflict') {
-        await queue.retry(lock, item, { terms: { ...terms, base: failure.current.revision } });
+        await queue.retry(lock, item, { terms: termsOver(failure.current, terms) });
       } else if (failure?.cause === 'duplicate_log') {
         const { id, revision } = failure.current;
         await queue.retry(lock, item, { terms: { ...terms, replaces: id, replacesRevision: revision } });
@@ -118,14 +121,16 @@ export class OutboxChoices {
 
   private async revert(lock: WriteLock, logId: string, conflict: Failure): Promise<void> {
     const { copies, queue, serverCopies, logCleanup } = this.needs;
-    await this.needs.serverChanges.markBehind(lock, logId);
+    await this.needs.position.awaitConfirmation(lock, logId);
+    // With a repair, it is the submitted version itself that is given up.
+    const repair = queue.repairOf(logId);
+    const keptRevision = repair ? 0 : serverCopies.revision(logId);
 
     // These would now send another version than the one that the user meant.
     const logRemains =
-      conflict.cause === 'revision_conflict' ||
-      (conflict.cause === 'duplicate_log' && serverCopies.revision(logId) > 0);
+      conflict.cause === 'revision_conflict' || (conflict.cause === 'duplicate_log' && keptRevision > 0);
     for (const item of queue.of(logId)) {
-      if (item.kind !== 'email' || item.draft || item.revision <= serverCopies.revision(logId)) continue;
+      if (item.kind !== 'email' || item.draft || item.revision <= keptRevision) continue;
       if (logRemains)
         await queue.update(lock, item, { failure: { cause: 'refused', message: EMAIL_OUTLIVED_ITS_LOG } });
       else await queue.remove(lock, item);
@@ -135,7 +140,8 @@ export class OutboxChoices {
     // Newest first, so that a kill midway leaves the conflict standing rather than a later revision free to go.
     for (const copy of [...copies.of(logId)].reverse()) await logCleanup.discard(lock, copy);
     if (conflict.cause === 'revision_conflict') await serverCopies.put(lock, [conflict.current]);
-    if (conflict.cause === 'deleted') await serverCopies.remove(lock, logId);
+    if (!logRemains) await serverCopies.remove(lock, logId);
+    if (repair) await queue.remove(lock, repair);
   }
 
   private async deciding(lock: WriteLock, itemId: string, decide: (item: OutboxItem) => Promise<void>): Promise<void> {

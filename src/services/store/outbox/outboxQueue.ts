@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { DeleteItem, EmailItem, ItemProgress, OutboxItem, SubmitItem } from '../../../outbox/items';
+import type { DeleteItem, EmailItem, ItemProgress, OutboxItem, RepairItem, SubmitItem } from '../../../outbox/items';
 import type { Clock } from '../../../types/clock';
 import { instantNow } from '../storage/environment';
 import { itemRecord } from '../storage/formats';
@@ -12,7 +12,8 @@ type Needs = { records: Records; clock: Clock; newId: () => string };
 
 type Unnumbered<Item> = Omit<Item, 'id' | 'order' | 'createdAt' | keyof ItemProgress> & Pick<ItemProgress, 'terms'>;
 export type NewEmail = Unnumbered<EmailItem>;
-type NewItem = Unnumbered<SubmitItem> | NewEmail | Unnumbered<DeleteItem>;
+type NewItem =
+  Unnumbered<SubmitItem> | NewEmail | Unnumbered<RepairItem> | (Unnumbered<DeleteItem> & Pick<ItemProgress, 'failure'>);
 
 const nameOf = (itemId: string): string => `outbox/${itemId}`;
 
@@ -70,6 +71,10 @@ export class OutboxQueue {
 
   submitOf(copy: { id: string; logId: string }): SubmitItem | undefined {
     return this.submitsOf(copy.logId).find((item) => item.copyId === copy.id);
+  }
+
+  repairOf(logId: string): RepairItem | undefined {
+    return this.of(logId).find((item) => item.kind === 'repair');
   }
 
   isDeleting(logId: string): boolean {

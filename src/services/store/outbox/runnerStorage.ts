@@ -2,24 +2,28 @@ import type { EmailItem, ItemProgress, OutboxItem, SubmitItem } from '../../../o
 import type { Acknowledgement, Delivery, ItemFile } from '../../../outbox/ports';
 import { refusalInWords } from '../../../rules/api/refusalWords';
 import { draftLogOf, submittedContent } from '../../../rules/form/formReview';
-import type { Attachment, DailyLog } from '../../../rules/log/dailyLog';
+import type { Attachment } from '../../../rules/log/dailyLog';
+import { lineageFrom } from '../../../rules/log/lineage';
 import { mediaFileName } from '../../../rules/log/mediaTypes';
 import { MEDIA_KIND_NAMES } from '../../../rules/log/vocabulary';
 import { tidyName } from '../../../rules/values/names';
 import type { MediaFolder } from '../../../types/mediaFolder';
 import type { LogCleanup } from '../logs/logCleanup';
 import type { LogList } from '../logs/logList';
-import { numbersOf } from '../logs/revisionNumbers';
 import type { ServerCopies } from '../logs/serverCopies';
 import type { Uploads } from '../logs/uploads';
 import type { WorkingCopies } from '../logs/workingCopies';
 import type { Profile } from '../people/profile';
+import type { PullPosition } from '../pull/pullPosition';
+import type { Repairs } from '../pull/repairs';
 import type { Warn } from '../storage/environment';
 import type { WriteLock } from '../storage/writeLock';
 import { formToSend } from './formToSend';
 import type { OutboxQueue } from './outboxQueue';
 import type { Receipts } from './receipts';
-import { awaitsItsLog, revisionToName } from './waitingEmails';
+import { repairDelivery, repairedCopy } from './repairDelivery';
+import { submitDelivery, type LogWrite } from './submitDelivery';
+import { awaitsItsLog, resendableFiles, revisionToName } from './waitingEmails';
 
 type Needs = {
   media: MediaFolder;
@@ -32,6 +36,8 @@ type Needs = {
   profile: Profile;
   logList: LogList;
   logCleanup: LogCleanup;
+  position: PullPosition;
+  repairs: Repairs;
 };
 
 const UNREADABLE = 'This log cannot be read from the phone. It is kept: restart the app, then tap Retry.';
@@ -53,11 +59,18 @@ export class RunnerStorage {
   }
 
   filesOf(item: OutboxItem): ItemFile[] {
-    return (formToSend(this.needs.copies, item)?.issues ?? []).flatMap(({ title, attachments }) =>
+    const { copies, uploads } = this.needs;
+    const repair = item.kind === 'repair' ? item : undefined;
+    return ((repair?.log ?? formToSend(copies, item))?.issues ?? []).flatMap(({ title, attachments }) =>
       attachments.flatMap((attachment, position) => {
-        if (attachment.omitted) return [];
+        const { id, omitted } = attachment;
+        if (omitted || (repair && (!repair.files.includes(id) || repair.omitted?.includes(id)))) return [];
         const name = `${MEDIA_KIND_NAMES[attachment.kind]} ${position + 1} of "${tidyName(title).slice(0, 60) || 'Untitled issue'}"`;
-        return { attachment, name, uploaded: this.needs.uploads.remoteKeyOf(attachment) !== undefined };
+        // A lost file still has its old remote key.
+        const uploaded = repair
+          ? uploads.has(mediaFileName(attachment))
+          : uploads.remoteKeyOf(attachment) !== undefined;
+        return { attachment, name, uploaded };
       }),
     );
   }
@@ -89,14 +102,14 @@ export class RunnerStorage {
     if (item.kind === 'email' && !item.draft && this.awaitsItsLog(item)) return undefined;
 
     const named = item.kind === 'email' ? revisionToName(this.needs, item) : undefined;
-    const delivery = this.deliveryOf({ ...item, named });
+    const delivery = await this.deliveryOf({ ...item, named });
     if (!delivery) await this.note(lock, item, { failure: { cause: 'refused', message: UNREADABLE } });
     else if (!item.dispatched || named !== item.named) await this.note(lock, item, { dispatched: true, named });
     return delivery;
   }
 
   async complete(lock: WriteLock, itemId: string, delivery: Delivery, acknowledgement: Acknowledgement): Promise<void> {
-    const { queue, logCleanup } = this.needs;
+    const { queue, serverCopies, logCleanup, position, repairs } = this.needs;
     const item = queue.find(itemId);
     if (!item) return;
     const { kind, logId, label } = item;
@@ -105,8 +118,14 @@ export class RunnerStorage {
 
     await logCleanup.changing(lock, [logId], async () => {
       await this.needs.receipts.add(lock, { ...acknowledgement, itemId, kind, logId, label, revision, recipients });
+      if (kind !== 'email') await position.awaitConfirmation(lock, logId);
       if (item.kind === 'submit' && delivery.kind === 'submit') return this.file(lock, item, delivery);
-      if (kind === 'delete') await logCleanup.purge(lock, logId);
+      if (item.kind === 'repair' && delivery.kind === 'submit')
+        await serverCopies.put(lock, [repairedCopy(item, delivery)]);
+      if (kind === 'delete') {
+        await repairs.noteDeletion(lock, logId, lineageFrom(item.terms?.known));
+        await logCleanup.purge(lock, logId);
+      }
       await queue.remove(lock, item);
     });
   }
@@ -116,11 +135,7 @@ export class RunnerStorage {
   }
 
   /** Until the item goes, a kill leads to the same request again, and so to the same reply. */
-  private async file(
-    lock: WriteLock,
-    item: SubmitItem,
-    { log, terms }: Extract<Delivery, { kind: 'submit' }>,
-  ): Promise<void> {
+  private async file(lock: WriteLock, item: SubmitItem, { log, terms }: LogWrite): Promise<void> {
     const { queue, copies, serverCopies, uploads, logCleanup } = this.needs;
     const issues = (formToSend(this.needs.copies, item)?.issues ?? []).flatMap((row) => {
       const issue = log.issues.find(({ id }) => id === row.id);
@@ -131,7 +146,7 @@ export class RunnerStorage {
     });
 
     await queue.update(lock, item, { terms });
-    await serverCopies.put(lock, [{ ...log, issues }]);
+    await serverCopies.put(lock, [{ ...log, issues, ancestors: [...lineageFrom(terms.known)] }]);
     const delivered = copies.of(item.logId).findIndex((copy) => copy.id === item.copyId);
     for (const copy of copies.of(item.logId).slice(0, delivered + 1)) await logCleanup.discard(lock, copy);
   }
@@ -145,23 +160,17 @@ export class RunnerStorage {
     logList.refresh([item.logId]);
   }
 
-  private deliveryOf(item: OutboxItem): Delivery | undefined {
-    const { logId } = item;
-    if (item.kind === 'delete') return { kind: 'delete', logId, requestId: item.id, base: item.terms?.base };
+  private async deliveryOf(item: OutboxItem): Promise<Delivery | undefined> {
+    const { id, logId, terms } = item;
+    if (item.kind === 'submit') return submitDelivery(this.needs, item);
+    if (item.kind === 'repair') return repairDelivery(item);
+    if (item.kind === 'delete') return { kind: 'delete', logId, requestId: id, base: terms?.base, known: terms?.known };
 
     const form = formToSend(this.needs.copies, item);
-    if (item.kind === 'email') {
-      const draft = form && draftLogOf(form, { id: logId, revision: item.revision });
-      const { companyName } = this.needs.profile.state.getState().unsent;
-      const { id, options, named, automatic: once } = item;
-      return { kind: 'email', request: { id, logId, ...options, ...named, once, companyName, draft } };
-    }
-
-    const copy = this.needs.copies.find(logId, item.copyId);
-    const content = form && submittedContent(form);
-    if (!copy || !content) return undefined;
-    const { base, revision } = numbersOf(this.needs, copy);
-    const log: DailyLog = { id: logId, revision, submittedAt: item.createdAt, ...content };
-    return { kind: 'submit', log, terms: { ...item.terms, base } };
+    const draft = form && draftLogOf(form, { id: logId, revision: item.revision });
+    const { companyName } = this.needs.profile.state.getState().unsent;
+    const { options, named, automatic: once } = item;
+    const resendable = named && resendableFiles(this.needs, logId);
+    return { kind: 'email', request: { id, logId, ...options, ...named, once, companyName, ...{ resendable }, draft } };
   }
 }

@@ -1,5 +1,6 @@
 import type { EmailItem, LogLabel, NamedRevision } from '../../../outbox/items';
 import { defaultSubject } from '../../../rules/email/email';
+import { attachmentIdOf } from '../../../rules/log/mediaTypes';
 import type { ServerCopies } from '../logs/serverCopies';
 import type { WorkingCopies } from '../logs/workingCopies';
 import type { Profile } from '../people/profile';
@@ -22,6 +23,7 @@ function lacksItsRevision({ copies, serverCopies }: Needs, { logId, revision }: 
 /** Whether the revision that this email is for has yet to reach the server. */
 export function awaitsItsLog(needs: Needs, item: EmailItem): boolean {
   if (item.named) return false;
+  if (needs.queue.repairOf(item.logId)) return true;
   return lacksItsRevision(needs, item) || needs.queue.submitsOf(item.logId).some((submit) => !submit.failure);
 }
 
@@ -62,4 +64,11 @@ export function revisionToName({ serverCopies }: Needs, item: EmailItem): NamedR
     item.named ??
     (filed && { revision: filed.revision, submittedAt: filed.updatedAt, subject: subjectFor(item, filed) })
   );
+}
+
+/** The files that the email should wait for if the server has lost them: those not yet known to be gone for good. */
+export function resendableFiles({ serverCopies }: Needs, logId: string): string[] | undefined {
+  const filed = serverCopies.outline(logId);
+  const ids = filed?.files.map(attachmentIdOf).filter((id) => !filed.lostFiles?.includes(id));
+  return ids?.length ? ids : undefined;
 }

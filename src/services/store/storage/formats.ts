@@ -10,7 +10,7 @@ import { SHIFTS } from '../../../rules/log/vocabulary';
 
 // The shape of every stored record. A change here that old records would not pass needs a new format and a migration.
 
-export const STORE_FORMAT = 1;
+export const STORE_FORMAT = 2;
 
 const text = z.string();
 const label = z.object({ site: text, date: text, shift: z.enum(SHIFTS) });
@@ -67,7 +67,13 @@ const emailItem = item.extend({
 export const itemRecord: z.ZodType<OutboxItem & { email?: EmailItem }> = z.discriminatedUnion('kind', [
   item.extend({ kind: z.literal('submit'), copyId: text, month: text, email: emailItem.optional() }),
   emailItem,
-  item.extend({ kind: z.literal('delete') }),
+  item.extend({ kind: z.literal('delete'), cameBack: z.boolean().optional() }),
+  item.extend({
+    kind: z.literal('repair'),
+    log: receivedLogSchema,
+    lost: z.enum(['log', 'files']),
+    files: z.array(text),
+  }),
 ]);
 
 const outline = label.extend({
@@ -84,6 +90,10 @@ const outline = label.extend({
   /** The first few names, for suggestions. */
   minerals: z.array(text),
   files: z.array(text),
+  /** Ids of the attachments that the server has lost and this phone cannot supply. */
+  lostFiles: z.array(text).optional(),
+  /** The number in the record's key, where that is not the revision. */
+  recordNumber: z.int().optional(),
 });
 
 export const indexRecord = z.array(outline);
@@ -97,7 +107,7 @@ const receipt = emailReplySchema
   .partial()
   .extend({
     itemId: text,
-    kind: z.enum(['submit', 'email', 'delete']),
+    kind: z.enum(['submit', 'email', 'delete', 'repair']),
     logId: text,
     label,
     /** By the server's clock. */
@@ -112,8 +122,11 @@ export const receiptsRecord = z.array(receipt);
 export const usageRecord = z.array(text);
 export const uploadRecord = text;
 
-/** `behind` holds logs whose changes were passed over, to be fetched singly later. */
-export const pullRecord = z.object({ cursor: text, behind: z.array(text) });
+/** `unconfirmed` logs must show up in the server's changes. Those `behind` did not or were passed over, and are fetched singly. */
+export const pullRecord = z.object({ cursor: text, behind: z.array(text), unconfirmed: z.array(text).optional() });
+
+/** The fingerprints of the versions of a log that were deleted from this phone. */
+export const deletionRecord = z.array(text);
 
 export const pullNotesRecord = z.object({
   /** The phone has yet to hear of all the account's logs. */
