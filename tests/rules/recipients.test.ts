@@ -17,7 +17,7 @@ test.each([
   'Ruiz, Ana <ana@mine.example>; Office, Site <office@mine.example>',
   'Ruiz, Ana <ana@mine.example>, Office, Site (Days) <office@mine.example>',
   'ana@mine.example, Ruiz Peña, Dr. José <office@mine.example>',
-  'ana@mine.example <ana@mine.example>\nO\'Brien, Pat <mailto:office@mine.example>',
+  "ana@mine.example <ana@mine.example>\nO'Brien, Pat <mailto:office@mine.example>",
   'ana@mine.example Site Office <office@mine.example>',
   'mailto:ana@mine.example，office＠mine.example',
   '\u200eana@mine.example\u00a0office@mine.example',
