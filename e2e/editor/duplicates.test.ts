@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 
+import { accessibilityFaults } from '../support/accessibility';
 import { eventually, test as base, textOf } from '../support/fixtures';
 import {
   addMineral,
@@ -12,6 +13,8 @@ import {
   newLog,
   openSubmitSheet,
   standing,
+  submitLog,
+  words,
 } from '../support/screens';
 import { filedLog, seedPhone } from '../support/seed';
 
@@ -60,4 +63,33 @@ test('a change of shift or date prompts too, blocks Submit, and loses nothing', 
   await goBack(page);
   await logRow(page, 'Draft').click();
   expect(await field(page, 'Notes').inputValue()).toBe('Mine alone');
+});
+
+async function typeInTwin(page) {
+  await newLog(page, { notes: 'Fan is noisy' });
+  await field(page, 'Site').fill('North');
+  await field(page, 'Site').press('Enter');
+  await button(prompt(page), 'Open existing log').click();
+  await words(page, 'It holds “Fan is noisy”').waitFor();
+}
+
+test('what was typed in the twin is moved over, and the log submits', async ({ page }) => {
+  await typeInTwin(page);
+  expect(await accessibilityFaults(page, 'Twin draft')).toEqual([]);
+  await button(page, 'Move it here').click();
+  await eventually(() => field(page, 'Notes').inputValue()).toBe('Fan is noisy');
+  await submitLog(page);
+  await eventually(() => logRow(page, 'North').allInnerTexts()).toEqual([expect.not.stringContaining('Draft')]);
+});
+
+test('a twin does not block a correction, and is dropped only after a question', async ({ page }) => {
+  await typeInTwin(page);
+  await field(page, 'Notes').fill('Corrected');
+  const sheet = await openSubmitSheet(page);
+  expect(await button(sheet, 'Submit').isDisabled()).toBe(false);
+  await button(sheet, 'Delete that draft').click();
+  await button(dialog(page, 'Delete the other draft?'), 'Delete').click();
+  await button(sheet, 'Move it here').waitFor({ state: 'hidden' });
+  await button(sheet, 'Submit').click();
+  await eventually(() => logRow(page, 'North').allInnerTexts()).toEqual([expect.not.stringContaining('Draft')]);
 });

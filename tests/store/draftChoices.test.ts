@@ -10,7 +10,7 @@ describe('Discard changes', () => {
       phone.setOnline(status === 'submitted');
       const logId = await phone.file([PHOTO], { notes: 'As filed' });
       await clock.advance(MINUTE);
-      const [filed, files] = [await phone.form(logId), phone.files()];
+      const [filed, files] = [await phone.form(logId), new Map(phone.files())];
 
       const { logs } = phone.account;
       await phone.run(logs.open(logId));
@@ -73,7 +73,7 @@ describe('a second draft of a submitted shift', () => {
     expect((await mediaRows()).map((row) => row.attachment_id)).toEqual(
       issues.flatMap((issue) => issue.attachments.map(({ id }) => id)),
     );
-    expect([phone.files().length, (await mediaRows()).length]).toEqual([1, 1]);
+    expect([phone.files().size, (await mediaRows()).length]).toEqual([1, 1]);
   });
 });
 

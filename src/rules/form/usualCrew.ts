@@ -37,8 +37,9 @@ export function usualCrew(crews: readonly (readonly CrewEntry[])[]): UsualMember
 
   const crewTimes = timesKey(usualTimes(logs.flatMap((log) => [...log.values()].flat())));
   const isCrewTimes = (spans: CrewTimes[]): boolean => spansKey(spans) === crewTimes;
-  const everyone = new Set([...deciding, last].flatMap((log) => [...log.keys()]));
-  return [...everyone].filter(isUsual).map((employeeId) => {
+  // In the order of the fullest log, so that a day off does not send someone to the end.
+  const lineUps = logs.map((log) => [...log.keys()].filter(isUsual)).sort((a, b) => b.length - a.length);
+  return [...new Set(lineUps.flat())].map((employeeId) => {
     const days = logs.flatMap((log) => (log.has(employeeId) ? [log.get(employeeId) ?? []] : [])).reverse();
     // Of times that are as common as each other, the crew's own win, and else the oldest.
     const ranked = [...days.filter(isCrewTimes), ...days.filter((spans) => !isCrewTimes(spans))];
