@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 
 import { draftLogOf } from '../rules/form/formReview';
 import type { LogForm } from '../rules/form/logForm';
@@ -9,10 +9,8 @@ import { countsAsDraft } from '../rules/report/source';
 import type { Account } from '../services/account/account';
 import { systemClock } from '../services/clock';
 import { exportReport, type ExportResult, type Locate } from '../services/export/exportReport';
-import { messageOf } from '../utils/messageOf';
 import { useWholeAccount } from './account';
-
-export { SHARE_LABEL } from '../services/export/outlets';
+import type { MakeFile } from './exportedFile';
 
 const DOWNLOAD_WAIT_MS = 15_000;
 
@@ -45,24 +43,7 @@ export async function exportLog(account: Account, logId: string, format: ReportF
   return exportReport({ log, isDraft, companyName, filedBy: email }, format, photoFinder(account, form));
 }
 
-type Outcome = Partial<ExportResult> & { error?: string };
-
-/** Makes the file when mounted and when the format changes. Until then there is neither `file` nor `error`. */
-export function useExport(logId: string, format: ReportFormat): Outcome & { retry(): void } {
+export function useLogExport(logId: string): MakeFile {
   const account = useWholeAccount();
-  const [outcome, setOutcome] = useState<Outcome>({});
-  const [attempt, setAttempt] = useState(0);
-
-  useEffect(() => {
-    let isWanted = true;
-    void exportLog(account, logId, format)
-      .catch((error: unknown) => ({ error: messageOf(error) }))
-      .then((result) => isWanted && setOutcome(result));
-    return () => {
-      isWanted = false;
-      setOutcome({});
-    };
-  }, [account, logId, format, attempt]);
-
-  return { ...outcome, retry: () => setAttempt(attempt + 1) };
+  return useCallback((format) => exportLog(account, logId, format), [account, logId]);
 }

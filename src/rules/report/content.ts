@@ -33,7 +33,7 @@ export type Report = {
   sections: ReportSection[];
 };
 
-function listing(heading: string, issues: ReportIssue[]): ReportSection[] {
+export function listing(heading: string, issues: ReportIssue[]): ReportSection[] {
   return issues.length > 0 ? [{ heading, issues }] : [];
 }
 

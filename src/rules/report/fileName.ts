@@ -15,14 +15,18 @@ export type ReportFormat = keyof typeof REPORT_FORMATS;
 // File systems allow a name 255 bytes, and a letter takes up to four.
 const SITE_LETTERS = 50;
 
-/** "North-Decline_2027-01-05_Night": only the site's letters and digits are kept, in whatever script. */
+/** Only the site's letters and digits are kept, in whatever script. */
+export function siteInFileName(site: string): string {
+  const words = site.normalize('NFC').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? ['Daily', 'log'];
+  return [...words.join('-')].slice(0, SITE_LETTERS).join('');
+}
+
+/** "North-Decline_2027-01-05_Night" */
 export function reportName(source: ReportSource): string {
   const { log } = source;
-  const words = log.site.normalize('NFC').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? ['Daily', 'log'];
-  const site = [...words.join('-')].slice(0, SITE_LETTERS).join('');
   const mark = markOf(source);
   const revision = mark === CORRECTION_MARK && `rev${log.revision}`;
-  return [site, log.date, SHIFT_NAMES[log.shift], mark, revision].filter(Boolean).join('_');
+  return [siteInFileName(log.site), log.date, SHIFT_NAMES[log.shift], mark, revision].filter(Boolean).join('_');
 }
 
 export function reportFileName(source: ReportSource, format: ReportFormat): string {

@@ -60,8 +60,12 @@ export function labelledFiles({ attachments }: Pick<Issue, 'attachments'>): (Att
   return attachments.map((file) => ({ ...file, label: `${MEDIA_KIND_NAMES[file.kind]} ${++counts[file.kind]}` }));
 }
 
-function wordsOf(issue: Issue | EarlierIssue, when: string): Omit<ReportIssue, 'tone'> {
+function wordsOf(issue: Omit<Issue, 'createdAt' | 'attachments'>, when: string): ReportIssue {
+  const tone = isGrave(issue) ? 'danger' : issue.open ? 'warning' : 'neutral';
+  const state = stateOf(issue);
   return {
+    tone,
+    state: state ? { text: state, tone: issue.open ? tone : 'success' } : undefined,
     title: printable(issue.title),
     grading: dotted(ISSUE_TYPE_NAMES[issue.type], `Severity: ${SEVERITY_NAMES[issue.severity]}`, when),
     description: printable(issue.description ?? ''),
@@ -74,12 +78,8 @@ function wordsOf(issue: Issue | EarlierIssue, when: string): Omit<ReportIssue, '
 export function reportIssue(issue: Issue, { log, toFollow }: Pick<ReportSource, 'log' | 'toFollow'>): ReportIssue {
   const files = labelledFiles(issue);
   const omitted = files.filter((file) => file.omitted).map((file) => file.label);
-  const tone = isGrave(issue) ? 'danger' : issue.open ? 'warning' : 'neutral';
-  const state = stateOf(issue);
   return {
     ...wordsOf(issue, issue.time ? `At ${issue.time}` : ''),
-    tone,
-    state: state ? { text: state, tone: issue.open ? tone : 'success' } : undefined,
     evidence: files
       .filter((file) => !file.omitted)
       .map((file) => ({
@@ -94,14 +94,21 @@ export function reportIssue(issue: Issue, { log, toFollow }: Pick<ReportSource, 
   };
 }
 
-export function reportEarlierIssue(issue: EarlierIssue): ReportIssue {
-  const { date, shift, time, fix } = issue;
-  const words = wordsOf(issue, `Raised ${formatDay(date)}, ${SHIFT_NAMES[shift]} shift${time ? `, ${time}` : ''}`);
-  const tone = isGrave(issue) ? 'danger' : 'warning';
-  if (!fix) return { ...words, tone, state: { text: STILL_OPEN, tone } };
-  const done = {
-    label: fix.time ? `${FIXED} at ${fix.time}` : FIXED,
-    value: printable(fix.actionTaken || 'No details given.'),
+/** An issue outside its own log, so with the shift that raised it and without its files. */
+export function reportRaisedIssue(issue: Omit<EarlierIssue, 'logId'> & Pick<Issue, 'open'>): ReportIssue {
+  const { date, shift, time } = issue;
+  return wordsOf(issue, `Raised ${formatDay(date)}, ${SHIFT_NAMES[shift]} shift${time ? `, ${time}` : ''}`);
+}
+
+export function fixFact({ time, actionTaken }: NonNullable<EarlierIssue['fix']>, where: string = ''): Fact {
+  return {
+    label: (time ? `${FIXED} at ${time}` : FIXED) + where,
+    value: printable(actionTaken || 'No details given.'),
   };
-  return { ...words, tone: 'success', state: { text: FIXED, tone: 'success' }, actions: [...words.actions, done] };
+}
+
+export function reportEarlierIssue(issue: EarlierIssue): ReportIssue {
+  const { fix } = issue;
+  const words = reportRaisedIssue({ ...issue, open: !fix });
+  return fix ? { ...words, tone: 'success', actions: [...words.actions, fixFact(fix)] } : words;
 }

@@ -1,4 +1,5 @@
 import type { Attachment } from '../../rules/log/dailyLog';
+import type { Sheet } from '../../rules/report/cells';
 import { reportOf } from '../../rules/report/content';
 import { reportFileName, type ReportFormat } from '../../rules/report/fileName';
 import { warningsOf } from '../../rules/report/notices';
@@ -19,7 +20,7 @@ const PHOTO_ROOM = 6_000_000;
 export type Locate = (attachment: Attachment) => Promise<string | undefined>;
 
 /** `warnings` is what the user should know before passing the file on. */
-export type ExportResult = { file: ExportedFile; warnings: string[] };
+export type ExportResult = { file: ExportedFile; summary?: string; warnings: string[] };
 
 /** A photo that cannot be had, or is damaged, is named in the report instead. */
 function photosFrom(locate: Locate): PhotoLoader {
@@ -36,6 +37,13 @@ function photosFrom(locate: Locate): PhotoLoader {
   };
 }
 
+export function workbookFile(name: string, sheets: readonly Sheet[], printedAs: () => string): Promise<ExportedFile> {
+  // Required here to keep it out of the app's start. import() would make it a download on the web, and fail offline.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { workbookOf } = require('../../rules/report/workbook') as typeof import('../../rules/report/workbook');
+  return spreadsheetFile(name, workbookOf(sheets), printedAs);
+}
+
 export async function exportReport(source: ReportSource, format: ReportFormat, locate: Locate): Promise<ExportResult> {
   const name = reportFileName(source, format);
   const report = reportOf(source);
@@ -45,10 +53,7 @@ export async function exportReport(source: ReportSource, format: ReportFormat, l
     const shortfall = unseen > 0 ? [`The PDF names ${plural(unseen, 'photo')} that it cannot show.`] : [];
     return { file: await pdfFile(name, reportPage(report, photos)), warnings: [...warningsOf(source), ...shortfall] };
   }
-  // Required here to keep it out of the app's start. import() would make it a download on the web, and fail offline.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { workbookOf } = require('../../rules/report/workbook') as typeof import('../../rules/report/workbook');
   const sheets = sheetsOf(source);
-  const file = await spreadsheetFile(name, workbookOf(sheets), () => sheetsPage(report.name, sheets));
+  const file = await workbookFile(name, sheets, () => sheetsPage(report.name, sheets));
   return { file, warnings: warningsOf(source) };
 }

@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { PlaceholderAdBanner } from '../../../components/AdBanner';
-import { Button } from '../../../components/Button';
 import { PAGE_CONTENT } from '../../../components/column';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
@@ -21,6 +20,7 @@ import { TabPage } from '../../TabPage';
 import { useCaptureRecovery } from '../media/useCaptureRecovery';
 import { WaitingVideos } from '../media/WaitingVideos';
 import { LogCard } from './LogCard';
+import { LogsActions } from './LogsActions';
 import { NothingFound } from './NothingFound';
 import { PullNotices } from './PullNotices';
 import { SearchBar } from './SearchBar';
@@ -76,7 +76,7 @@ export function LogsScreen(): ReactElement {
       title={greetingAt(now)}
       subtitle={[formatDay(localDay(now)), companyName].filter(Boolean).join(' · ')}
       // What is found needs all the room that the keyboard leaves.
-      footer={!keyboardShown && <Button label="New log" icon="add" onPress={startLog} />}
+      footer={!keyboardShown && <LogsActions hasLogs={summaries.length > 0} onNewLog={startLog} />}
     >
       <FlatList
         data={shown}
