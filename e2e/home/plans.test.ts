@@ -93,8 +93,8 @@ test('an unreachable store shows a retry message and changes nothing', async ({ 
   await textOf(page.getByRole('alert')).toContain('The store cannot be reached');
   expect(await accessibilityFaults(page, 'Plans offline')).toEqual([]);
   await phone.goOnline();
-  await button(page, 'Try again').click();
   await words(page, '$39.99').waitFor();
+  expect(await page.getByRole('alert').count()).toBe(0);
 
   await phone.goOffline();
   await button(page, 'Subscribe yearly').click();
@@ -113,4 +113,47 @@ test('a purchase made while the server is out of reach gets there after a restar
   await phone.goOnline();
   await phone.reopen();
   await eventually(() => userOnServer(account)).toMatchObject({ subscription: 'yearly' });
+});
+
+test('subscribing from the 11th Submit leads back to that log, which then goes', async ({ newPhone, account }) => {
+  const page = await spendSubmissions(await newPhone({ time: NOW }), account.user.id, 10);
+  await writeLog(page, { site: 'South Pit' });
+  await submitLog(page);
+  await words(page, 'Your log has not been submitted').waitFor();
+  await button(page, 'Subscribe monthly').click();
+  await words(page, 'This log has not gone yet: tap Submit').waitFor();
+  await submitLog(page);
+  await textOf(logRow(page, 'South Pit')).toContain('Submitted');
+});
+
+test('Restore tells the server of a purchase that it missed', async ({ phone: { page, context }, account }) => {
+  const unavailable = { status: 503, json: { error: { code: 'unavailable', message: 'Try again later.' } } };
+  await context.route('**/me', (route) => route.fulfill(unavailable));
+  await openFromMore(page, 'Plans');
+  await Promise.all([page.waitForResponse('**/me'), button(page, 'Remove ads').click()]);
+  await context.unroute('**/me');
+
+  await button(page, 'Restore purchases').click();
+  await words(page, 'Purchases restored').waitFor();
+  expect(await userOnServer(account)).toMatchObject({ adsRemoved: true });
+});
+
+test('Restore after the session has ended asks for a sign-in', async ({ phone: { page }, server }) => {
+  await openFromMore(page, 'Plans');
+  await server.context.db.deleteFrom('sessions').execute();
+  await button(page, 'Restore purchases').click();
+  await words(page, 'Your session has ended').waitFor();
+  await button(page, 'Sign in').click();
+  await page.getByLabel('Password', { exact: true }).waitFor();
+});
+
+test('More shows the new count once the month has turned', async ({ newPhone, account }) => {
+  const phone = await newPhone({ time: NOW });
+  await phone.context.clock.install({ time: NOW });
+  const page = await spendSubmissions(phone, account.user.id, 7);
+  await tab(page, 'More').click();
+  await button(page, /^Plans, 7 of 10/).waitFor();
+  await phone.context.clock.setSystemTime('2027-02-01T00:00:30Z');
+  await phone.context.clock.fastForward('01:01');
+  await button(page, /^Plans, 0 of 10/).waitFor();
 });

@@ -68,3 +68,38 @@ test('freeing space removes only the media that the server holds', async ({ phon
   expect(Math.abs(total - freeable - left)).toBeLessThanOrEqual(1);
   expect(await button(page, 'Free media the server already holds').count()).toBe(0);
 });
+
+test('changing the password keeps this phone signed in, and ends the other sessions', async ({ phone, account }) => {
+  const { page } = phone;
+  await openFromMore(page, 'Settings');
+  await button(page, 'Change password').click();
+  const sheet = dialog(page, 'Change password');
+  async function change(...passwords) {
+    for (const [position, label] of ['Current password', 'New password', 'New password again'].entries()) {
+      await sheet.getByLabel(label, { exact: true }).fill(passwords[position]);
+    }
+    await button(sheet, 'Change password').click();
+  }
+
+  await change(account.password, 'a new phrase', 'a new frase');
+  await words(sheet, 'The two passwords differ').waitFor();
+  await change('a wrong guess', 'a new phrase', 'a new phrase');
+  await words(sheet, 'The current password is wrong').waitFor();
+  expect(await accessibilityFaults(page, 'Change password')).toEqual([]);
+  await change(account.password, 'a new phrase', 'a new phrase');
+  await words(page, 'Password changed').waitFor();
+  expect((await account.call('GET', '/me')).statusCode).toBe(401);
+
+  const again = await phone.reopen();
+  await writeLog(again, { site: 'North Pit' });
+  await submitLog(again);
+  await textOf(logRow(again, 'North Pit')).toContain('Submitted');
+});
+
+test('signing out with unsaved settings asks about them first', async ({ phone: { page } }) => {
+  await openFromMore(page, 'Settings');
+  await field(page, 'Company name').fill('Ridge Mining');
+  await button(page, 'Sign out').click();
+  await button(dialog(page, 'Discard your changes?'), 'Keep editing').click();
+  expect(await field(page, 'Company name').inputValue()).toBe('Ridge Mining');
+});

@@ -16,6 +16,7 @@ import {
   group,
   logRow,
   openLog,
+  signIn,
   submitLog,
   tab,
   words,
@@ -80,6 +81,54 @@ for (const [clash, arrange] of Object.entries(CLASHES)) {
     }
   });
 }
+
+test('"Use the other" in the editor opens the log that holds the shift', async ({ phone, newPhone, account }) => {
+  const second = await newPhone();
+  await CLASHES['file the same shift'](phone, second);
+  await eventually(() => logsOnServer(account)).toMatchObject([{ notes: FIRST }]);
+  await second.goOnline();
+  await logRow(second.page, SITE).filter({ hasText: 'Failed' }).click();
+  await button(second.page, 'Use the other').click();
+  expect(await accessibilityFaults(second.page, 'Discard your version')).toEqual([]);
+  await button(second.page, 'Discard mine').click();
+  await eventually(() => field(second.page, 'Notes').inputValue()).toBe(FIRST);
+});
+
+test('a draft says that another phone has corrected its log', async ({ phone, newPhone, account }) => {
+  await fileLog(phone.page, SITE);
+  await statusOf(phone.page, SITE).toContain('Submitted');
+  const second = await newPhone();
+  await openLog(second.page, SITE);
+  await fillDetails(second.page, { notes: SECOND });
+  await button(second.page, 'Save draft').click();
+  await reviseNotes(phone.page, FIRST);
+  await eventually(() => logsOnServer(account)).toMatchObject([{ notes: FIRST }]);
+
+  const page = await second.reopen();
+  await openLog(page, SITE);
+  await words(page, 'Changed on another phone').waitFor();
+  expect(await accessibilityFaults(page, 'Changed elsewhere')).toEqual([]);
+});
+
+test('a first pull that fails is not shown as an empty list, and can be refreshed', async ({
+  phone,
+  newPhone,
+  account,
+}) => {
+  await fileLog(phone.page, SITE);
+  await statusOf(phone.page, SITE).toContain('Submitted');
+  const { page, context } = await newPhone({ account: null });
+  await context.route(/\/logs\?/, (route) => route.abort());
+  await signIn(page, account);
+  await words(page, 'Your earlier logs have not all been fetched').waitFor();
+  expect(await words(page, 'No logs yet').count()).toBe(0);
+  expect(await accessibilityFaults(page, 'First pull failed')).toEqual([]);
+
+  await context.unroute(/\/logs\?/);
+  await button(page, 'Refresh').click();
+  await statusOf(page, SITE).toContain('Submitted');
+  await words(page, '1 of 10 free submissions').waitFor();
+});
 
 test('signing in on a new phone brings back the logs, the names and the media', async ({ phone, newPhone }) => {
   await addEmployee(phone.page, 'Ana Ruiz', 'Driller');

@@ -6,7 +6,6 @@ import type { User } from '../rules/account/user';
 import type { Employee } from '../rules/people/roster';
 import { localMonth } from '../rules/values/calendar';
 import type { Account } from '../services/account/account';
-import { systemClock } from '../services/clock';
 import type { Preferences } from '../services/store/storage/formats';
 
 /** What a screen may call. It follows the rest through the hooks in this folder. */
@@ -46,10 +45,10 @@ export function useEmployees(): readonly Employee[] {
   return useStore(useAccount().roster.state);
 }
 
-export function useUsage(): MonthlyUsage {
+export function useUsage(now: number): MonthlyUsage {
   const { queue } = useWholeAccount();
-  const used = useStore(queue.state, () => queue.submissionsIn(localMonth(systemClock.now())));
-  return { used, limit: FREE_SUBMISSIONS, subscribed: isSubscribed(useUser(), systemClock.now()) };
+  const used = useStore(queue.state, () => queue.submissionsIn(localMonth(now)));
+  return { used, limit: FREE_SUBMISSIONS, subscribed: isSubscribed(useUser(), now) };
 }
 
 /** How many stored records could not be read. They are kept, and never overwritten. */

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { isOffline } from '../outbox/runnerStatus';
 import type { LogForm } from '../rules/form/logForm';
 import type { LogSummary } from '../services/store/logs/logList';
 import type { ChangeElsewhere } from '../services/store/pull/pullNotes';
@@ -52,7 +51,10 @@ export function useSaveError(logId: string): string | undefined {
 export function useFirstPull(): 'loading' | 'failed' | undefined {
   const { pullNotes, runner } = useWholeAccount();
   const isDue = useStore(pullNotes.state, (notes) => notes.firstPullDue);
-  const hasFailed = useStore(runner.status, (status) => isOffline(status) || status.needsSignIn);
+  const hasFailed = useStore(
+    runner.status,
+    (status) => status.refreshFailed || !status.connected || status.needsSignIn,
+  );
   if (!isDue) return undefined;
   return hasFailed ? 'failed' : 'loading';
 }

@@ -5,7 +5,8 @@ export type StackParams = {
   LogEditor: { logId: string; section?: 'details' | 'crew' | 'minerals' | 'issues' };
   EmployeePicker: { logId: string };
   Outbox: undefined;
-  Plans: undefined;
+  /** `fromSubmit`: a log's Submit met the free limit, and its editor lies beneath. */
+  Plans: { fromSubmit?: boolean } | undefined;
   Settings: undefined;
   SignIn: undefined;
 };

@@ -7,6 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Tappable } from '../../components/Tappable';
+import { useNow } from '../../components/useNow';
 import { useUsage, useUser } from '../../state/account';
 import { useOutboxItems } from '../../state/outbox';
 import { SPACE, themed } from '../../theme';
@@ -45,7 +46,7 @@ function MenuGroup({ title, entries }: { title: string; entries: MenuEntry[] }):
 
 export function MenuScreen(): ReactElement {
   const user = useUser();
-  const plan = planInWords(user, useUsage());
+  const plan = planInWords(user, useUsage(useNow(60_000)));
   const headline = outboxHeadline(useOutboxItems());
   return (
     <TabPage title="More" subtitle={user.email}>

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
@@ -7,11 +7,14 @@ import { Chip } from '../../components/Chip';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { showToast } from '../../components/overlay/toasts';
 import { Page } from '../../components/Page';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
+import { useNow } from '../../components/useNow';
 import type { ProductId } from '../../services/billing/billing';
 import { useUsage, useUser } from '../../state/account';
+import type { StackParams } from '../../types/routes';
 import { planInWords } from './planNames';
 import { usePurchases } from './usePurchases';
 
@@ -25,11 +28,15 @@ const OFFERS: Record<ProductId, { title: string; detail: string; action: string 
   },
 };
 
-export function PlansScreen(): ReactElement {
-  const navigation = useNavigation();
+export function PlansScreen({ navigation, route }: NativeStackScreenProps<StackParams, 'Plans'>): ReactElement {
+  const fromSubmit = route.params?.fromSubmit;
   const user = useUser();
-  const usage = useUsage();
-  const { isTestStore, products, pending, retry, run } = usePurchases();
+  const usage = useUsage(useNow(60_000));
+  const { isTestStore, products, pending, retry, needsSignIn, run } = usePurchases(() => {
+    if (!fromSubmit || !navigation.isFocused()) return;
+    navigation.goBack();
+    showToast('Subscription active. This log has not gone yet: tap Submit.', { tone: 'info' });
+  });
   const plan = planInWords(user, usage);
   const subscription = usage.subscribed ? user.subscription : 'none';
   const spent = !usage.subscribed && usage.used >= usage.limit;
@@ -42,7 +49,11 @@ export function PlansScreen(): ReactElement {
       subtitle={isTestStore ? 'Test store: nothing is charged' : undefined}
       onBack={() => navigation.goBack()}
       footer={
-        retry ? (
+        needsSignIn ? (
+          <Notice tone="warning" message="Your session has ended. Sign in again, then restore your purchases.">
+            <Button label="Sign in" icon="key" onPress={() => navigation.navigate('SignIn')} />
+          </Notice>
+        ) : retry ? (
           <Notice tone="danger" message="The store cannot be reached. Your plan has not changed.">
             <Button label="Try again" variant="secondary" onPress={retry} />
           </Notice>
@@ -57,6 +68,7 @@ export function PlansScreen(): ReactElement {
         )
       }
     >
+      {fromSubmit && <Notice tone="warning" message="Your log has not been submitted. It is saved as a draft." />}
       <Card>
         <ListRow title={plan.name} detail={plan.terms} leading={<IconTile icon="ribbon-outline" />} />
         {!usage.subscribed && (

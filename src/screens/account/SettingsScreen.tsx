@@ -16,6 +16,7 @@ import { readWith } from '../../rules/form/formRows';
 import { UNIT_NAMES, UNITS, type Unit } from '../../rules/log/vocabulary';
 import { tidyName } from '../../rules/values/names';
 import { useAccount, useUser } from '../../state/account';
+import { PasswordSheet } from './PasswordSheet';
 import { SignOutCard } from './SignOutCard';
 import { StorageCard } from './StorageCard';
 
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactElement {
   const user = useUser();
   const [edits, setEdits] = useState<Edits>();
   const [tried, setTried] = useState(false);
+  const [changingPassword, setChangingPassword] = useState(false);
   const edit = (change: Edits): void => setEdits({ ...edits, ...change });
   usePreventRemove(edits !== undefined, ({ data }) => closeUnlessEdited(true, () => navigation.dispatch(data.action)));
 
@@ -77,7 +79,14 @@ export function SettingsScreen(): ReactElement {
       <SectionTitle title="Storage" />
       <StorageCard />
       <SectionTitle title="Account" />
-      <SignOutCard />
+      <Button
+        label="Change password"
+        icon="key-outline"
+        variant="secondary"
+        onPress={() => setChangingPassword(true)}
+      />
+      <SignOutCard hasUnsavedEdits={edits !== undefined} />
+      {changingPassword && <PasswordSheet onClose={() => setChangingPassword(false)} />}
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { closeUnlessEdited } from '../../components/overlay/closeUnlessEdited';
 import { askToConfirm } from '../../components/overlay/dialogs';
 import { showFailure } from '../../components/overlay/toasts';
 import { useUser } from '../../state/account';
@@ -11,7 +12,7 @@ import { useOutboxItems } from '../../state/outbox';
 import { signOut } from '../../state/session';
 import { plural } from '../../utils/plural';
 
-export function SignOutCard(): ReactElement {
+export function SignOutCard({ hasUnsavedEdits }: { hasUnsavedEdits: boolean }): ReactElement {
   const { email } = useUser();
   const unsent = useOutboxItems().length;
 
@@ -38,7 +39,7 @@ export function SignOutCard(): ReactElement {
         label="Sign out"
         icon="log-out-outline"
         variant="danger"
-        onPress={() => void signOutIfSure().catch(showFailure)}
+        onPress={() => closeUnlessEdited(hasUnsavedEdits, () => void signOutIfSure().catch(showFailure))}
       />
     </Card>
   );

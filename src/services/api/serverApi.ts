@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type { Acknowledgement, CallOptions, Delivery, OutboxApi } from '../../outbox/ports';
+import type { PasswordChange } from '../../rules/account/password';
 import { userSchema, type User, type UserChanges } from '../../rules/account/user';
 import * as wire from '../../rules/api/wire';
 import type { Attachment } from '../../rules/log/dailyLog';
@@ -52,6 +53,10 @@ export class ServerApi implements OutboxApi {
 
   async signOut(): Promise<void> {
     readReply(await this.send('POST', '/auth/logout', { body: {} }), wire.okReplySchema);
+  }
+
+  async changePassword(change: PasswordChange): Promise<void> {
+    readReply(await this.send('POST', '/auth/password', { body: change }), wire.okReplySchema);
   }
 
   async user(options: CallOptions = {}): Promise<User> {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { useNow } from '../../../components/useNow';
 import { useUsage } from '../../../state/account';
 import { RADIUS, SPACE, themed } from '../../../theme';
 import { usageInWords } from '../../account/planNames';
@@ -11,7 +12,7 @@ import { usageInWords } from '../../account/planNames';
 export function UsageBanner(): ReactElement | null {
   const styles = useStyles();
   const navigation = useNavigation();
-  const usage = useUsage();
+  const usage = useUsage(useNow(60_000));
   if (usage.subscribed) return null;
 
   const spent = usage.used >= usage.limit;

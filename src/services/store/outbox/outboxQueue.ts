@@ -85,8 +85,10 @@ export class OutboxQueue {
     return this.usage.count(month, this.items());
   }
 
-  countFromAccount(lock: WriteLock, month: string, accountCount: number): Promise<void> {
-    return this.usage.raiseTo(lock, month, accountCount);
+  async countFromAccount(lock: WriteLock, month: string, accountCount: number): Promise<void> {
+    await this.usage.raiseTo(lock, month, accountCount);
+    // Screens follow the count through the items.
+    this.publish([...this.items()]);
   }
 
   /** One small write, which is the commit point of Email, Delete, and Submit together with its email. */

@@ -4,6 +4,7 @@ import { Button } from '../../../../components/Button';
 import { Notice } from '../../../../components/Notice';
 import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
+import { useNow } from '../../../../components/useNow';
 import { reviewForm } from '../../../../rules/form/formReview';
 import { placeProblems } from '../../../../rules/form/problemPlaces';
 import { useAccount, useUsage } from '../../../../state/account';
@@ -27,7 +28,7 @@ export function SubmitSheet({ onClose }: { onClose: () => void }): ReactElement 
   const { logList } = useAccount();
   const form = useForm((whole) => whole);
   const duplicate = useDuplicate();
-  const { used, limit, subscribed } = useUsage();
+  const { used, limit, subscribed } = useUsage(useNow(60_000));
   const { submit, busy, error } = useSubmit(onClose);
   const isYetToBegin = useIsYetToBegin();
   const isShrinking = useIsShrinking(logId);

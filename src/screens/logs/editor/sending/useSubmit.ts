@@ -17,7 +17,7 @@ export function useSubmit(closeSheet: () => void): { submit: () => void; busy: b
     if (result.outcome === 'duplicate') throw new Error('Another log has this site, date and shift.');
     if (result.outcome === 'over_limit') {
       closeSheet();
-      return navigation.navigate('Plans');
+      return navigation.navigate('Plans', { fromSubmit: true });
     }
     const emailed = result.outcome === 'queued' && result.emailedTo;
     closeSheet();
