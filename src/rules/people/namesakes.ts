@@ -4,7 +4,8 @@ type Named = { name: string; role?: string };
 
 /** Equal for two names that a reader would take for one person's: case, spacing, accents and punctuation aside. */
 export function personKey(name: string): string {
-  return searchKey(name.replace(/[.,-]/g, ' '));
+  const givenNameFirst = name.split(',').reverse().join(' ');
+  return searchKey(givenNameFirst.replace(/[.-]/g, ' '));
 }
 
 /**

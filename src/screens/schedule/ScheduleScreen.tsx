@@ -3,73 +3,82 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { PAGE_CONTENT } from '../../components/column';
 import { EmptyState } from '../../components/EmptyState';
-import { FigureStrip } from '../../components/FigureStrip';
 import { showFailure } from '../../components/overlay/toasts';
+import { Pill } from '../../components/Pill';
+import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useNow } from '../../components/useNow';
-import { formatHours } from '../../rules/log/hours';
 import type { Employee } from '../../rules/people/roster';
-import { addHours, mondayOf, type ScheduleWeek } from '../../rules/people/schedule';
+import { leaversHours, mondayOf } from '../../rules/people/schedule';
 import { daysAfter, localDay } from '../../rules/values/calendar';
 import { useEmployees } from '../../state/account';
 import { useScheduleWeek } from '../../state/schedule';
 import { SPACE, usePalette } from '../../theme';
 import { TabPage } from '../TabPage';
+import { CopyLastWeek } from './CopyLastWeek';
+import { DayLabels } from './DayLabels';
+import { weekName } from './dayNames';
+import { PlanShiftsSheet } from './PlanShiftsSheet';
 import { ShiftSheet } from './ShiftSheet';
 import { WeekCard } from './WeekCard';
-import { WeekStepper, weekName } from './WeekStepper';
-
-function WeekTotals({ weeks }: { weeks: readonly ScheduleWeek[] }): ReactElement {
-  const { plannedHours, actualHours } = addHours(weeks);
-  return (
-    <View style={styles.totals}>
-      <FigureStrip
-        figures={[
-          { label: 'People', singular: 'Person', value: weeks.length },
-          { label: 'Planned h', value: formatHours(plannedHours) },
-          { label: 'Actual h', value: formatHours(actualHours), ink: 'accent' },
-        ]}
-      />
-      <Text variant="caption" ink="secondary">
-        Each day shows planned / actual hours. Planned hours include breaks; actual hours come from logs.
-      </Text>
-    </View>
-  );
-}
+import { WEEK_COLUMN } from './weekGrid';
+import { WeekStepper } from './WeekStepper';
+import { WeekSummary } from './WeekSummary';
 
 export function ScheduleScreen(): ReactElement {
   const navigation = useNavigation();
   const { faint } = usePalette();
-  const employees = useEmployees();
+  const roster = useEmployees();
   const today = localDay(useNow(60_000));
   const [weeksAhead, setWeeksAhead] = useState(0);
-  const [planning, setPlanning] = useState<{ employee: Employee; date: string }>();
+  const [planning, setPlanning] = useState<{ employee: Employee; date: string } | 'several'>();
   const monday = daysAfter(mondayOf(today), 7 * weeksAhead);
-  const weekOf = useScheduleWeek(monday, useIsFocused(), showFailure);
-  const rows = useMemo(
-    () =>
-      weekOf && employees.filter(({ active }) => active).map((employee) => ({ employee, week: weekOf(employee.id) })),
-    [employees, weekOf],
-  );
+  const view = useScheduleWeek(monday, useIsFocused(), showFailure);
+  const active = useMemo(() => roster.filter((employee) => employee.active), [roster]);
+  const rows = useMemo(() => view && active.map((employee) => ({ employee, week: view.weekOf(employee.id) })), [active, view]);
+  const hasCrew = active.length > 0;
+  const closeSheet = (): void => setPlanning(undefined);
 
   return (
     <TabPage
       list
       title="Schedule"
       subtitle={weekName(monday)}
-      footer={<WeekStepper weeksAhead={weeksAhead} onChange={setWeeksAhead} />}
+      pinned={view && hasCrew && <DayLabels days={view.days} today={today} />}
+      footer={
+        <WeekStepper onStep={(weeks) => setWeeksAhead((before) => before + weeks)}>
+          <Button label="Plan shifts" disabled={!hasCrew} onPress={() => setPlanning('several')} />
+        </WeekStepper>
+      }
     >
       <FlatList
         data={rows}
         keyExtractor={(row) => row.employee.id}
         renderItem={({ item }) => <WeekCard {...item} today={today} onPressDay={setPlanning} />}
-        initialNumToRender={4}
-        maxToRenderPerBatch={4}
+        initialNumToRender={7}
+        maxToRenderPerBatch={7}
         windowSize={5}
-        contentContainerStyle={PAGE_CONTENT}
-        ListHeaderComponent={rows?.length ? <WeekTotals weeks={rows.map((row) => row.week)} /> : null}
+        contentContainerStyle={[WEEK_COLUMN, styles.list]}
+        ListHeaderComponent={
+          view &&
+          rows && (
+            <View style={styles.header}>
+              {roster.length > 0 && <WeekSummary rows={rows} leavers={leaversHours(view.weekOf, roster, view.logged, today)} />}
+              <Row wrap>
+                {hasCrew && <CopyLastWeek days={view.days} />}
+                {weeksAhead !== 0 && <Pill label="Back to this week" onPress={() => setWeeksAhead(0)} />}
+              </Row>
+            </View>
+          )
+        }
+        ListFooterComponent={
+          hasCrew ? (
+            <Text variant="caption" ink="secondary">
+              Times are the plan, breaks included. Ticked hours are from Queued and Submitted logs.
+            </Text>
+          ) : null
+        }
         ListEmptyComponent={
           rows ? (
             <EmptyState
@@ -88,11 +97,10 @@ export function ScheduleScreen(): ReactElement {
           )
         }
       />
-      {planning && weekOf && (
-        <ShiftSheet {...planning} week={weekOf(planning.employee.id)} onClose={() => setPlanning(undefined)} />
-      )}
+      {view && planning === 'several' && <PlanShiftsSheet employees={active} view={view} onClose={closeSheet} />}
+      {view && typeof planning === 'object' && <ShiftSheet {...planning} view={view} onClose={closeSheet} />}
     </TabPage>
   );
 }
 
-const styles = StyleSheet.create({ totals: { gap: SPACE.sm } });
+const styles = StyleSheet.create({ list: { gap: SPACE.sm, paddingVertical: SPACE.sm }, header: { gap: SPACE.sm } });

@@ -1,41 +1,18 @@
-import { format } from 'date-fns/format';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
-import { daysAfter, noonOn } from '../../rules/values/calendar';
 
-export function weekName(monday: string): string {
-  return `${format(noonOn(monday), 'd MMM')} – ${format(noonOn(daysAfter(monday, 6)), 'd MMM yyyy')}`;
-}
+type Props = { onStep: (weeks: number) => void; children: ReactNode };
 
-type Props = { weeksAhead: number; onChange: (weeksAhead: number) => void };
-
-export function WeekStepper({ weeksAhead, onChange }: Props): ReactElement {
+/** Arrows to either side of the week's main action. */
+export function WeekStepper({ onStep, children }: Props): ReactElement {
   return (
     <Row>
-      <IconButton
-        variant="outlined"
-        stepper
-        icon="chevron-back"
-        label="Previous week"
-        onPress={() => onChange(weeksAhead - 1)}
-      />
-      <Button
-        label={weeksAhead === 0 ? 'This week' : 'Back to this week'}
-        variant="quiet"
-        onPress={() => onChange(0)}
-        style={styles.middle}
-      />
-      <IconButton
-        variant="outlined"
-        stepper
-        icon="chevron-forward"
-        label="Next week"
-        onPress={() => onChange(weeksAhead + 1)}
-      />
+      <IconButton stepper variant="outlined" icon="chevron-back" label="Previous week" onPress={() => onStep(-1)} />
+      <View style={styles.middle}>{children}</View>
+      <IconButton stepper variant="outlined" icon="chevron-forward" label="Next week" onPress={() => onStep(1)} />
     </Row>
   );
 }
