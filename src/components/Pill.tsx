@@ -10,16 +10,18 @@ type Props = {
   onPress: () => void;
   /** Given, the pill is one choice of a group; left out, it is a button, such as a suggestion. */
   selected?: boolean;
+  /** Any number of its group can be selected. */
+  several?: boolean;
   icon?: IconName;
   spokenLabel?: string;
 };
 
-export function Pill({ label, onPress, selected, icon, spokenLabel }: Props): ReactElement {
+export function Pill({ label, onPress, selected, several, icon, spokenLabel }: Props): ReactElement {
   const styles = useStyles();
   const ink = selected ? 'onFill' : 'secondary';
   return (
     <Tappable
-      role={selected === undefined ? 'button' : 'radio'}
+      role={selected === undefined ? 'button' : several ? 'checkbox' : 'radio'}
       aria-checked={selected}
       aria-label={spokenLabel ?? label}
       onPress={() => onPress()}

@@ -13,7 +13,10 @@ test.each([
   ['spreadsheet cells', 'Lena Moyo\tBolter\tDay\nJean-Luc O’Neil\tWinder driver\tNight\n'],
   ['cells with numbers', '1\tE104\tLena Moyo\t\tBolter\tD\n2\tE99\tJean-Luc O’Neil\t+260 97 1\tWinder driver\tN'],
   ['shift before role', 'Lena Moyo;day shift;Bolter\rJean-Luc O’Neil;NIGHTS;Winder driver'],
-  ['a CSV file', '\ufeffsep=,\r\nName,Role,Shift\r\n"Lena  Moyo", "Bolter",Day.\r\n,,\r\nJean-Luc O’Neil,Winder driver,Night'],
+  [
+    'a CSV file',
+    '\ufeffsep=,\r\nName,Role,Shift\r\n"Lena  Moyo", "Bolter",Day.\r\n,,\r\nJean-Luc O’Neil,Winder driver,Night',
+  ],
   [
     'columns in any order',
     'Shift;Employee;Surname;First name;Job title\nDay;17;Moyo;Lena;Bolter\nNight;18;O’Neil;Jean-Luc;Winder driver',
@@ -63,7 +66,10 @@ test('people on the roster are skipped however they are spelt, and namesakes wit
 });
 
 test('whatever is not taken is named, with the reason', () => {
-  const { people, remarks } = readCrewList(`March crew\nName,Role,Shift\n,Fitter,Day\n${'x'.repeat(81)}\nLena Moyo,,B`, []);
+  const { people, remarks } = readCrewList(
+    `March crew\nName,Role,Shift\n,Fitter,Day\n${'x'.repeat(81)}\nLena Moyo,,B`,
+    [],
+  );
   expect(people).toEqual([{ name: 'Lena Moyo' }]);
   expect(remarks).toEqual([
     '“March crew” is left out. It is above the header.',

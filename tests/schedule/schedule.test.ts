@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { daysOfWeek, mondayOf, readPlannedShift, weekLookup } from '../../src/rules/people/schedule';
+import { copiedWeek, effectOfSetting } from '../../src/rules/people/rota';
+import { daysOfWeek, leaversHours, mondayOf, readShiftTimes, weekLookup } from '../../src/rules/people/schedule';
 
 const [ana, ben] = [randomUUID(), randomUUID()];
 const week = daysOfWeek('2027-01-04');
@@ -56,7 +57,7 @@ test('split shifts and second sites add up, each person apart', () => {
   expect([ana, ben, randomUUID()].map((id) => weekOf(id).actualHours)).toEqual([5.25, 1, 0]);
 });
 
-const typed = (start, end, site = '') => readPlannedShift({ employeeId: ana, date: '2027-01-05', start, end, site });
+const typed = (start, end, site = '') => readShiftTimes({ start, end, site });
 
 test('a shift is read as people type it', () => {
   expect(typed('10pm', '630', '  North   Pit ').entry).toMatchObject({
@@ -77,4 +78,64 @@ test.each([
   const { entry, errors } = typed(start, end, site);
   expect(entry).toBeUndefined();
   expect(Object.keys(errors).filter((key) => errors[key])).toEqual([field]);
+});
+
+test('a five-minute shift is called too short, with no word of a break', () => {
+  expect(typed('6', '605').errors.hours).toBe('That is too short for a shift. Check the start and the end');
+});
+
+const plan = (employeeId, day, start, end) => ({ employeeId, date: `2027-01-${day}`, start, end });
+
+test('a night that runs into the next day’s shift flags both, also from the week before', () => {
+  const weekOf = weekLookup(
+    week,
+    [
+      plan(ana, '03', '22:00', '06:30'),
+      plan(ana, '04', '06:00', '14:00'),
+      plan(ana, '06', '22:00', '06:00'),
+      plan(ana, '07', '06:00', '14:00'),
+      plan(ben, '04', '22:00', '08:00'),
+      plan(ben, '05', '07:00', '15:00'),
+    ],
+    [],
+  );
+  const flagged = (id) => weekOf(id).days.flatMap((day) => (day.overlaps ? day.date.slice(-2) : []));
+  expect([flagged(ana), flagged(ben)]).toEqual([['04'], ['04', '05']]);
+});
+
+test('setting shifts names those that it changes, and judges overlaps by what will stand', () => {
+  const planned = [
+    plan(ana, '04', '22:00', '07:00'),
+    plan(ana, '05', '06:00', '14:00'),
+    plan(ben, '04', '22:00', '07:00'),
+  ];
+  const shifts = [
+    plan(ana, '04', '06:00', '14:00'),
+    plan(ana, '05', '06:00', '14:00'),
+    plan(ben, '05', '06:00', '14:00'),
+  ];
+  expect(effectOfSetting(shifts, planned)).toEqual({ replaced: [planned[0]], overlapping: [shifts[2]] });
+});
+
+const roster = [
+  { id: ana, name: 'Ana', active: true },
+  { id: ben, name: 'Ben', active: false },
+];
+
+test('copying last week fills only the empty days of active people', () => {
+  const lastWeek = [
+    plan(ana, '04', '06:00', '14:00'),
+    plan(ana, '05', '06:00', '14:00'),
+    plan(ben, '04', '06:00', '14:00'),
+  ];
+  expect(copiedWeek(lastWeek, [plan(ana, '12', '22:00', '06:00')], roster)).toEqual({
+    copies: [plan(ana, '11', '06:00', '14:00')],
+    kept: 1,
+  });
+});
+
+test('someone who has left keeps their worked hours and their past plans in the week', () => {
+  const logs = [{ date: '2027-01-04', crew: [ana, ben, randomUUID()].map((id) => worked(id, '06:00', '14:30')) }];
+  const weekOf = weekLookup(week, [plan(ben, '04', '06:00', '14:00'), plan(ben, '08', '06:00', '14:00')], logs);
+  expect(leaversHours(weekOf, roster, logs, '2027-01-06')).toEqual({ plannedHours: 8, actualHours: 17 });
 });

@@ -73,7 +73,8 @@ function readBareRows(rows: readonly string[][]): Reading {
 
 function readMessage(text: string, rows: readonly string[][], wanted: CommaMeaning | undefined): Reading {
   const withCommas = rows.filter((cells) => cells.filter(Boolean).length > 1 && !cells.at(-1)?.endsWith(':'));
-  const isRunOfNames = withCommas.length === 1 && withCommas.some((cells) => cells.length > 2 && !cells.some(shiftNamed));
+  const isRunOfNames =
+    withCommas.length === 1 && withCommas.some((cells) => cells.length > 2 && !cells.some(shiftNamed));
   const commas = withCommas.length > 0 ? (wanted ?? (isRunOfNames ? 'person' : 'role')) : undefined;
 
   const people =
@@ -96,7 +97,8 @@ function readPasted(pasted: string, commas: CommaMeaning | undefined): Reading {
 export function readCrewList(pasted: string, roster: readonly Employee[], commas?: CommaMeaning): CrewList {
   const { listed, ...reading } = readPasted(pasted, commas);
   const list: CrewList = { ...reading, people: [], known: [] };
-  if (listed.length > MOST_ROWS) return { ...list, remarks: [`A list can have at most ${MOST_ROWS} people. Add it in parts.`] };
+  if (listed.length > MOST_ROWS)
+    return { ...list, remarks: [`A list can have at most ${MOST_ROWS} people. Add it in parts.`] };
 
   const onRoster = new Map(roster.map((employee) => [personKey(employee.name), employee]));
   const rolesByName = new Map<string, string[]>();
@@ -116,7 +118,8 @@ export function readCrewList(pasted: string, roster: readonly Employee[], commas
     } else {
       rolesByName.set(key, [...roles, searchKey(role)]);
       list.people.push(person);
-      if (shift && !defaultShift) list.remarks.push(`${name} gets no default shift: “${shift}” is not Day, Night or Other.`);
+      if (shift && !defaultShift)
+        list.remarks.push(`${name} gets no default shift: “${shift}” is not Day, Night or Other.`);
     }
   }
   return list;

@@ -68,7 +68,10 @@ export function leaversHours(
   logs: readonly LoggedShift[],
   today: string,
 ): HoursPair {
-  const leavers = new Set([...roster.map(({ id }) => id), ...logs.flatMap(({ crew }) => crew.map((row) => row.employeeId))]);
+  const leavers = new Set([
+    ...roster.map(({ id }) => id),
+    ...logs.flatMap(({ crew }) => crew.map((row) => row.employeeId)),
+  ]);
   for (const { id, active } of roster) if (active) leavers.delete(id);
   const days = [...leavers].flatMap((id) => weekOf(id).days);
   return addHours(days.map((day) => (day.date > today ? { ...day, plannedHours: 0 } : day)));
@@ -84,7 +87,9 @@ export function readShiftTimes(typed: Required<ShiftTimes>): RowReading<ShiftTim
 
   const span = { start: start.value, end: end.value };
   const isTooShort = span.start !== span.end && plannedHoursOf(span) === 0;
-  const hours = isTooShort ? 'That is too short for a shift. Check the start and the end' : hoursProblem({ ...span, breakMinutes: 0 });
+  const hours = isTooShort
+    ? 'That is too short for a shift. Check the start and the end'
+    : hoursProblem({ ...span, breakMinutes: 0 });
   if (hours) return { errors: { hours } };
   return readWith(shiftTimesSchema, { ...span, site: tidyName(typed.site) || undefined });
 }

@@ -97,7 +97,13 @@ export function AddListSheet({ onClose }: { onClose: () => void }): ReactElement
         autoCorrect={false}
       />
       {commas && (
-        <Pills label="After a comma comes" choices={COMMA_MEANINGS} names={COMMA_NAMES} value={commas} onChange={setCommas} />
+        <Pills
+          label="After a comma comes"
+          choices={COMMA_MEANINGS}
+          names={COMMA_NAMES}
+          value={commas}
+          onChange={setCommas}
+        />
       )}
       {known.length > 0 && <Skipped known={known} />}
       {remarks.length > 0 && <Notice tone="warning" message={remarks.join('\n')} />}

@@ -130,10 +130,17 @@ export function EmployeeSheet({ employee, initialName = '', onSaved, onClose }: 
               disabled={busy}
               onPress={() => run(() => save(!employee.active))}
             />
-            <Button label="Delete" icon="trash-outline" variant="secondary" disabled={busy} onPress={() => run(remove)} />
+            <Button
+              label="Delete"
+              icon="trash-outline"
+              variant="secondary"
+              disabled={busy}
+              onPress={() => run(remove)}
+            />
           </ButtonRow>
           <Text variant="caption" ink="faint">
-            Inactive people leave the picker and the schedule, and stay on old logs. Someone who is on no log can be deleted.
+            Inactive people leave the picker and the schedule, and stay on old logs. Someone who is on no log can be
+            deleted.
           </Text>
         </>
       )}

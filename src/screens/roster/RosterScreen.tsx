@@ -48,7 +48,12 @@ export function RosterScreen(): ReactElement {
       list
       title="Roster"
       subtitle={`${active} active${inactive > 0 ? ` · ${inactive} inactive` : ''}`}
-      footer={<ButtonRow><Button label="Add a list" icon="list" variant="secondary" onPress={() => setAddingList(true)} /><Button label="Add employee" icon="person-add" onPress={() => setEditing({})} /></ButtonRow>}
+      footer={
+        <ButtonRow>
+          <Button label="Add a list" icon="list" variant="secondary" onPress={() => setAddingList(true)} />
+          <Button label="Add employee" icon="person-add" onPress={() => setEditing({})} />
+        </ButtonRow>
+      }
     >
       <FlatList
         data={activeFirst}

@@ -9,7 +9,11 @@ import { useWeekGrid, WEEK_COLUMN } from './weekGrid';
 export function DayLabel({ date, today }: { date: string; today: string }): ReactElement {
   const styles = useStyles();
   return (
-    <Text variant="caption" ink={date === today ? 'onFill' : 'secondary'} style={[styles.label, date === today && styles.today]}>
+    <Text
+      variant="caption"
+      ink={date === today ? 'onFill' : 'secondary'}
+      style={[styles.label, date === today && styles.today]}
+    >
       {dayName(date)}
     </Text>
   );

@@ -38,7 +38,8 @@ export function PlanShiftsSheet({ employees, view, onClose }: Props): ReactEleme
 
   const personDays = [...people].flatMap((employeeId) => [...days].map((date) => ({ employeeId, date })));
   const alreadyPlanned = view.planned.filter((shift) => people.has(shift.employeeId) && days.has(shift.date));
-  const missing = days.size === 0 ? 'Choose at least one day' : people.size === 0 ? 'Tick at least one person' : undefined;
+  const missing =
+    days.size === 0 ? 'Choose at least one day' : people.size === 0 ? 'Tick at least one person' : undefined;
   // Said beside the button too, since the fields may be scrolled out of sight.
   const problem = Object.values(form.errors).find(Boolean) ? 'Check the times and the site' : missing;
 
@@ -51,7 +52,9 @@ export function PlanShiftsSheet({ employees, view, onClose }: Props): ReactEleme
     const message = 'Some of these people have other times or another site on those days.';
     if (replaced.length > 0 && !(await askToConfirm({ title, message, confirmLabel: 'Replace' }))) return;
     await schedule.set(shifts);
-    showToast(`${plural(shifts.length, 'shift')} set${overlapping.length > 0 ? `, ${overlapping.length} overlapping` : ''}`);
+    showToast(
+      `${plural(shifts.length, 'shift')} set${overlapping.length > 0 ? `, ${overlapping.length} overlapping` : ''}`,
+    );
     onClose();
   }
 
@@ -111,7 +114,12 @@ export function PlanShiftsSheet({ employees, view, onClose }: Props): ReactEleme
         <View>
           <SelectMany employees={employees} shifts={SHIFTS} chosen={people} onChoose={choosePeople} />
           {employees.map((employee) => (
-            <PickerRow key={employee.id} employee={employee} isChosen={people.has(employee.id)} onChoose={choosePeople} />
+            <PickerRow
+              key={employee.id}
+              employee={employee}
+              isChosen={people.has(employee.id)}
+              onChoose={choosePeople}
+            />
           ))}
         </View>
       </View>

@@ -36,7 +36,10 @@ export function ScheduleScreen(): ReactElement {
   const monday = daysAfter(mondayOf(today), 7 * weeksAhead);
   const view = useScheduleWeek(monday, useIsFocused(), showFailure);
   const active = useMemo(() => roster.filter((employee) => employee.active), [roster]);
-  const rows = useMemo(() => view && active.map((employee) => ({ employee, week: view.weekOf(employee.id) })), [active, view]);
+  const rows = useMemo(
+    () => view && active.map((employee) => ({ employee, week: view.weekOf(employee.id) })),
+    [active, view],
+  );
   const hasCrew = active.length > 0;
   const closeSheet = (): void => setPlanning(undefined);
 
@@ -64,7 +67,9 @@ export function ScheduleScreen(): ReactElement {
           view &&
           rows && (
             <View style={styles.header}>
-              {roster.length > 0 && <WeekSummary rows={rows} leavers={leaversHours(view.weekOf, roster, view.logged, today)} />}
+              {roster.length > 0 && (
+                <WeekSummary rows={rows} leavers={leaversHours(view.weekOf, roster, view.logged, today)} />
+              )}
               <Row wrap>
                 {hasCrew && <CopyLastWeek days={view.days} />}
                 {weeksAhead !== 0 && <Pill label="Back to this week" onPress={() => setWeeksAhead(0)} />}

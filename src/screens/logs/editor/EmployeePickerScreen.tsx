@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -11,6 +11,7 @@ import { Page } from '../../../components/Page';
 import { TextField } from '../../../components/TextField';
 import { addCrew } from '../../../rules/form/crewEditing';
 import { rowLimitProblem } from '../../../rules/form/formReview';
+import type { Employee } from '../../../rules/people/roster';
 import { searchKey } from '../../../rules/values/names';
 import { matchesTyped } from '../../../rules/values/suggestions';
 import { useAccount, useEmployees } from '../../../state/account';
@@ -19,8 +20,10 @@ import { SPACE } from '../../../theme';
 import type { StackParams } from '../../../types/routes';
 import { plural } from '../../../utils/plural';
 import { EmployeeSheet } from '../../roster/EmployeeSheet';
-import { PickerRow } from './crew/PickerRow';
-import { SelectMany } from './crew/SelectMany';
+import { InactiveMatches } from '../../roster/InactiveMatches';
+import { PickerRow } from '../../roster/PickerRow';
+import { SelectMany } from '../../roster/SelectMany';
+import { useChosen } from '../../roster/useChosen';
 import { useOneAtATime } from './useOneAtATime';
 
 type Props = NativeStackScreenProps<StackParams, 'EmployeePicker'>;
@@ -32,20 +35,24 @@ export function EmployeePickerScreen({ navigation, route }: Props): ReactElement
   const form = useLogForm(logId, (whole) => whole);
   const roster = useEmployees();
   const [search, setSearch] = useState('');
-  const [chosen, setChosen] = useState<ReadonlySet<string>>(new Set());
+  const [chosen, choose] = useChosen();
   const [addingNew, setAddingNew] = useState(false);
 
-  const active = useMemo(
-    () => roster.flatMap((one) => (one.active ? [{ one, key: searchKey(`${one.name} ${one.role ?? ''}`) }] : [])),
+  const keyed = useMemo(
+    () => roster.map((one) => ({ one, key: searchKey(`${one.name} ${one.role ?? ''}`) })),
     [roster],
   );
   const matches = matchesTyped(search);
-  const found = active.filter(({ key }) => matches(key)).map(({ one }) => one);
+  const matching = keyed.filter(({ key }) => matches(key)).map(({ one }) => one);
+  const active = roster.filter((employee) => employee.active);
+  const found = matching.filter((employee) => employee.active);
+  const inactive = search.trim() !== '' || active.length === 0 ? matching.filter((employee) => !employee.active) : [];
   const onLog = new Set(form?.crew.map((row) => row.employeeId));
 
-  const choose = useCallback((ids: readonly string[], on: boolean): void => {
-    setChosen((before) => new Set(on ? [...before, ...ids] : [...before].filter((id) => !ids.includes(id))));
-  }, []);
+  function chooseNewcomer({ id }: Employee): void {
+    choose([id], true);
+    setSearch('');
+  }
 
   const { run, busy, error } = useOneAtATime(async () => {
     const problem = rowLimitProblem('crew', (form?.crew.length ?? 0) + chosen.size);
@@ -102,26 +109,26 @@ export function EmployeePickerScreen({ navigation, route }: Props): ReactElement
         ListHeaderComponent={
           <SelectMany
             employees={found.filter((employee) => !onLog.has(employee.id))}
-            shift={form?.shift}
+            shifts={form ? [form.shift] : []}
             chosen={chosen}
             onChoose={choose}
           />
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="people-outline"
-            title={active.length > 0 ? 'Nobody matches that' : 'Nobody on the roster yet'}
-            hint="Tap New employee to add someone."
-          />
+          inactive.length > 0 ? null : (
+            <EmptyState
+              icon="people-outline"
+              title={roster.length > 0 ? 'Nobody matches that' : 'Nobody on the roster yet'}
+              hint="Tap New employee to add someone."
+            />
+          )
         }
+        ListFooterComponent={<InactiveMatches employees={inactive} onReactivated={chooseNewcomer} />}
       />
       {addingNew && (
         <EmployeeSheet
-          initialName={found.length === 0 ? search : ''}
-          onSaved={(employee) => {
-            choose([employee.id], true);
-            setSearch('');
-          }}
+          initialName={matching.length === 0 ? search : ''}
+          onSaved={chooseNewcomer}
           onClose={() => setAddingNew(false)}
         />
       )}

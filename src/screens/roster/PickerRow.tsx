@@ -1,30 +1,28 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '../../../../components/Card';
-import { Icon } from '../../../../components/Icon';
-import { Text } from '../../../../components/Text';
-import { SHIFT_NAMES } from '../../../../rules/log/vocabulary';
-import type { Employee } from '../../../../rules/people/roster';
-import { SPACE, themed } from '../../../../theme';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import type { Employee } from '../../rules/people/roster';
+import { useListedName } from '../../state/people';
+import { SPACE, themed } from '../../theme';
+import { employeeDetails } from './employeeDetails';
+import type { Choose } from './useChosen';
 
-export type Choose = (employeeIds: readonly string[], on: boolean) => void;
-
-type Props = { employee: Employee; isChosen: boolean; isOnLog: boolean; onChoose: Choose };
+type Props = { employee: Employee; isChosen: boolean; isOnLog?: boolean; onChoose: Choose };
 
 export const PickerRow = memo(function PickerRow({ employee, isChosen, isOnLog, onChoose }: Props): ReactElement {
   const styles = useStyles();
-  const { id, name, role, defaultShift } = employee;
-  const details = isOnLog
-    ? 'On this log. Tick to add a split shift'
-    : [role, defaultShift && `${SHIFT_NAMES[defaultShift]} shift`].filter(Boolean).join(' · ');
+  const name = useListedName()(employee);
+  const details = isOnLog ? 'On this log. Tick to add a split shift' : employeeDetails(employee, name);
   return (
     <View style={styles.spacing}>
       <Card
         role="checkbox"
         aria-checked={isChosen}
         aria-label={details ? `${name}, ${details}` : name}
-        onPress={() => onChoose([id], !isChosen)}
+        onPress={() => onChoose([employee.id], !isChosen)}
         style={[styles.row, isChosen && styles.chosen]}
       >
         <Icon name={isChosen ? 'checkbox' : 'square-outline'} size={26} ink={isChosen ? 'accent' : 'secondary'} />
