@@ -10,7 +10,7 @@ import type { ScheduleDay } from '../../rules/people/schedule';
 import { themed } from '../../theme';
 import { DayLabel } from './DayLabels';
 import { dayName } from './dayNames';
-import { useWeekGrid } from './weekGrid';
+import { useWeekGrid } from './WeekGrid';
 
 type Props = { name: string; day: ScheduleDay; today: string; onPress: () => void };
 

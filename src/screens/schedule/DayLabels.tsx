@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { SPACE, themed } from '../../theme';
 import { dayName } from './dayNames';
-import { useWeekGrid, WEEK_COLUMN } from './weekGrid';
+import { useWeekGrid, WEEK_COLUMN } from './WeekGrid';
 
 export function DayLabel({ date, today }: { date: string; today: string }): ReactElement {
   const styles = useStyles();

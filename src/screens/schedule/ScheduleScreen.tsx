@@ -22,7 +22,7 @@ import { weekName } from './dayNames';
 import { PlanShiftsSheet } from './PlanShiftsSheet';
 import { ShiftSheet } from './ShiftSheet';
 import { WeekCard } from './WeekCard';
-import { WEEK_COLUMN } from './weekGrid';
+import { WEEK_COLUMN, WeekGrid } from './WeekGrid';
 import { WeekStepper } from './WeekStepper';
 import { WeekSummary } from './WeekSummary';
 
@@ -48,60 +48,62 @@ export function ScheduleScreen(): ReactElement {
       list
       title="Schedule"
       subtitle={weekName(monday)}
-      pinned={view && hasCrew && <DayLabels days={view.days} today={today} />}
       footer={
         <WeekStepper onStep={(weeks) => setWeeksAhead((before) => before + weeks)}>
           <Button label="Plan shifts" disabled={!hasCrew} onPress={() => setPlanning('several')} />
         </WeekStepper>
       }
     >
-      <FlatList
-        data={rows}
-        keyExtractor={(row) => row.employee.id}
-        renderItem={({ item }) => <WeekCard {...item} today={today} onPressDay={setPlanning} />}
-        initialNumToRender={7}
-        maxToRenderPerBatch={7}
-        windowSize={5}
-        contentContainerStyle={[WEEK_COLUMN, styles.list]}
-        ListHeaderComponent={
-          view &&
-          rows && (
-            <View style={styles.header}>
-              {roster.length > 0 && (
-                <WeekSummary rows={rows} leavers={leaversHours(view.weekOf, roster, view.logged, today)} />
-              )}
-              <Row wrap>
-                {hasCrew && <CopyLastWeek days={view.days} />}
-                {weeksAhead !== 0 && <Pill label="Back to this week" onPress={() => setWeeksAhead(0)} />}
-              </Row>
-            </View>
-          )
-        }
-        ListFooterComponent={
-          hasCrew ? (
-            <Text variant="caption" ink="secondary">
-              Times are the plan, breaks included. Ticked hours are from Queued and Submitted logs.
-            </Text>
-          ) : null
-        }
-        ListEmptyComponent={
-          rows ? (
-            <EmptyState
-              icon="calendar-outline"
-              title="Nobody to schedule yet"
-              hint="Add your crew to the roster, then plan their week here."
-            >
-              <Button
-                label="Go to Roster"
-                variant="secondary"
-                onPress={() => navigation.navigate('Tabs', { screen: 'Roster' })}
-              />
-            </EmptyState>
-          ) : (
-            <ActivityIndicator aria-label="Loading the week" color={faint} />
-          )
-        }
-      />
+      <WeekGrid>
+        {view && hasCrew && <DayLabels days={view.days} today={today} />}
+        <FlatList
+          data={rows}
+          keyExtractor={(row) => row.employee.id}
+          renderItem={({ item }) => <WeekCard {...item} today={today} onPressDay={setPlanning} />}
+          initialNumToRender={7}
+          maxToRenderPerBatch={7}
+          windowSize={5}
+          contentContainerStyle={[WEEK_COLUMN, styles.list]}
+          ListHeaderComponent={
+            view &&
+            rows && (
+              <View style={styles.header}>
+                {roster.length > 0 && (
+                  <WeekSummary rows={rows} leavers={leaversHours(view.weekOf, roster, view.logged, today)} />
+                )}
+                <Row wrap>
+                  {hasCrew && <CopyLastWeek days={view.days} />}
+                  {weeksAhead !== 0 && <Pill label="Back to this week" onPress={() => setWeeksAhead(0)} />}
+                </Row>
+              </View>
+            )
+          }
+          ListFooterComponent={
+            hasCrew ? (
+              <Text variant="caption" ink="secondary">
+                Times are the plan, breaks included. Ticked hours are from Queued and Submitted logs.
+              </Text>
+            ) : null
+          }
+          ListEmptyComponent={
+            rows ? (
+              <EmptyState
+                icon="calendar-outline"
+                title="Nobody to schedule yet"
+                hint="Add your crew to the roster, then plan their week here."
+              >
+                <Button
+                  label="Go to Roster"
+                  variant="secondary"
+                  onPress={() => navigation.navigate('Tabs', { screen: 'Roster' })}
+                />
+              </EmptyState>
+            ) : (
+              <ActivityIndicator aria-label="Loading the week" color={faint} />
+            )
+          }
+        />
+      </WeekGrid>
       {view && planning === 'several' && <PlanShiftsSheet employees={active} view={view} onClose={closeSheet} />}
       {view && typeof planning === 'object' && <ShiftSheet {...planning} view={view} onClose={closeSheet} />}
     </TabPage>
