@@ -38,7 +38,7 @@ test('a shift is set, repeated and cleared offline, week by week', async ({ newP
   await field(page, 'End').fill('630');
   expect(await accessibilityFaults(page, 'Shift sheet')).toEqual([]);
   await button(page, 'Save shift').click();
-  await spoken(cell(page, 'Mon 4')).toContain('22:00–06:30, planned 8.50 hours, North Pit');
+  await spoken(cell(page, 'Mon 4')).toContain('22:00–06:30, 8.5 hours planned, North Pit');
 
   await cell(page, 'Sun 10').click();
   await button(page, 'Save shift').click();
@@ -87,13 +87,13 @@ test('actual hours sit beside the plan, and a correction counts once it is submi
   await fillTimes(page, 'Ana Ruiz', { start: '06:00', end: '16:30' });
   await goBack(page);
   await tab(page, 'Schedule').click();
-  await spoken(cell(page, 'Tue 5')).toContain('planned 8.50 hours, North Pit, actual 8.00 hours');
+  await spoken(cell(page, 'Tue 5')).toContain('8 hours actual, 8.5 hours planned');
 
   await tab(page, 'Logs').click();
   await openLog(page, 'North Pit');
   await submitLog(page);
   await tab(page, 'Schedule').click();
-  await spoken(cell(page, 'Tue 5')).toContain('actual 10.00 hours');
+  await spoken(cell(page, 'Tue 5')).toContain('10 hours actual');
   await weekTotal(page).toContain('actual 18.00');
 
   await tab(page, 'Roster').click();

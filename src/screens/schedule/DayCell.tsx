@@ -4,7 +4,6 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { formatHours } from '../../rules/log/hours';
 import { endsNextDay } from '../../rules/people/rota';
 import type { ScheduleDay } from '../../rules/people/schedule';
 import { themed } from '../../theme';
@@ -15,11 +14,16 @@ import { useWeekGrid } from './WeekGrid';
 type Props = { name: string; day: ScheduleDay; today: string; onPress: () => void };
 
 function spoken(name: string, { date, planned, plannedHours, actualHours, overlaps }: ScheduleDay): string {
-  const plan = planned
-    ? [`${planned.start}–${planned.end}`, `planned ${formatHours(plannedHours)} hours`, planned.site]
-    : ['no shift'];
-  const actual = actualHours > 0 && `actual ${formatHours(actualHours)} hours`;
-  return [name, dayName(date), ...plan, actual, overlaps && 'overlaps another shift'].filter(Boolean).join(', ');
+  const words = [
+    name,
+    dayName(date),
+    planned && `${planned.start}–${planned.end}`,
+    actualHours > 0 && `${actualHours} hours actual`,
+    planned ? `${plannedHours} hours planned` : 'no shift',
+    planned?.site,
+    overlaps && 'overlaps another shift',
+  ];
+  return words.filter(Boolean).join(', ');
 }
 
 /** The planned start over its end, and beneath them the hours worked. */
@@ -29,7 +33,11 @@ export function DayCell({ name, day, today, onPress }: Props): ReactElement {
   const { date, planned, actualHours, overlaps } = day;
   const look = planned && (overlaps ? styles.overlapping : endsNextDay(planned) ? styles.night : styles.day);
   return (
-    <Tappable aria-label={spoken(name, day)} onPress={onPress} style={[styles.cell, cellWidth, look]}>
+    <Tappable
+      aria-label={spoken(name, day)}
+      onPress={onPress}
+      style={[styles.cell, cellWidth, look, (planned || isFolded) && styles.fromTop]}
+    >
       {isFolded && <DayLabel date={date} today={today} />}
       {planned && (
         <Text variant="caption" ink={overlaps ? 'danger' : 'text'} style={styles.times}>
@@ -59,6 +67,7 @@ const useStyles = themed(({ hairline, tones }) => ({
     justifyContent: 'center',
     paddingVertical: 2,
   },
+  fromTop: { justifyContent: 'flex-start' },
   day: { backgroundColor: tones.accent.tint },
   night: { backgroundColor: tones.info.tint },
   overlapping: { backgroundColor: tones.danger.tint },

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { SPACE, themed } from '../../theme';
 import { dayName } from './dayNames';
-import { useWeekGrid, WEEK_COLUMN } from './WeekGrid';
+import { useWeekGrid } from './WeekGrid';
 
 export function DayLabel({ date, today }: { date: string; today: string }): ReactElement {
   const styles = useStyles();
@@ -26,20 +26,17 @@ export function DayLabels({ days, today }: { days: readonly string[]; today: str
   if (isFolded) return null;
   return (
     <View aria-hidden style={styles.band}>
-      <View style={[WEEK_COLUMN, styles.row]}>
-        {days.map((date) => (
-          <View key={date} style={cellWidth}>
-            <DayLabel date={date} today={today} />
-          </View>
-        ))}
-      </View>
+      {days.map((date) => (
+        <View key={date} style={cellWidth}>
+          <DayLabel date={date} today={today} />
+        </View>
+      ))}
     </View>
   );
 }
 
-const useStyles = themed(({ page, hairline, tones }) => ({
-  band: { backgroundColor: page, borderBottomWidth: 1, borderColor: hairline, paddingVertical: 6 },
-  row: { flexDirection: 'row' },
+const useStyles = themed(({ page, tones }) => ({
+  band: { backgroundColor: page, flexDirection: 'row', paddingVertical: 6 },
   label: { alignSelf: 'stretch', fontSize: 11, fontWeight: '800', paddingVertical: 2, textAlign: 'center' },
   today: { backgroundColor: tones.accent.ink, borderRadius: SPACE.xs },
 }));

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -55,12 +55,13 @@ export function ScheduleScreen(): ReactElement {
       }
     >
       <WeekGrid>
-        {view && hasCrew && <DayLabels days={view.days} today={today} />}
-        <FlatList
-          data={rows}
+        <SectionList
+          sections={rows && hasCrew ? [{ data: rows }] : []}
+          stickySectionHeadersEnabled
+          renderSectionHeader={() => <DayLabels days={view?.days ?? []} today={today} />}
           keyExtractor={(row) => row.employee.id}
           renderItem={({ item }) => <WeekCard {...item} today={today} onPressDay={setPlanning} />}
-          initialNumToRender={7}
+          initialNumToRender={8}
           maxToRenderPerBatch={7}
           windowSize={5}
           contentContainerStyle={[WEEK_COLUMN, styles.list]}
@@ -110,4 +111,7 @@ export function ScheduleScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: SPACE.sm, paddingVertical: SPACE.sm }, header: { gap: SPACE.sm } });
+const styles = StyleSheet.create({
+  list: { paddingVertical: SPACE.sm },
+  header: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+});

@@ -61,7 +61,7 @@ export const WeekCard = memo(function WeekCard({ employee, week, today, onPressD
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 0, overflow: 'hidden', padding: 0 },
+  card: { gap: 0, marginBottom: SPACE.sm, overflow: 'hidden', padding: 0 },
   head: { columnGap: SPACE.sm, paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
 });
