@@ -1,10 +1,10 @@
-import { readFileSync, writeFileSync } from 'node:fs';
 import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 
-import { pdfPages, pdfText, sheetRows } from '../tests/support/readReports';
+import { pdfPages, pdfText } from '../tests/support/readReports';
 import { HOSTILE_TEXTS, issue, NAMES_IN_MANY_SCRIPTS } from '../tests/support/reportSamples';
 import { accessibilityFaults } from './support/accessibility';
+import { downloadSheets, printed } from './support/exports';
 import { test, textOf } from './support/fixtures';
 import { addIssue, attachPhoto, button, choice, dialog, openLog } from './support/screens';
 import { filedLog, manyEmployees, seedPhone } from './support/seed';
@@ -23,32 +23,10 @@ async function openExport(page: Page) {
   return dialog(page, 'Export');
 }
 
-/** Taps a print button, and gives the PDF that the browser makes of what its print dialog was opened on. */
-async function printed(page: Page, label: string) {
-  await page.evaluate(() => {
-    const catchPrint = ({ target: frame }) => {
-      frame.contentWindow.print = () => (window.printJob = { name: document.title, html: frame.srcdoc });
-    };
-    document.addEventListener('load', catchPrint, { capture: true, once: true });
-  });
-  await button(dialog(page, 'Export'), label).click();
-  const { name, html } = await (await page.waitForFunction(() => window.printJob)).jsonValue();
-
-  const paper = await page.context().newPage();
-  await paper.setContent(html);
-  const pdf = await paper.pdf({ format: 'A4' });
-  const photoWidths = await paper.evaluate(() => [...document.images].map((image) => image.naturalWidth));
-  await paper.close();
-  if (process.env.SCREENSHOT_DIR) writeFileSync(`${process.env.SCREENSHOT_DIR}/${name}.pdf`, pdf);
-  return { name, pdf, photoWidths };
-}
-
 async function downloadedSheets(page: Page) {
   const sheet = await openExport(page);
   await choice(sheet, 'Spreadsheet').click();
-  await textOf(sheet).toContain('.xlsx');
-  const [download] = await Promise.all([page.waitForEvent('download'), button(sheet, 'Download').click()]);
-  return { name: download.suggestedFilename(), sheets: await sheetRows(readFileSync(await download.path())) };
+  return downloadSheets(sheet);
 }
 
 test('check 9: offline, the PDF has crew, hours total, minerals and issues, and Print is there', async ({
@@ -60,7 +38,7 @@ test('check 9: offline, the PDF has crew, hours total, minerals and issues, and 
   await textOf(await openExport(page)).toMatch(/North-Decline_2027-01-05_Day_DRAFT\.pdf[^]*has not been submitted/);
   expect(await accessibilityFaults(page, 'Export')).toEqual([]);
 
-  const { name, pdf, photoWidths } = await printed(page, 'Print or save as PDF');
+  const { name, pdf, photoWidths } = await printed(dialog(page, 'Export'), 'Print or save as PDF');
   expect(name).toBe('North-Decline_2027-01-05_Day_DRAFT');
   expect(await pdfText(pdf)).toMatch(/DRAFT.*Guard missing.*Ana Ruiz.*Total hours 16.00.*Copper ore 412.375 t/);
   expect(photoWidths).toEqual([640]);
@@ -80,13 +58,15 @@ test('check 10: offline, the spreadsheet has Crew, Minerals and Issues with matc
     ['Summary', expect.any(Number)],
   ]);
   expect(await accessibilityFaults(page, 'Export spreadsheet')).toEqual([]);
-  expect(await pdfText((await printed(page, 'Print')).pdf)).toMatch(/Crew.*Ana Ruiz.*Minerals.*412.375.*Issues.*Dust/);
+  expect(await pdfText((await printed(dialog(page, 'Export'), 'Print')).pdf)).toMatch(
+    /Crew.*Ana Ruiz.*Minerals.*412.375.*Issues.*Dust/,
+  );
 });
 
 test('200 crew print over pages, each with the column names', async ({ phone, account }) => {
   const page = await openFiled(phone, account, filedLog('2027-01-04', manyEmployees(200)));
   await openExport(page);
-  const pages = await pdfPages((await printed(page, 'Print or save as PDF')).pdf);
+  const pages = await pdfPages((await printed(dialog(page, 'Export'), 'Print or save as PDF')).pdf);
   const crewPages = pages.filter((text) => text.includes('06:00'));
   expect(crewPages.length).toBeGreaterThan(3);
   for (const text of crewPages) expect(text).toContain('Name Role Start End');
@@ -102,7 +82,9 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Tongatapu']) {
     expect(sheets.Crew[1].slice(5, 8)).toEqual([8, new Date('2027-03-14'), SITE]);
 
     await choice(page, 'PDF').click();
-    expect(await pdfText((await printed(page, 'Print or save as PDF')).pdf)).toContain('Sun 14 Mar 2027');
+    expect(await pdfText((await printed(dialog(page, 'Export'), 'Print or save as PDF')).pdf)).toContain(
+      'Sun 14 Mar 2027',
+    );
   });
 }
 
@@ -115,6 +97,6 @@ test('markup, formulas, paths and every script stay as typed in both exports', a
   expect(sheets.Crew.slice(1).map(([typed]) => typed)).toEqual(names);
 
   await choice(page, 'PDF').click();
-  const text = await pdfText((await printed(page, 'Print or save as PDF')).pdf);
+  const text = await pdfText((await printed(dialog(page, 'Export'), 'Print or save as PDF')).pdf);
   for (const typed of ['../<b>Pit', ...HOSTILE_TEXTS.slice(0, 3), 'm³']) expect(text).toContain(typed);
 });

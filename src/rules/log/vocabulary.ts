@@ -12,6 +12,9 @@ export type Severity = (typeof SEVERITIES)[number];
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 export type LogStatus = (typeof LOG_STATUSES)[number];
 
+/** The order of a day's shifts. */
+export const SHIFT_RANKS: Record<Shift, number> = { day: 0, other: 1, night: 2 };
+
 export const SHIFT_NAMES: Record<Shift, string> = { day: 'Day', night: 'Night', other: 'Other' };
 export const UNIT_NAMES: Record<Unit, string> = { t: 't', kg: 'kg', m3: 'm³', loads: 'loads' };
 export const SEVERITY_NAMES: Record<Severity, string> = { low: 'Low', med: 'Med', high: 'High' };

@@ -1,7 +1,7 @@
 import { plural } from '../../../utils/plural';
 import { countViolations } from '../../log/dailyLog';
 import { formatHours, totalHours } from '../../log/hours';
-import { LOG_STATUS_NAMES, type Shift } from '../../log/vocabulary';
+import { LOG_STATUS_NAMES, SHIFT_RANKS } from '../../log/vocabulary';
 import { formatDay } from '../../values/calendar';
 import { nameKey } from '../../values/names';
 import { siteInFileName } from '../fileName';
@@ -26,8 +26,6 @@ export type Period = Days & {
   minerals: Grid;
   issues: PeriodIssues;
 };
-
-const SHIFT_RANKS: Record<Shift, number> = { day: 0, other: 1, night: 2 };
 
 function oldestFirst<Log extends LogStanding>(logs: readonly Log[]): Log[] {
   const keyed = logs.map((log) => ({ log, key: `${log.date} ${SHIFT_RANKS[log.shift]} ${nameKey(log.site)}` }));

@@ -4,7 +4,7 @@ import { withEarlierIssues } from '../../../rules/form/earlierIssues';
 import { storesAlike } from '../../../rules/form/formChanges';
 import type { LogForm } from '../../../rules/form/logForm';
 import { OpenIssues } from '../../../rules/log/openIssues';
-import type { LogStatus, Shift } from '../../../rules/log/vocabulary';
+import { SHIFT_RANKS, type LogStatus, type Shift } from '../../../rules/log/vocabulary';
 import { shiftKey } from '../../../rules/values/names';
 import type { OutboxQueue } from '../outbox/outboxQueue';
 import type { LogOutline } from '../storage/formats';
@@ -34,8 +34,6 @@ export function isFirstDraft(log: LogSummary | undefined): boolean {
 export function blocksSubmit(twin: LogSummary, log: LogSummary | undefined): boolean {
   return !isFirstDraft(twin) || !log || isFirstDraft(log);
 }
-
-const SHIFT_RANKS: Record<Shift, number> = { day: 0, other: 1, night: 2 };
 
 function descending(a: string, b: string): number {
   return a === b ? 0 : a < b ? 1 : -1;
