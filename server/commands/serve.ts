@@ -5,6 +5,7 @@ import { networkInterfaces } from 'node:os';
 import { createApp } from '../app';
 import { OperatorError, reasonOf } from '../errors';
 import { listeningUrl } from '../http/publicUrl';
+import { keepReserve } from '../services/diskSpace';
 import { sweep } from '../services/sweep';
 import type { Settings } from '../settings';
 
@@ -15,7 +16,10 @@ const GRACE_MS = 5000;
 function startSweeping(app: FastifyInstance): () => Promise<void> {
   let latest = Promise.resolve();
   function sweepNext(): void {
-    latest = latest.then(() => sweep(app.context)).catch((err: unknown) => app.log.error({ err }, 'The sweep failed'));
+    latest = latest
+      .then(() => sweep(app.context))
+      .then(() => keepReserve(app.context.settings.dataDir))
+      .catch((err: unknown) => app.log.error({ err }, 'The sweep failed'));
   }
   sweepNext();
   const timer = setInterval(sweepNext, millisecondsInHour);
