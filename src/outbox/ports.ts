@@ -14,7 +14,7 @@ export type Delivery =
   | { kind: 'delete'; logId: string; requestId: string; base?: number; known?: string };
 
 /** The server's word that it has an item, with the time by its own clock. */
-export type Acknowledgement = { at: string } & Partial<Pick<EmailReply, 'delivery' | 'rejected'>>;
+export type Acknowledgement = { at: string } & Partial<Omit<EmailReply, 'id'>>;
 
 /** Every call rejects with a `SendError`, unless the phone itself fails, and can be repeated with one effect. */
 export type OutboxApi = {

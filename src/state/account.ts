@@ -11,7 +11,7 @@ import type { Preferences } from '../services/store/storage/formats';
 /** What a screen may call. It follows the rest through the hooks in this folder. */
 export type ScreenAccount = Pick<
   Account,
-  'logs' | 'logList' | 'openLogs' | 'outbox' | 'roster' | 'schedule' | 'profile' | 'files' | 'newId'
+  'logs' | 'logList' | 'openLogs' | 'outbox' | 'receipts' | 'roster' | 'schedule' | 'profile' | 'files' | 'newId'
 > & {
   runner: Pick<Account['runner'], 'status' | 'wake' | 'order'>;
 };

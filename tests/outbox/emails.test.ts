@@ -1,6 +1,7 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { errorReply } from '../../sim/standIn';
+import { isAlert } from '../../src/services/store/outbox/receipts';
 import { HOUR, isWrite, MINUTE, SECOND, startRig, TO_OFFICE } from './rig';
 
 const OFFICE = ['office@mine.example'];
@@ -83,6 +84,77 @@ test('a second Submit offline emails the recipients as they are then, once', asy
   await phone.submit(logId);
   await reconnect();
   expect(mailer.sent).toMatchObject([{ to: ['manager@mine.example'] }]);
+});
+
+test('Submit, Email, a correction and Email again, all offline, send the correction once', async () => {
+  const { phone, mailer, reconnect } = await startOffline();
+  await phone.run(phone.account.profile.prefer({ emailOnSubmit: false }));
+  const logId = await phone.file();
+  await phone.run(phone.account.logs.email(logId, TO_OFFICE));
+  await phone.edit(logId, { site: 'South Pit' });
+  await phone.submit(logId);
+  await phone.run(phone.account.logs.email(logId, TO_OFFICE));
+  await reconnect();
+  expect(mailer.sent).toMatchObject([{ text: expect.stringContaining('South Pit') }]);
+});
+
+test("an email that follows its log and the next Submit's own email are one message", async () => {
+  const { phone, mailer, reconnect } = await startOffline();
+  const logId = await phone.file();
+  await phone.run(phone.account.logs.email(logId, TO_OFFICE));
+  await phone.edit(logId, { notes: 'Second' });
+  await phone.submit(logId);
+  await reconnect();
+  expect([mailer.sent.length, phone.entries()]).toEqual([1, []]);
+});
+
+test('Email sends a revision again to those who have it', async () => {
+  const { phone, mailer, reconnect } = await startOffline();
+  await phone.run(phone.account.logs.email(await phone.file(), TO_OFFICE));
+  await reconnect();
+  expect(mailer.sent).toHaveLength(2);
+});
+
+test('a blank log is not emailed', async () => {
+  const { phone, kinds } = await startOffline();
+  const logId = phone.account.logs.create();
+  await expect(phone.run(phone.account.logs.email(logId, TO_OFFICE))).rejects.toThrow('nothing in this log');
+  expect(kinds()).toEqual([]);
+});
+
+test('a mended address gets the submitted revision, not the draft begun since', async () => {
+  const { phone, clock, mailer } = await startRig();
+  const logId = await phone.file([], { site: 'First Pit' });
+  await clock.advance(SECOND);
+  await phone.edit(logId, { site: 'Second Pit' });
+  await phone.run(phone.account.logs.email(logId, TO_OFFICE, { asSubmitted: true }));
+  await clock.advance(SECOND);
+  expect(mailer.sent).toMatchObject([{ subject: TO_OFFICE.subject, text: expect.stringContaining('First Pit') }]);
+});
+
+test('a rejection outlasts later receipts and a restart, until it is dismissed', async () => {
+  const { phone, clock, mailer } = await startRig();
+  const logId = await phone.file();
+  const typo = 'ofice@mine.example';
+  vi.spyOn(mailer, 'send').mockResolvedValueOnce({ refusals: [{ address: typo, verdict: 'rejected', answer: '550' }] });
+  await phone.run(phone.account.logs.email(logId, { ...TO_OFFICE, recipients: [...OFFICE, typo] }));
+  await clock.advance(SECOND);
+  for (let deletions = 0; deletions < 31; deletions++) {
+    const other = await phone.draft();
+    phone.setOnline(false);
+    await phone.run(phone.account.logs.email(other, TO_OFFICE));
+    await phone.run(phone.account.logs.remove(other));
+    phone.setOnline(true);
+    await clock.advance(SECOND);
+  }
+  await phone.restart();
+  const alerts = () => phone.account.receipts.state.getState().filter(isAlert);
+  expect(phone.account.receipts.state.getState()).toHaveLength(31);
+  expect(alerts()).toMatchObject([{ logId, rejected: [typo], revision: 1 }]);
+
+  await phone.run(phone.account.receipts.dismiss(alerts()[0]!.itemId));
+  await phone.restart();
+  expect(alerts()).toEqual([]);
 });
 
 test('once its request has left, an email stays with its revision', async () => {

@@ -9,6 +9,7 @@ import { useNow } from '../../components/useNow';
 import type { OutboxItem } from '../../outbox/items';
 import type { OutboxEntry } from '../../outbox/outboxEntries';
 import { dayAndShift, siteName } from '../logs/logNames';
+import { ChangeRecipientsButton } from './emailAlerts/ChangeRecipientsButton';
 import { EntryChoices } from './EntryChoices';
 import { FailureDetails } from './FailureDetails';
 import { FileList } from './FileList';
@@ -59,6 +60,7 @@ export function EntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
         </View>
       )}
       {files.length > 0 && <FileList files={files} />}
+      {item.kind === 'email' && state === 'failed' && <ChangeRecipientsButton item={item} />}
       <EntryChoices entry={entry} />
     </Card>
   );

@@ -9,6 +9,7 @@ import { Page } from '../../components/Page';
 import { isOffline, type RunnerStatus } from '../../outbox/runnerStatus';
 import { useAccount } from '../../state/account';
 import { useOutboxEntries, useRunnerStatus } from '../../state/outbox';
+import { EmailAlerts } from './emailAlerts/EmailAlerts';
 import { EntryCard } from './EntryCard';
 import { HeadlineCard } from './HeadlineCard';
 import { outboxHeadline } from './outboxWords';
@@ -67,12 +68,18 @@ export function OutboxScreen(): ReactElement {
         windowSize={5}
         tabIndex={0}
         contentContainerStyle={PAGE_CONTENT}
-        ListHeaderComponent={<HeadlineCard {...outboxHeadline(entries.map((entry) => entry.item))} />}
+        ListHeaderComponent={
+          <>
+            <HeadlineCard {...outboxHeadline(entries.map((entry) => entry.item))} />
+            <EmailAlerts />
+          </>
+        }
+        ListHeaderComponentStyle={styles.stack}
         ListFooterComponent={ReceiptList}
-        ListFooterComponentStyle={styles.receipts}
+        ListFooterComponentStyle={styles.stack}
       />
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ receipts: { gap: PAGE_CONTENT.gap } });
+const styles = StyleSheet.create({ stack: { gap: PAGE_CONTENT.gap } });

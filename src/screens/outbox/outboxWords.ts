@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 
 import type { IconName } from '../../components/Icon';
 import type { OutboxItem } from '../../outbox/items';
+import { without } from '../../rules/email/recipientChanges';
 import type { Receipt } from '../../state/outbox';
 import type { Tone } from '../../theme';
 import { plural } from '../../utils/plural';
@@ -45,7 +46,8 @@ export function formatWait(waitMs: number): string {
 export type Outcome = { text: string; caveat?: string };
 
 /** Says no more than the server did: mail that went to its folder, or to nobody, was not sent. */
-export function receiptOutcome({ kind, revision = 1, delivery, recipients = [], rejected = [] }: Receipt): Outcome {
+export function receiptOutcome(receipt: Receipt): Outcome {
+  const { kind, revision = 1, delivery, recipients = [], rejected = [], unconfirmed = [] } = receipt;
   if (kind === 'delete') return { text: 'Deleted from the server' };
   if (kind === 'repair') return { text: 'Back on the server after a loss there' };
   if (kind === 'submit') return { text: revision > 1 ? `Revision ${revision} received` : 'Log received' };
@@ -53,9 +55,18 @@ export function receiptOutcome({ kind, revision = 1, delivery, recipients = [], 
     const caveat = `The server has no mail set up, so nothing went to ${recipients.join(', ')}.`;
     return { text: 'Email saved in the server’s mail folder', caveat };
   }
-  const reached = recipients.filter((address) => !rejected.includes(address));
+  const reached = without(recipients, [...rejected, ...unconfirmed]);
+  const nobody = unconfirmed.length > 0 ? 'Email not confirmed' : 'Email not sent';
   return {
-    text: reached.length > 0 ? `Email sent to ${reached.join(', ')}` : 'Email not sent',
-    caveat: rejected.length > 0 ? `The mail server rejected ${rejected.join(', ')}.` : undefined,
+    text: reached.length > 0 ? `Email sent to ${reached.join(', ')}` : nobody,
+    caveat: missedRecipients(receipt),
   };
+}
+
+export function missedRecipients({ rejected = [], unconfirmed = [] }: Receipt): string | undefined {
+  const sentences = [
+    rejected.length > 0 && `The mail server rejected ${rejected.join(', ')}.`,
+    unconfirmed.length > 0 && `The mail server never confirmed it for ${unconfirmed.join(', ')}. Ask whether it came.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || undefined;
 }

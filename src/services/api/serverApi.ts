@@ -145,7 +145,12 @@ export class ServerApi implements OutboxApi {
         const { request } = delivery;
         const reply = await this.send('POST', '/email', { ...options, body: request, patienceMs: LONG_PATIENCE_MS });
         const sent = readReply(reply, wire.emailReplySchema, (body) => body.id === request.id);
-        return { at: this.timeOf(reply), delivery: sent.delivery, rejected: sent.rejected };
+        return {
+          at: this.timeOf(reply),
+          delivery: sent.delivery,
+          rejected: sent.rejected,
+          unconfirmed: sent.unconfirmed,
+        };
       }
       case 'delete': {
         const { logId, requestId, base, known } = delivery;

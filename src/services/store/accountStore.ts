@@ -103,7 +103,7 @@ async function assemble(storage: KeyValue, user: User, environment: StoreEnviron
       locked: ['removeStrays', 'removeUnlessUnsent'],
     }),
     queue: keeper.expose(queue, { free: ['state', 'items', 'of', 'submissionsIn'], locked: ['countFromAccount'] }),
-    receipts: keeper.expose(receipts, { free: ['state'] }),
+    receipts: keeper.expose(receipts, { free: ['state'], locked: ['dismiss'] }),
     serverChanges: keeper.expose(serverChanges, { free: ['cursor', 'nextToCatchUp'], locked: ['apply'] }),
     pullNotes: keeper.expose(serverChanges.notes, { free: ['state', 'changeElsewhere'] }),
     roster: {

@@ -13,7 +13,9 @@ import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import type { UploadProgress } from '../../../outbox/outboxEntries';
 import type { StoredAttachment } from '../../../rules/log/dailyLog';
+import { LIMITS } from '../../../rules/values/limits';
 import { useAccount } from '../../../state/account';
+import { useIsInWaitingEmail } from '../../../state/emails';
 import { useLocalUri } from '../../../state/media';
 import { useUploadState } from '../../../state/outbox';
 import { RADIUS, SPACE } from '../../../theme';
@@ -28,14 +30,17 @@ type Props = { logId: string; attachment: StoredAttachment; name: string };
 
 export function AttachmentRow({ logId, attachment, name }: Props): ReactElement {
   const { logs } = useAccount();
+  const isInWaitingEmail = useIsInWaitingEmail(attachment.id);
   const [isOpen, setOpen] = useState(false);
   const localUri = useLocalUri(attachment, isOpen);
-  const upload = uploadChip(attachment, useUploadState(attachment));
+  const progress = useUploadState(attachment);
+  const upload = uploadChip(attachment, progress);
   const { kind, durationSec, sizeBytes } = attachment;
   const measures = [durationSec && formatSeconds(durationSec), formatBytes(sizeBytes)].filter(Boolean).join(' · ');
 
   async function remove(): Promise<void> {
-    const question = { title: `Remove ${name}?`, message: 'It leaves this issue, and cannot be brought back.' };
+    const message = removalWarning(attachment, progress.state === 'done', isInWaitingEmail);
+    const question = { title: `Remove ${name}?`, message };
     if (await askToConfirm({ ...question, confirmLabel: 'Remove', danger: true }))
       await logs.detach(logId, attachment.id);
   }
@@ -74,6 +79,18 @@ export function AttachmentRow({ logId, attachment, name }: Props): ReactElement 
       </Sheet>
     </Row>
   );
+}
+
+/** Another phone may have emailed it, so any file on the server counts as perhaps emailed. */
+function removalWarning({ kind }: StoredAttachment, isOnServer: boolean, isInWaitingEmail: boolean): string {
+  const remains = kind === 'photo' ? 'the office’s copy and its link remain' : 'the office’s link to it remains';
+  return [
+    'It leaves this issue, and cannot be brought back.',
+    isOnServer && `If it has been emailed, ${remains}. A link lasts ${LIMITS.linkDays} days.`,
+    isInWaitingEmail && 'A draft’s email that waits in the Outbox still has it.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function uploadChip({ omitted }: StoredAttachment, { state, sentShare }: UploadProgress): ChipProps {

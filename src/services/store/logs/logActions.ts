@@ -1,5 +1,6 @@
 import type { SubmitItem } from '../../../outbox/items';
 import { maySubmit } from '../../../rules/account/entitlement';
+import { BLANK_LOG_MESSAGE, isBlankLog } from '../../../rules/email/blankLog';
 import { emailOptionsSchema, type EmailOptions } from '../../../rules/email/email';
 import { draftLogOf, reviewForm, type FormProblem } from '../../../rules/form/formReview';
 import { draftLogSchema, isTooLarge, LOG_TOO_LARGE_MESSAGE } from '../../../rules/log/dailyLog';
@@ -86,20 +87,28 @@ export class LogActions {
     });
   }
 
-  /** Queues an email of the log as it stands. One that is neither submitted nor queued goes marked as a draft. */
-  email(lock: WriteLock, logId: string, wanted: EmailOptions): Promise<void> {
-    const { openLogs, logList, copies, queue } = this.needs;
+  /**
+   * Queues an email of the log as it stands. One that is neither submitted nor queued goes marked as a draft, unless
+   * `asSubmitted` asks for its newest Submit.
+   */
+  email(lock: WriteLock, logId: string, wanted: EmailOptions, { asSubmitted = false } = {}): Promise<void> {
+    const { openLogs, logList, copies, queue, serverCopies, logCleanup, warn } = this.needs;
     return this.changing(lock, logId, async () => {
       const options = checked(emailOptionsSchema, wanted);
       const form = await openLogs.read(lock, logId);
       if (!form) throw new Error(LOG_GONE_MESSAGE);
 
+      const filed = asSubmitted ? serverCopies.outline(logId) : undefined;
       const { status = 'draft', revision = 1 } = logList.summary(logId) ?? {};
-      const draft = countsAsDraft(status) ? logList.withOpenIssues(logId, form) : undefined;
+      const draft = countsAsDraft(status) && !asSubmitted ? logList.withOpenIssues(logId, form) : undefined;
       const copy = copies.latest(logId);
-      if (draft) checked(draftLogSchema, draftLogOf(draft, { id: logId, revision }));
+      if (draft && isBlankLog(checked(draftLogSchema, draftLogOf(draft, { id: logId, revision })))) {
+        throw new Error(BLANK_LOG_MESSAGE);
+      }
       if (draft && copy && !queue.submitOf(copy)) await copies.save(lock, Object.assign(copy, { leftThePhone: true }));
-      await queue.add(lock, { kind: 'email', logId, label: form, options, revision, draft });
+      const label = filed ?? form;
+      await queue.add(lock, { kind: 'email', logId, label, options, revision: filed?.revision ?? revision, draft });
+      await logCleanup.dropSpentEmails(lock, logId).catch(warn);
     });
   }
 

@@ -10,7 +10,12 @@ type Needs = { records: Records; warn: Warn };
 const NAME = 'receipts';
 const KEPT = 30;
 
-/** The server's most recent acknowledgements, newest first. */
+/** An email that may not have reached everyone, and that the user has yet to deal with. */
+export function isAlert({ rejected = [], unconfirmed = [], dismissed }: Receipt): boolean {
+  return !dismissed && rejected.length + unconfirmed.length > 0;
+}
+
+/** The server's most recent acknowledgements, and every alert, newest first. */
 export class Receipts {
   private constructor(
     private readonly needs: Needs,
@@ -27,8 +32,16 @@ export class Receipts {
 
   async add(lock: WriteLock, receipt: Receipt): Promise<void> {
     const others = this.state.getState().filter(({ itemId }) => itemId !== receipt.itemId);
-    const receipts = [receipt, ...others].slice(0, KEPT);
+    const receipts = [receipt, ...others].filter((kept, position) => position < KEPT || isAlert(kept));
     await this.needs.records.write(lock, NAME, receipts).catch(this.needs.warn);
+    this.state.setState(receipts, true);
+  }
+
+  async dismiss(lock: WriteLock, itemId: string): Promise<void> {
+    const receipts = this.state
+      .getState()
+      .map((kept) => (kept.itemId === itemId ? { ...kept, dismissed: true } : kept));
+    await this.needs.records.write(lock, NAME, receipts);
     this.state.setState(receipts, true);
   }
 }

@@ -23,7 +23,7 @@ import type { OutboxQueue } from './outboxQueue';
 import type { Receipts } from './receipts';
 import { repairDelivery, repairedCopy } from './repairDelivery';
 import { submitDelivery, type LogWrite } from './submitDelivery';
-import { awaitsItsLog, resendableFiles, revisionToName } from './waitingEmails';
+import { awaitsItsLog, goesOnce, resendableFiles, revisionToName } from './waitingEmails';
 
 type Needs = {
   media: MediaFolder;
@@ -114,10 +114,10 @@ export class RunnerStorage {
     if (!item) return;
     const { kind, logId, label } = item;
     const revision = delivery.kind === 'submit' ? delivery.log.revision : item.named?.revision;
-    const recipients = item.kind === 'email' ? item.options.recipients : undefined;
+    const email = item.kind === 'email' && { ...item.options, subject: item.named?.subject ?? item.options.subject };
 
     await logCleanup.changing(lock, [logId], async () => {
-      await this.needs.receipts.add(lock, { ...acknowledgement, itemId, kind, logId, label, revision, recipients });
+      await this.needs.receipts.add(lock, { ...acknowledgement, itemId, kind, logId, label, revision, ...email });
       if (kind !== 'email') await position.awaitConfirmation(lock, logId);
       if (item.kind === 'submit' && delivery.kind === 'submit') return this.file(lock, item, delivery);
       if (item.kind === 'repair' && delivery.kind === 'submit')
@@ -169,7 +169,8 @@ export class RunnerStorage {
     const form = formToSend(this.needs.copies, item);
     const draft = form && draftLogOf(form, { id: logId, revision: item.revision });
     const { companyName } = this.needs.profile.state.getState().unsent;
-    const { options, named, automatic: once } = item;
+    const { options, named } = item;
+    const once = goesOnce(item);
     const resendable = named && resendableFiles(this.needs, logId);
     return { kind: 'email', request: { id, logId, ...options, ...named, once, companyName, ...{ resendable }, draft } };
   }

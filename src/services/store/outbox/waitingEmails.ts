@@ -1,5 +1,6 @@
 import type { EmailItem, LogLabel, NamedRevision } from '../../../outbox/items';
 import { defaultSubject } from '../../../rules/email/email';
+import { without } from '../../../rules/email/recipientChanges';
 import { attachmentIdOf } from '../../../rules/log/mediaTypes';
 import type { ServerCopies } from '../logs/serverCopies';
 import type { WorkingCopies } from '../logs/workingCopies';
@@ -44,12 +45,30 @@ export function automaticEmail(
   };
 }
 
-/** Whether an automatic email has been taken over by a later one, or its Submit has been taken back. */
+/** Two emails that the user asked for are one when the first would follow its log and so become the second. */
+function takesOver(later: EmailItem, item: EmailItem): boolean {
+  if (item.automatic || later.automatic) return item.automatic === later.automatic;
+  const { recipients, subject, attachFiles } = later.options;
+  return (
+    !later.draft &&
+    later.revision > item.revision &&
+    subject === subjectFor(item, later.label) &&
+    attachFiles === item.options.attachFiles &&
+    without(item.options.recipients, recipients).length === 0
+  );
+}
+
+/** Whether an email has been taken over by a later one, or came with a Submit that has been taken back. */
 export function isSpentEmail(needs: Needs, item: EmailItem): boolean {
-  const waiting = followingAutomatic(needs.queue, item.logId);
-  if (!waiting.includes(item)) return false;
-  const isLast = !needs.queue.of(item.logId).some((o) => o.kind === 'email' && o.automatic && o.order > item.order);
-  return !isLast || (lacksItsRevision(needs, item) && needs.queue.submitsOf(item.logId).length === 0);
+  if (!isFollowing(item)) return false;
+  const later = needs.queue.of(item.logId).filter((other) => other.order > item.order);
+  if (later.some((other) => other.kind === 'email' && takesOver(other, item))) return true;
+  return Boolean(item.automatic) && lacksItsRevision(needs, item) && needs.queue.submitsOf(item.logId).length === 0;
+}
+
+/** Only an email that the user asked for, of this very revision, goes to those who already have it. */
+export function goesOnce({ automatic, named, revision }: EmailItem): boolean {
+  return Boolean(automatic) || (named !== undefined && named.revision !== revision);
 }
 
 /** A prefilled subject follows a corrected site or date. One that the user typed stays. */

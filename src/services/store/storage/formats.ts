@@ -103,7 +103,7 @@ const storedWords = outline.pick({ id: true, revision: true, updatedAt: true }).
 export const wordsRecord = z.array(storedWords);
 
 const receipt = emailReplySchema
-  .pick({ delivery: true, rejected: true })
+  .pick({ delivery: true, rejected: true, unconfirmed: true })
   .partial()
   .extend({
     itemId: text,
@@ -114,6 +114,10 @@ const receipt = emailReplySchema
     at: text,
     revision: z.int().optional(),
     recipients: z.array(text).optional(),
+    subject: text.optional(),
+    attachFiles: z.boolean().optional(),
+    /** The user has dealt with the recipients whom it may not have reached. */
+    dismissed: z.boolean().optional(),
   });
 
 export const receiptsRecord = z.array(receipt);
@@ -141,6 +145,7 @@ export const profileRecord = z.object({ user: userSchema, unsent: userChangesSch
 
 export const preferencesRecord = z.object({
   recentRecipients: z.array(text),
+  earlierRecipients: z.array(text).optional(),
   emailOnSubmit: z.boolean(),
   /** Where a capture belongs, should the app be ended during it. Format 1 had no `source` or `startedAt`. */
   pendingCapture: z

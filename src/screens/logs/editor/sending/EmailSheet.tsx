@@ -10,15 +10,18 @@ import { Row } from '../../../../components/Row';
 import { Sheet } from '../../../../components/Sheet';
 import { SwitchRow } from '../../../../components/SwitchRow';
 import { TextField } from '../../../../components/TextField';
+import { BLANK_LOG_MESSAGE, isBlankLog } from '../../../../rules/email/blankLog';
 import { defaultSubject, emailOptionsSchema } from '../../../../rules/email/email';
 import { readRecipients } from '../../../../rules/email/recipientEntry';
+import { prefilledRecipients, remembering, suggestedRecipients } from '../../../../rules/email/rememberedRecipients';
 import { draftLogOf } from '../../../../rules/form/formReview';
 import { readWith } from '../../../../rules/form/formRows';
 import { leftOutWarning } from '../../../../rules/report/notices';
 import { countsAsDraft } from '../../../../rules/report/source';
 import { LIMITS } from '../../../../rules/values/limits';
 import { tidyName } from '../../../../rules/values/names';
-import { useAccount, usePreferences, useUser } from '../../../../state/account';
+import { useAccount, useUser } from '../../../../state/account';
+import { useEmailedTo, useRememberedRecipients } from '../../../../state/emails';
 import { useLogSummary } from '../../../../state/logs';
 import { useEditor, useForm } from '../editorContext';
 import { useOneAtATime } from '../useOneAtATime';
@@ -28,10 +31,12 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { logId, form } = useEditor();
   const { status = 'draft', revision = 1 } = useLogSummary(logId) ?? {};
   const unfinishedRows = useForm((whole) => draftLogOf(whole, { id: logId, revision }).unfinishedRows);
+  const isBlank = useForm((whole) => isBlankLog(draftLogOf(whole, { id: logId, revision })));
   const { defaultRecipients } = useUser();
-  const { recentRecipients } = usePreferences();
+  const remembered = useRememberedRecipients();
+  const emailedTo = useEmailedTo(logId, revision);
   const [prefilled] = useState(() => ({
-    to: { addresses: recentRecipients.length > 0 ? recentRecipients : defaultRecipients, typed: '' },
+    to: { addresses: prefilledRecipients(defaultRecipients, remembered), typed: '' },
     subject: defaultSubject(form() ?? { site: '', date: '' }),
   }));
   const [to, setTo] = useState(prefilled.to);
@@ -45,7 +50,8 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
     subject: tidyName(subject),
     attachFiles,
   });
-  const otherDefaults = defaultRecipients.filter((address) => !to.addresses.includes(address));
+  const suggestions = suggestedRecipients(defaultRecipients, remembered, to);
+  const repeats = countsAsDraft(status) ? [] : to.addresses.filter((address) => emailedTo.includes(address));
 
   const { run, busy, error } = useOneAtATime(async () => {
     setTried(true);
@@ -53,7 +59,7 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
     await logs.email(logId, options);
     onClose();
     showToast('Email queued. It sends when there is a connection.');
-    profile.prefer({ recentRecipients: options.recipients }).catch(showFailure);
+    profile.prefer(remembering(profile.preferences(), options.recipients)).catch(showFailure);
   });
 
   return (
@@ -63,30 +69,34 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
       footer={
         <>
           {error && <Notice tone="danger" title="Not queued" message={error} />}
-          <Button icon="mail" label="Send email" busy={busy} onPress={run} />
+          <Button icon="mail" label="Send email" disabled={isBlank} busy={busy} onPress={run} />
         </>
       }
     >
-      {countsAsDraft(status) && (
+      {isBlank && <Notice tone="warning" message={BLANK_LOG_MESSAGE} />}
+      {countsAsDraft(status) && !isBlank && (
         <Notice message="This version has not been submitted, so it goes marked DRAFT. Emailing does not submit it." />
       )}
       {unfinishedRows ? (
         <Notice tone="warning" message={`${leftOutWarning(unfinishedRows)} Tap Submit to see what is missing.`} />
       ) : null}
+      {repeats.length > 0 && (
+        <Notice message={`This version has gone, or is on its way, to ${repeats.join(', ')}. This sends it again.`} />
+      )}
       <RecipientsField
         label="Recipients"
         value={to}
         onChange={setTo}
         error={tried ? (recipients.error ?? errors.recipients) : undefined}
       />
-      {otherDefaults.length > 0 && (
+      {suggestions.length > 0 && (
         <Row wrap>
-          {otherDefaults.map((address) => (
+          {suggestions.map((address) => (
             <Pill
               key={address}
               icon="add"
               label={`Add ${address}`}
-              onPress={() => setTo({ ...to, addresses: [...to.addresses, address] })}
+              onPress={() => setTo({ addresses: [...to.addresses, address], typed: '' })}
             />
           ))}
         </Row>
