@@ -68,8 +68,9 @@ export const MISHAPS = {
   kill: (_world: World, phone: SimulatedPhone): void => phone.kill(),
   loseSignal: (_world: World, phone: SimulatedPhone): void => phone.setOnline(false),
   loseSignalUnnoticed: (_world: World, phone: SimulatedPhone): void => phone.network.setUp(false),
-  jumpClock({ random }: World, phone: SimulatedPhone): void {
-    phone.clockErrorMs = random.pick([-YEAR_MS, YEAR_MS, -20 * 60_000, 0]);
+  jumpClock(world: World, phone: SimulatedPhone): void {
+    world.clockJumped = true;
+    phone.clockErrorMs = world.random.pick([-YEAR_MS, YEAR_MS, -20 * 60_000, 0]);
   },
   toggleMail(world: World): void {
     world.mailIsDown = !world.mailIsDown;

@@ -5,6 +5,7 @@ import { endFaults, MISHAPS, startFaults } from './faults';
 import type { Finding, Report } from './findings';
 import { deleteLog, editLog, emailLog, writeNewLog } from './logActions';
 import { choose, chooseSomething, entriesOf, signInAs, switchAccount } from './outboxActions';
+import { auditPeopleEdits, auditPeopleOn, editPeople } from './people';
 import { World } from './world';
 
 const PAUSES_MS = [0, 2, 30, 300, 2_000, 15_000, 45_000, 200_000];
@@ -16,6 +17,7 @@ const ACTIONS = {
   editLog: (world: World, phone: SimulatedPhone) => editLog(world, phone),
   emailLog,
   deleteLog,
+  editPeople,
   chooseSomething,
   switchAccount,
   freeSpace: (world: World, phone: SimulatedPhone) => world.attempt(phone, phone.account.files.freeDelivered()),
@@ -32,6 +34,7 @@ const ACTION_WEIGHTS = {
   editLog: 14,
   emailLog: 3,
   deleteLog: 3,
+  editPeople: 10,
   chooseSomething: 8,
   switchAccount: 2,
   freeSpace: 1,
@@ -139,9 +142,11 @@ async function healAndAudit(world: World, report: Report): Promise<void> {
     await world.clock.waitFor(phone.keeper.wake());
     await drain(world, phone);
     await world.clock.waitFor(phone.keeper.wake());
+    await auditPeopleOn(world, phone, report);
     await auditPhone(world, phone, report);
   });
   await auditLogs(world, report);
+  await auditPeopleEdits(world, report);
   auditMail(world, report);
   auditTraffic(world, report);
   await auditServerFiles(world, report);

@@ -4,6 +4,7 @@ import { realBackend, type Backend } from '../backend';
 import { SimulatedPhone } from '../phone';
 import { Random } from '../random';
 import { VirtualClock } from '../virtualClock';
+import type { PeopleEdit } from './people';
 import { Witness } from './witness';
 
 const LONGEST_ACTION_MS = 10 * 60_000;
@@ -15,12 +16,14 @@ export class World {
   readonly clock = new VirtualClock();
   readonly witness = new Witness();
   readonly mail: OutgoingMail[] = [];
+  readonly peopleEdits: PeopleEdit[] = [];
   readonly random: Random;
   server!: TestServer;
   accounts!: TestAccount[];
   phones!: SimulatedPhone[];
   faults = 0;
   mailIsDown = false;
+  clockJumped = false;
   serverAheadMs = 0;
 
   private constructor(
@@ -50,7 +53,9 @@ export class World {
     const routes = realBackend(world.server.app);
     const backend: Backend = async (request) => {
       const reply = await routes(request);
-      world.trace(`server: ${request.method} ${request.path.replace(/cursor=.*|(?<=media\/).*/, '…')} ${reply.status}`);
+      world.trace(
+        `server: ${request.method} ${request.path.replace(/(cursor|history)=.*|(?<=media\/).*/, '…')} ${reply.status}`,
+      );
       witness.overhear(request, reply);
       return reply;
     };

@@ -13,7 +13,7 @@ type Needs = { records: Records; peopleRecords: PeopleRecords };
 
 function sortedByName(employees: Iterable<Employee>): Employee[] {
   return [...employees]
-    .map((employee) => ({ employee, key: `${searchKey(employee.name)}\n${employee.id}` }))
+    .map((employee) => ({ employee, key: [searchKey(employee.name), employee.role, employee.id].join('\n') }))
     .sort((a, b) => (a.key < b.key ? -1 : 1))
     .map(({ employee }) => employee);
 }
