@@ -18,6 +18,9 @@ export const TOO_LONG = { cell: wordOf(15), fact: wordOf(28), page: wordOf(40) }
 const UNSPACED_RUN = new RegExp(`[${UNSPACED}]{60}`, 'gu');
 const dictionary = new Intl.Segmenter('th', { granularity: 'word' });
 
+// Memory grows with the square of the marks stacked on one letter: 10,000 on each of 50 took 10 GB.
+const ANY_RUN = /[^ \n\0]{80}/gu;
+
 function seamNearMiddle(run: string): string {
   const start = dictionary.segment(run).containing(run.length / 2)?.index ?? 0;
   return start > 0 ? run.slice(0, start) + SEAM + run.slice(start) : run + SEAM;
@@ -26,6 +29,7 @@ function seamNearMiddle(run: string): string {
 export function breakable(text: string, tooLong: RegExp = TOO_LONG.page): Words {
   const seamed = text
     .replace(tooLong, (word) => word.replace(PIECE, `$&${SEAM}`))
-    .replace(UNSPACED_RUN, seamNearMiddle);
+    .replace(UNSPACED_RUN, seamNearMiddle)
+    .replace(ANY_RUN, `$&${SEAM}`);
   return seamed === text ? text : seamed.split(SEAM);
 }

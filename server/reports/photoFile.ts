@@ -15,10 +15,11 @@ sharp.cache(false);
 export async function shrinkPhotoFile(path: string, edge: number): Promise<string> {
   const head = await buffer(createReadStream(path, { end: 11 }));
   if (!JPEG_PNG_OR_WEBP.test(head.toString('latin1'))) throw new Error('Not a JPEG, PNG or WebP file');
+  // The plainer kernel and coding save a third of the time, which is most of an email's.
   const jpeg = await sharp(path, { failOn: 'error', autoOrient: true, limitInputPixels: MOST_PIXELS })
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true, kernel: 'linear' })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 70 })
+    .jpeg({ quality: 70, optimiseCoding: false })
     .toBuffer();
   return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 }

@@ -1,7 +1,7 @@
 import type { WriteTerms } from '../rules/api/wire';
 import type { EmailOptions } from '../rules/email/email';
 import type { LogForm } from '../rules/form/logForm';
-import type { StoredLog } from '../rules/log/dailyLog';
+import type { Filer, StoredLog } from '../rules/log/dailyLog';
 import { fingerprintOf, joinLineages, lineageFrom, lineageText } from '../rules/log/lineage';
 import type { Shift } from '../rules/log/vocabulary';
 
@@ -57,6 +57,8 @@ type ItemBase = ItemProgress & {
   logId: string;
   label: LogLabel;
   createdAt: string;
+  /** The phone's name and clock when the user sent this content, so that every try says the same. */
+  filer?: Filer;
 };
 
 /** Points at the working copy that it froze; `month` is the month in which it counts. */

@@ -17,6 +17,7 @@ const LOGS_PER_READ = 200;
 const nameOf = (logId: string, number: number): string => `${FOLDER}${logId}/${number}`;
 
 const nameInIndex = ({ id, revision, recordNumber = revision }: LogOutline): string => nameOf(id, recordNumber);
+const correctedNameOf = (logId: string): string => `corrected/${logId}`;
 
 // Sixteen parts by the id's first digit each fit one value, even with years of logs.
 const indexPartOf = (logId: string): string => `index/${logId.charAt(0).toLowerCase()}`;
@@ -76,8 +77,16 @@ export class ServerCopies {
       logs.map((log) => log.id),
     );
     for (const { log, earlier, number } of numbered) {
-      if (earlier !== number) await records.remove(lock, nameOf(log.id, earlier)).catch(warn);
+      if (earlier === number) continue;
+      if (earlier > 0) await this.keepAsCorrected(lock, nameOf(log.id, earlier), log).catch(warn);
+      await records.remove(lock, nameOf(log.id, earlier)).catch(warn);
     }
+  }
+
+  /** The revision that the server's copy took the place of on this phone, for its report to list what changed. */
+  async correctedBy({ id, revision }: StoredLog): Promise<StoredLog | undefined> {
+    const earlier = await this.readIfWhole(correctedNameOf(id));
+    return earlier && earlier.revision < revision ? earlier : undefined;
   }
 
   async remove(lock: WriteLock, logId: string): Promise<void> {
@@ -85,10 +94,21 @@ export class ServerCopies {
     this.unreadable.delete(logId);
     if (!this.index.has(logId)) return;
     await records.remove(lock, wordsPartOf(logId));
+    await records.remove(lock, correctedNameOf(logId));
     for (const name of records.names(`${FOLDER}${logId}/`)) await records.remove(lock, name);
     this.index.delete(logId);
     this.numbers.delete(logId);
     await this.storeIndex(lock, [logId]);
+  }
+
+  private async readIfWhole(name: string): Promise<StoredLog | undefined> {
+    return (await this.needs.records.readMany([name], receivedLogSchema, { expendable: true })).get(name);
+  }
+
+  private async keepAsCorrected(lock: WriteLock, name: string, log: StoredLog): Promise<void> {
+    const earlier = await this.readIfWhole(name);
+    if (earlier && earlier.revision < log.revision)
+      await this.needs.records.write(lock, correctedNameOf(log.id), earlier);
   }
 
   private addToIndex(log: StoredLog, number: number): void {

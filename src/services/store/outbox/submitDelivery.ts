@@ -33,7 +33,7 @@ export async function submitDelivery(needs: Needs, item: SubmitItem): Promise<Lo
   if (!copy || !content) return undefined;
 
   const { base, revision } = numbersOf(needs, copy);
-  const log: DailyLog = { id: item.logId, revision, submittedAt: item.createdAt, ...content };
+  const log: DailyLog = { id: item.logId, revision, submittedAt: item.createdAt, ...item.filer, ...content };
   const known = joinLineages(lineageFrom(item.terms?.known), await filedLineage(needs, item.logId));
   return { kind: 'submit', log, terms: { ...item.terms, base, known: lineageText(known) } };
 }
