@@ -52,13 +52,13 @@ test('the jump reaches a row far down a long crew', async ({ phone, account }) =
   );
 });
 
-test('Submit emails in the same tap, remembers to, and a double tap is one', async ({ newPhone, account, inbox }) => {
+test('Submit emails unless the switch is off, and a double tap is one', async ({ newPhone, account, inbox }) => {
   await account.call('PATCH', '/me', { defaultRecipients: ['office@mine.example'] });
   const phone = await newPhone();
   await writeLog(phone.page, { site: 'East Pit', date: '2027-01-05' });
   const sheet = await openSubmitSheet(phone.page);
   await textOf(sheet).toMatch(/Copper ore\s+412.5 t/);
-  await sheet.getByRole('switch', EMAIL_SWITCH).click();
+  expect(await sheet.getByRole('switch', EMAIL_SWITCH).isChecked()).toBe(true);
   await button(sheet, 'Submit').click({ trial: true });
   await button(sheet, 'Submit').evaluate((submit) => [submit.click(), submit.click()]);
   await textOf(logRow(phone.page, 'East Pit')).toContain('Submitted');
@@ -66,10 +66,17 @@ test('Submit emails in the same tap, remembers to, and a double tap is one', asy
 
   const page = await phone.reopen();
   await writeLog(page, { site: 'West Pit', date: '2027-01-05' });
-  await submitLog(page);
+  await (await openSubmitSheet(page)).getByRole('switch', EMAIL_SWITCH).click();
+  await button(dialog(page, 'Submit this log'), 'Submit').click();
+  await textOf(logRow(page, 'West Pit')).toContain('Submitted');
+  await writeLog(page, { site: 'South Pit', date: '2027-01-05' });
+  const later = await openSubmitSheet(page);
+  expect(await later.getByRole('switch', EMAIL_SWITCH).isChecked()).toBe(false);
+  await later.getByRole('switch', EMAIL_SWITCH).click();
+  await button(later, 'Submit').click();
   await eventually(() => inbox.messages.map((message) => message.subject)).toEqual([
     'Daily log – East Pit – 2027-01-05',
-    'Daily log – West Pit – 2027-01-05',
+    'Daily log – South Pit – 2027-01-05',
   ]);
 });
 

@@ -6,9 +6,8 @@ import { judgeRecipient, refusesTheMessage, type SmtpReply } from './smtpReplies
 
 type SmtpResult = SmtpReply & { code?: string; command?: string; recipient?: string; rejectedErrors?: SmtpResult[] };
 
-// The wait for a reply to the message itself stays at nodemailer's 10 minutes, as RFC 5321 asks: giving up sooner
-// makes copies.
-const TIMEOUTS = { connectionTimeout: 20_000, greetingTimeout: 20_000, socketCloseTimeout: 1_000 };
+// RFC 5321 4.5.3.2 allows a busy mail server 5 minutes to greet, and 10, nodemailer's default, to confirm a message.
+const TIMEOUTS = { connectionTimeout: 20_000, greetingTimeout: 300_000, socketCloseTimeout: 1_000 };
 
 function outcomeOf({ rejectedErrors = [] }: SmtpResult, answer?: string): MailOutcome {
   const refusals = rejectedErrors.map((reply) => ({

@@ -15,6 +15,7 @@ const ABOUT_THE_MAILBOX = /^5\d\d[ -]5\.(?:1\.(?:[12346]|10)|2\.\d|3\.4|4\.1)\b/
 // Many mail servers judge the sender and the right to relay only at RCPT, under the codes of a bad address.
 const ABOUT_THIS_SERVER =
   /\b5\.1\.[78]\b|relay|rcpthosts|sender|authenticat|\b(?:helo|ehlo)\b|client host|access denied/i;
+const TOO_MANY = /\b[45]\.5\.3\b|too many recipients/i;
 const ADDRESSES = /\S+@\S+/g;
 
 /** A closing mail server (421), a command that it cannot follow (500, 502, 503), or our sign-in (53x). */
@@ -28,7 +29,7 @@ export function judgeRecipient(reply: SmtpReply): RecipientVerdict {
   if (ABOUT_THE_MAILBOX.test(response)) return 'rejected';
   if (ABOUT_THIS_SERVER.test(response.replace(ADDRESSES, '')) && responseCode >= 500) return 'blocked';
   // RFC 5321 4.5.3.1.10: older mail servers say 552 for 452, and a client takes it as temporary.
-  if (responseCode === 452 || responseCode === 552) return 'overflow';
+  if (responseCode === 452 || responseCode === 552 || TOO_MANY.test(response)) return 'overflow';
   return responseCode >= 500 ? 'rejected' : 'deferred';
 }
 

@@ -24,6 +24,7 @@ test.each([
   ['deferred', '451 Local error'],
   ['overflow', '452 4.5.3 Too many recipients'],
   ['overflow', '552 Too many recipients'],
+  ['overflow', '550 5.5.3 Too many recipients'],
   ['blocked', '421 4.3.2 Shutting down'],
   ['blocked', '503 Bad sequence of commands'],
   ['blocked', '530 5.7.0 Must issue a STARTTLS command first'],

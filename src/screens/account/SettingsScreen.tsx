@@ -11,6 +11,7 @@ import { RecipientsField } from '../../components/RecipientsField';
 import { SectionTitle } from '../../components/SectionTitle';
 import { TextField } from '../../components/TextField';
 import { userChangesSchema } from '../../rules/account/user';
+import { changesBetween } from '../../rules/email/recipientChanges';
 import { readRecipients, type RecipientEntry } from '../../rules/email/recipientEntry';
 import { readWith } from '../../rules/form/formRows';
 import { UNIT_NAMES, UNITS, type Unit } from '../../rules/log/vocabulary';
@@ -21,7 +22,7 @@ import { SignOutCard } from './SignOutCard';
 import { StorageCard } from './StorageCard';
 
 /** Only what was touched is saved, so that another phone's changes to the rest stand. */
-type Edits = { companyName?: string; defaultUnit?: Unit; recipients?: RecipientEntry };
+type Edits = { companyName?: string; defaultUnit?: Unit; recipients?: RecipientEntry & { before: string[] } };
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -34,10 +35,11 @@ export function SettingsScreen(): ReactElement {
   usePreventRemove(edits !== undefined, ({ data }) => closeUnlessEdited(true, () => navigation.dispatch(data.action)));
 
   const recipients = edits?.recipients && readRecipients(edits.recipients);
+  const before = edits?.recipients?.before ?? user.defaultRecipients;
   const { entry, errors } = readWith(userChangesSchema, {
     ...(edits?.companyName !== undefined && { companyName: tidyName(edits.companyName) }),
     ...(edits?.defaultUnit && { defaultUnit: edits.defaultUnit }),
-    ...(recipients?.value && { defaultRecipients: recipients.value }),
+    ...(recipients?.value && { recipientChanges: changesBetween(before, recipients.value) }),
   });
 
   function save(): void {
@@ -65,7 +67,7 @@ export function SettingsScreen(): ReactElement {
         <RecipientsField
           label="Default recipients"
           value={edits?.recipients ?? { addresses: user.defaultRecipients, typed: '' }}
-          onChange={(typed) => edit({ recipients: typed })}
+          onChange={(typed) => edit({ recipients: { ...typed, before } })}
           error={tried ? recipients?.error : undefined}
         />
         <Pills
