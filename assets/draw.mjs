@@ -42,6 +42,10 @@ const here = (name) => fileURLToPath(new URL(name, import.meta.url));
 await picture(badge(0.66, square(0)))
   .removeAlpha()
   .toFile(here('icon.png'));
+for (const side of [192, 512])
+  await sharp(here('icon.png'))
+    .resize(side)
+    .toFile(here(`../public/icon-${side}.png`));
 await picture(badge(0.48)).toFile(here('adaptive-icon.png'));
 await picture(badge(0.66)).toFile(here('splash-icon.png'));
 await picture(badge(0.8, square(20)))

@@ -8,6 +8,8 @@
     />
     <meta name="theme-color" content="#3d2817" />
     <meta name="application-name" content="mining-daily-log" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -32,8 +34,5 @@
   <body>
     <noscript>Mining Daily Log needs JavaScript.</noscript>
     <div id="root"></div>
-    <script>
-      addEventListener('load', () => navigator.serviceWorker?.register('/offline.js'));
-    </script>
   </body>
 </html>

@@ -15,36 +15,51 @@ async function fetchPage(signal) {
   return new Response(html, page);
 }
 
-/** The page is stored last, so a stored page always has all its files. Their names change with their content. */
-async function keep(page) {
-  const cache = await caches.open(CACHE);
-  const html = await page.clone().text();
-  if (html === (await (await cache.match('/'))?.text())) return;
-
-  const scripts = filesNamedIn(html);
-  await cache.addAll(scripts);
-  const code = await Promise.all(scripts.map(async (script) => (await cache.match(script)).text()));
-  const assets = [...new Set(code.flatMap(filesNamedIn))].filter((file) => !scripts.includes(file));
-  await cache.addAll(assets);
-  await cache.put('/', page);
-
-  const current = new Set(['/', ...scripts, ...assets].map((file) => new URL(file, self.location).href));
-  for (const request of await cache.keys()) if (!current.has(request.url)) await cache.delete(request);
-}
-
 const kept = (request) => caches.match(request, { ignoreVary: true });
 
-async function openApp(event) {
-  try {
-    const page = await fetchPage(AbortSignal.timeout(PATIENCE_MS));
-    event.waitUntil(keep(page.clone()));
-    return page;
-  } catch {
-    return (await kept('/')) ?? fetch(event.request);
-  }
+async function download(cache, file) {
+  if (await kept(file)) return;
+  const reply = await fetch(file);
+  if (!reply.ok || reply.headers.get('content-type')?.startsWith('text/html')) throw new Error(`Not ${file}`);
+  await cache.put(file, reply);
 }
 
-self.addEventListener('install', (event) => event.waitUntil(fetchPage().then(keep)));
+/** Stores the page's scripts and what they name, and gives all those names, which change with the files' content. */
+async function keepFilesOf(cache, html) {
+  const scripts = filesNamedIn(html);
+  await Promise.all(scripts.map((script) => download(cache, script)));
+  const code = await Promise.all(scripts.map(async (script) => (await kept(script)).text()));
+  const assets = [...new Set(code.flatMap(filesNamedIn))];
+  await Promise.all(assets.map((asset) => download(cache, asset)));
+  return [...scripts, ...assets];
+}
+
+async function dropAllBut(cache, files) {
+  const wanted = new Set(['/', ...files].map((file) => new URL(file, self.location).href));
+  for (const request of await cache.keys()) if (!wanted.has(request.url)) await cache.delete(request);
+}
+
+/** The page is stored last, so a stored page always has all its files. */
+async function update(signal) {
+  const [cache, page] = [await caches.open(CACHE), await fetchPage(signal)];
+  const [html, keptHtml] = [await page.clone().text(), await (await kept('/'))?.text()];
+  if (html === keptHtml) return cache.put('/', page);
+
+  // The version before stays too: a page that was opened from it may still be loading.
+  const files = [...(keptHtml ? await keepFilesOf(cache, keptHtml) : []), ...(await keepFilesOf(cache, html))];
+  await cache.put('/', page);
+  await dropAllBut(cache, files);
+}
+
+/** Always the stored page: the new one if it becomes whole in time, and the old one until then. */
+async function openApp(event) {
+  const updating = update(AbortSignal.timeout(PATIENCE_MS)).catch((error) => console.info('Not updated:', error));
+  event.waitUntil(updating);
+  await Promise.race([updating, new Promise((resolve) => setTimeout(resolve, PATIENCE_MS))]);
+  return (await kept('/')) ?? fetch(event.request);
+}
+
+self.addEventListener('install', (event) => event.waitUntil(update().then(() => self.skipWaiting())));
 self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 
 self.addEventListener('fetch', (event) => {

@@ -4,6 +4,7 @@ import { chromium, type Browser, type BrowserContextOptions, type Page, type Rou
 
 import { webDir } from '../../scripts/lib/builds.mjs';
 import { findBrowser, NO_BROWSER_MESSAGE } from '../../scripts/lib/findBrowser.mjs';
+import { WEB_APP_POLICY } from '../../server/http/webAppPolicy';
 import { makeClicksDeliberate, rememberLastTap } from './deliberateTaps';
 
 export { webDir };
@@ -14,6 +15,8 @@ export const PATIENCE_MS = 30_000;
 export type PhoneOptions = BrowserContextOptions & {
   /** Where the phone's clock starts; it runs on from there. */
   time?: string;
+  /** The browser has not promised to keep the app's storage, as it does for an installed app. */
+  evictable?: boolean;
 };
 
 /** Chromium with a fake camera and microphone, to which access is granted or denied. */
@@ -36,11 +39,12 @@ export function launchBrowser(media: 'granted' | 'denied' = 'granted'): Promise<
 function serveInstalledApp(route: Route) {
   const { pathname } = new URL(route.request().url());
   const path = join(webDir, pathname === '/' ? 'index.html' : decodeURIComponent(pathname));
-  return existsSync(path) ? route.fulfill({ path }) : route.abort('internetdisconnected');
+  const headers = { 'content-security-policy': WEB_APP_POLICY };
+  return existsSync(path) ? route.fulfill({ path, headers }) : route.abort('internetdisconnected');
 }
 
 /** One phone with the app open on it and its own storage. `page` is a new one after `reopen`. */
-export async function openPhone(browser: Browser, url: string, { time, ...options }: PhoneOptions = {}) {
+export async function openPhone(browser: Browser, url: string, { time, evictable, ...options }: PhoneOptions = {}) {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
@@ -54,10 +58,12 @@ export async function openPhone(browser: Browser, url: string, { time, ...option
   // tsx wraps named functions in a helper, also those that are sent to the page.
   await context.addInitScript('globalThis.__name = (value) => value');
   await context.addInitScript(rememberLastTap);
+  if (!evictable) await context.addInitScript('if (isSecureContext) navigator.storage.persisted = async () => true');
   if (time) await context.clock.setSystemTime(time);
 
   const errors: string[] = [];
   context.on('weberror', (error) => errors.push(error.error().stack ?? error.error().message));
+  context.on('console', (line) => /Content.Security.Policy/.test(line.text()) && errors.push(line.text()));
   const ownFiles = `${url}/**`;
 
   async function launchApp(): Promise<Page> {
@@ -71,7 +77,7 @@ export async function openPhone(browser: Browser, url: string, { time, ...option
     url,
     context,
     page: await launchApp(),
-    /** What the app threw and nobody caught. */
+    /** What the app threw and nobody caught, and what its security policy blocked. */
     errors,
     async goOffline() {
       await context.route(ownFiles, serveInstalledApp);

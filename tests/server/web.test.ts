@@ -19,6 +19,7 @@ test('the web build is served at /, compressed, and nothing beside it', async ()
   expect(page.headers).toMatchObject({
     'content-type': 'text/html; charset=utf-8',
     'cache-control': 'public, max-age=0',
+    'content-security-policy': expect.stringMatching(/^default-src 'none'; script-src 'self';/),
   });
   const bundle = await app.inject({ url: '/app.js', headers: { 'accept-encoding': 'gzip' } });
   expect(gunzipSync(bundle.rawPayload).toString()).toBe(script);

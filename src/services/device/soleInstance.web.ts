@@ -11,8 +11,6 @@ export async function claimSoleInstance(onWaiting: () => void): Promise<void> {
     onWaiting();
     await holdLock({});
   }
-  // Asks the browser not to clear unsent work when space runs short. It may prompt, so nothing waits for it.
-  void navigator.storage.persist();
 }
 
 function holdLock(options: LockOptions): Promise<boolean> {

@@ -19,6 +19,7 @@ import { plural } from '../../../utils/plural';
 import { TabPage } from '../../TabPage';
 import { useCaptureRecovery } from '../media/useCaptureRecovery';
 import { WaitingVideos } from '../media/WaitingVideos';
+import { InstallNotice } from './InstallNotice';
 import { LogCard } from './LogCard';
 import { LogsActions } from './LogsActions';
 import { NothingFound } from './NothingFound';
@@ -100,6 +101,7 @@ export function LogsScreen(): ReactElement {
           <View style={styles.head}>
             <PullNotices />
             <WaitingVideos />
+            <InstallNotice />
             {damaged > 0 && (
               <Notice
                 tone="danger"
