@@ -135,6 +135,19 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, start) => {
     await put(log);
     expect(await email()).toMatchObject({ delivery: 'folder', rejected: [] });
   });
+
+  test('keeps the later change to the roster, and tells a phone whose history it does not know', async () => {
+    const { api, run, random } = await connect(await start());
+    const earlier = { kind: 'employee' as const, employeeId: random.uuid(), changedAt: 1, value: null };
+    const later = { ...earlier, changedAt: 2, value: { name: 'Ana Ruiz', active: true } };
+    const { after, history, changes } = await run(api.exchangePeople({ after: 0, history: '' }, [later]));
+    expect(changes).toEqual([later]);
+
+    const unchanged = { changes: [], after, history, more: false, restarted: false };
+    expect(await run(api.exchangePeople({ after, history }, [earlier, later]))).toMatchObject(unchanged);
+    const restarted = await run(api.exchangePeople({ after, history: '1.another' }, []));
+    expect(restarted).toMatchObject({ ...unchanged, changes: [later], restarted: true });
+  });
 });
 
 test.each([

@@ -211,3 +211,44 @@ test('someone is on a log from the first draft that names them', async () => {
   await phone.sync();
   expect(await isOnALog()).toBe(true);
 });
+
+test('a phone of the released format uploads its roster and schedule, and its edits outrank rebuilt records', async () => {
+  const { phone, owner, addPhone } = await startRig();
+  const rebuilder = await addPhone();
+  await rebuilder.file();
+  await syncAll(rebuilder);
+
+  const stored = {
+    [`employee/${WORKER_1}`]: {
+      id: WORKER_1,
+      name: 'Walter One',
+      active: false,
+      updatedAt: '1970-01-01T00:00:00.000Z',
+    },
+    [`schedule/${DAY}`]: [{ employeeId: WORKER_1, date: DAY, start: '22:00', end: '06:30' }],
+  };
+  phone.kill();
+  phone.flash.values.delete(`account/${owner.user.id}/people`);
+  for (const [name, record] of Object.entries(stored)) {
+    phone.flash.values.set(`account/${owner.user.id}/${name}`, JSON.stringify(record));
+  }
+  await phone.restart();
+  await syncAll(phone, rebuilder);
+
+  expect(roster(rebuilder)).toMatchObject([{ name: 'Walter One', active: false }, { name: 'Worker 2' }]);
+  expect(await shifts(rebuilder)).toEqual(stored[`schedule/${DAY}`]);
+});
+
+test('a damaged employee or day is fetched again', async () => {
+  const { first, id, owner } = await startApart();
+  await plan(first, id);
+  await syncAll(first);
+  for (const name of [`employee/${id}`, `schedule/${DAY}`])
+    first.flash.values.set(`account/${owner.user.id}/${name}`, '[{');
+  first.setOnline(false);
+  await first.restart();
+  expect([names(first), await shifts(first)]).toEqual([[], []]);
+
+  await syncAll(first);
+  expect([names(first), await shifts(first)]).toMatchObject([['Ana Ruiz'], [{ start: '06:00' }]]);
+});

@@ -1,4 +1,5 @@
 import { tidyName } from '../values/names';
+import { crewNames } from './formFigures';
 import type { FormProblem, FormSection } from './formReview';
 import type { LogForm } from './logForm';
 
@@ -17,7 +18,7 @@ export type PlacedProblem = FormProblem & { place: string };
 
 function rowNames(form: LogForm): Map<string | undefined, string> {
   return new Map([
-    ...form.crew.map((row) => [row.id, row.name] as const),
+    ...crewNames(form.crew),
     ...form.minerals.map((row, index) => [row.id, tidyName(row.mineral) || `Mineral ${index + 1}`] as const),
     ...form.issues.map((row, index) => [row.id, `Issue ${index + 1}`] as const),
     ...(form.earlierIssues ?? []).map((row) => [row.id, row.title] as const),

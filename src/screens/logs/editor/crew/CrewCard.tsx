@@ -11,6 +11,7 @@ import { Text } from '../../../../components/Text';
 import { crewFigures, crewNames, crewReading } from '../../../../rules/form/formFigures';
 import { OVERLAP_MESSAGE } from '../../../../rules/log/dailyLog';
 import { formatHours, workedHours } from '../../../../rules/log/hours';
+import { useListedName } from '../../../../state/people';
 import { SPACE, themed } from '../../../../theme';
 import { useEditor, useForm, useRow, useView } from '../editorContext';
 import type { RowProps } from '../RowList';
@@ -28,11 +29,14 @@ export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElemen
   const isOpen = useView((state) => state.openCrewRowId === rowId);
   const overlaps = useForm((form) => crewFigures(form.crew).overlappingIds.has(rowId));
   const isOdd = useForm((form) => crewFigures(form.crew).oddIds.has(rowId));
-  const name = useForm((form) => crewNames(form.crew).get(rowId)) ?? '';
+  const nameOnLog = useForm((form) => crewNames(form.crew).get(rowId)) ?? '';
+  const listedName = useListedName();
   const { entry, errors } = row ? crewReading(row) : { entry: undefined, errors: {} };
   const { shown, settle } = usePatientErrors(row, overlaps ? { hours: OVERLAP_MESSAGE } : errors);
   if (!row) return null;
 
+  // A namesake who is only on the roster counts too: the wrong one may have been picked.
+  const name = nameOnLog === row.name ? listedName({ ...row, id: row.employeeId }) : nameOnLog;
   const times = entry ? describeTimes(entry) : row.start || row.end ? 'Check the times' : 'No times yet';
   const hours = entry && formatHours(workedHours(entry));
   return (
