@@ -1,11 +1,9 @@
 import { useCallback } from 'react';
 
-import { draftLogOf } from '../rules/form/formReview';
 import type { LogForm } from '../rules/form/logForm';
 import { attachmentsOf } from '../rules/log/dailyLog';
 import { mediaFileName } from '../rules/log/mediaTypes';
 import type { ReportFormat } from '../rules/report/fileName';
-import { countsAsDraft } from '../rules/report/source';
 import type { Account } from '../services/account/account';
 import { systemClock } from '../services/clock';
 import { exportReport, type ExportResult, type Locate } from '../services/export/exportReport';
@@ -36,11 +34,7 @@ function photoFinder(account: Account, form: LogForm): Locate {
 export async function exportLog(account: Account, logId: string, format: ReportFormat): Promise<ExportResult> {
   const form = await account.logs.read(logId);
   if (!form) throw new Error('This log is no longer on the phone.');
-  const { status = 'draft', revision = 1 } = account.logList.summary(logId) ?? {};
-  const { companyName, email } = account.profile.state.getState().user;
-  const isDraft = countsAsDraft(status);
-  const log = draftLogOf(isDraft ? account.logList.withOpenIssues(logId, form) : form, { id: logId, revision });
-  return exportReport({ log, isDraft, companyName, filedBy: email }, format, photoFinder(account, form));
+  return exportReport(await account.logs.reportSource(logId, form), format, photoFinder(account, form));
 }
 
 export function useLogExport(logId: string): MakeFile {

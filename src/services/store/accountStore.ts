@@ -10,6 +10,7 @@ import { LogActions } from './logs/logActions';
 import { LogCleanup } from './logs/logCleanup';
 import { LogList } from './logs/logList';
 import { OpenLogs } from './logs/openLogs';
+import { ReportSources } from './logs/reportSources';
 import { SearchIndex } from './logs/searchIndex';
 import { ServerCopies } from './logs/serverCopies';
 import { Uploads } from './logs/uploads';
@@ -68,6 +69,7 @@ async function assemble(storage: KeyValue, user: User, environment: StoreEnviron
     ...keeper.expose(logActions, { locked: ['close', 'save', 'submit', 'email', 'remove'] }),
     ...keeper.expose(new DraftChoices({ ...parts, logActions }), { locked: ['discardChanges', 'absorb'] }),
     ...keeper.expose(new FiledLogs(parts), { locked: ['filedBetween', 'readFiled'] }),
+    ...keeper.expose(new ReportSources(parts), { locked: ['reportSource'] }),
     ...keeper.expose(new Attachments(parts), { locked: ['attach', 'detach'] }),
     async saveAll(): Promise<void> {
       await Promise.all(copies.unsavedLogIds().map((logId) => logs.save(logId)));

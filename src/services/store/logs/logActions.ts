@@ -12,6 +12,7 @@ import type { Clock } from '../../../types/clock';
 import type { NewEmail, OutboxQueue } from '../outbox/outboxQueue';
 import { knownVersions } from '../outbox/submitDelivery';
 import { automaticEmail } from '../outbox/waitingEmails';
+import { filerNow } from '../people/filer';
 import type { Profile } from '../people/profile';
 import type { Warn } from '../storage/environment';
 import { instantNow } from '../storage/environment';
@@ -107,7 +108,16 @@ export class LogActions {
       }
       if (draft && copy && !queue.submitOf(copy)) await copies.save(lock, Object.assign(copy, { leftThePhone: true }));
       const label = filed ?? form;
-      await queue.add(lock, { kind: 'email', logId, label, options, revision: filed?.revision ?? revision, draft });
+      const filer = draft && filerNow(this.needs);
+      await queue.add(lock, {
+        kind: 'email',
+        logId,
+        label,
+        options,
+        revision: filed?.revision ?? revision,
+        draft,
+        filer,
+      });
       await logCleanup.dropSpentEmails(lock, logId).catch(warn);
     });
   }
@@ -152,7 +162,8 @@ export class LogActions {
 
     const form = logList.withOpenIssues(logId, copy.form);
     const { content, problems } = reviewForm(form);
-    if (isTooLarge({ ...content, id: logId, revision, submittedAt: instantNow(this.needs.clock) })) {
+    const filer = filerNow(this.needs);
+    if (isTooLarge({ ...content, ...filer, id: logId, revision, submittedAt: instantNow(this.needs.clock) })) {
       problems.push({ section: 'details', message: LOG_TOO_LARGE_MESSAGE });
     }
     if (problems.length > 0) return { outcome: 'invalid', problems };
@@ -166,7 +177,7 @@ export class LogActions {
 
     await openLogs.complete(lock, copy, form);
     const email = automaticEmail(this.needs, { logId, revision, label: content });
-    await queue.add(lock, { kind: 'submit', logId, label: content, copyId: copy.id, month }, email);
+    await queue.add(lock, { kind: 'submit', logId, label: content, copyId: copy.id, month, filer }, email);
     return this.queued(lock, logId, email);
   }
 

@@ -5,6 +5,7 @@ import { userChangesSchema, userSchema } from '../../../rules/account/user';
 import { emailReplySchema, writeTermsSchema } from '../../../rules/api/wire';
 import { emailOptionsSchema } from '../../../rules/email/email';
 import { logFormSchema } from '../../../rules/form/logForm';
+import { filerSchema } from '../../../rules/log/dailyLog';
 import { receivedLogSchema } from '../../../rules/log/newerFields';
 import { SHIFTS } from '../../../rules/log/vocabulary';
 
@@ -42,6 +43,7 @@ const item = z.object({
   logId: text,
   label,
   createdAt: text,
+  filer: filerSchema.optional(),
   attempts: z.int(),
   setbacks: z.int(),
   delay: z.enum(DELAYS).optional(),
@@ -147,6 +149,7 @@ export const preferencesRecord = z.object({
   recentRecipients: z.array(text),
   earlierRecipients: z.array(text).optional(),
   emailOnSubmit: z.boolean(),
+  filedBy: text.optional(),
   /** Where a capture belongs, should the app be ended during it. Format 1 had no `source` or `startedAt`. */
   pendingCapture: z
     .object({
