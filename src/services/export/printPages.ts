@@ -37,6 +37,8 @@ th { background: ${INK.tint} }
 .sheet th { overflow-wrap: normal }
 .total { font-weight: bold }
 .number { text-align: right }
+td.number { white-space: nowrap }
+.wide { font-size: 8pt }
 .faint { color: ${INK.faint} }
 ${TONE_STYLES.join('\n')}
 figure { display: inline-block; width: 48%; margin: 6pt 2% 0 0; vertical-align: top; font-size: 8pt }
@@ -83,7 +85,7 @@ function issueHtml(issue: ReportIssue, photos: ReportPhotos): string {
 }
 
 function sectionHtml(section: ReportSection, photos: ReportPhotos): string {
-  if ('table' in section) return tableHtml(section.table);
+  if ('table' in section) return tableHtml(section.table, section.table.columns.length > 6 ? 'wide' : '');
   if ('changes' in section) return tableHtml(changeTable(section.changes));
   if ('issues' in section) return section.issues.map((issue) => issueHtml(issue, photos)).join('\n');
   return element('p', section.text);

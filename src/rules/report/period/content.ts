@@ -31,6 +31,8 @@ function gridTable({ heads, isHours, rows, totals }: Grid, days?: readonly strin
         ...(days ?? []).map((day) => (row.thousandths.has(day) ? figure(amountOf(row, [day])) : '')),
         figure(amountOf(row, days)),
       ]);
+  const addsRowsUp = (total: GridRow): boolean =>
+    isHours || rows.filter((row) => row.labels[1] === total.labels[1]).length > 1;
   return {
     columns: [
       ...heads.map((name) => ({ name, share: 0 })),
@@ -38,7 +40,7 @@ function gridTable({ heads, isHours, rows, totals }: Grid, days?: readonly strin
       { name: 'Total', share: 0.1, isNumeric: true },
     ],
     rows: lines(rows),
-    totals: lines(totals),
+    totals: lines(totals.filter(addsRowsUp)),
   };
 }
 
@@ -70,7 +72,7 @@ function logsTable<Log extends LogStanding>(
 ): ReportTable {
   return {
     columns: [
-      { name: 'Date', share: 0.18 },
+      { name: 'Date', share: 0.2 },
       { name: 'Shift', share: 0.08 },
       { name: 'Site', share: 0 },
       { name: 'Revision', share: 0.11 },

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { Icon, type IconName } from '../../../components/Icon';
-import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Row';
 import { StatusChip } from '../../../components/StatusChip';
 import { Text } from '../../../components/Text';
 import { LOG_STATUS_NAMES, type Shift } from '../../../rules/log/vocabulary';
 import { formatDay } from '../../../rules/values/calendar';
 import type { LogSummary } from '../../../state/logs';
-import { SPACE, type Tone } from '../../../theme';
+import { SPACE, usePalette, type Tone } from '../../../theme';
 import { plural } from '../../../utils/plural';
 import { shiftName, siteName } from '../logNames';
 
@@ -28,6 +27,8 @@ type Props = { log: LogSummary; openIssues: number };
 export const LogCard = memo(function LogCard({ log, openIssues }: Props): ReactElement {
   const navigation = useNavigation();
   const { id, date, shift, status, violations, highIssues, lastError } = log;
+  const mark = SHIFT_MARKS[shift];
+  const borderLeftColor = usePalette().tones[mark.tone].ink;
   const violationCount = plural(violations, 'violation');
   const high = highIssues > 0 ? plural(highIssues, 'High issue') : undefined;
   const open = openIssues > 0 ? `${openIssues} still open` : undefined;
@@ -36,27 +37,25 @@ export const LogCard = memo(function LogCard({ log, openIssues }: Props): ReactE
     <Card
       aria-label={[...name, violationCount, high, open, lastError].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('LogEditor', { logId: id })}
-      style={styles.card}
+      style={[styles.card, { borderLeftColor }]}
     >
+      <Row wrap spread gap={SPACE.xs}>
+        <Text variant="heading">{formatDay(date)}</Text>
+        <StatusChip status={status} />
+      </Row>
       <Row wrap>
-        <Row gap={10} style={styles.name}>
-          <IconTile {...SHIFT_MARKS[shift]} size={36} />
-          <View style={styles.words}>
-            <Text variant="heading">{formatDay(date)}</Text>
-            <Text variant="detail" ink="secondary">
-              {siteName(log)} · {shiftName(log)}
-            </Text>
-          </View>
+        <Row gap={6} style={styles.shift}>
+          <Icon name={mark.icon} size={20} ink={mark.tone} />
+          <Text variant="detail" ink="secondary">
+            {siteName(log)} · {shiftName(log)}
+          </Text>
         </Row>
-        <View style={styles.standing}>
-          <StatusChip status={status} />
-          <Row gap={SPACE.xs}>
-            {violations > 0 && <Icon name="warning" size={14} ink="danger" />}
-            <Text variant="caption" ink={violations > 0 ? 'danger' : 'faint'}>
-              {violationCount}
-            </Text>
-          </Row>
-        </View>
+        <Row gap={SPACE.xs}>
+          {violations > 0 && <Icon name="warning" size={14} ink="danger" />}
+          <Text variant="caption" ink={violations > 0 ? 'danger' : 'faint'}>
+            {violationCount}
+          </Text>
+        </Row>
       </Row>
       {(high ?? open) && (
         <Row wrap gap={6}>
@@ -74,8 +73,6 @@ export const LogCard = memo(function LogCard({ log, openIssues }: Props): ReactE
 });
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm, padding: SPACE.md },
-  name: { flexBasis: 150, flexGrow: 1, flexShrink: 1 },
-  words: { flex: 1, gap: 2 },
-  standing: { alignItems: 'flex-end', gap: SPACE.xs },
+  card: { borderLeftWidth: 5, gap: 6, padding: SPACE.md },
+  shift: { flexBasis: 140, flexGrow: 1, flexShrink: 1 },
 });

@@ -50,10 +50,10 @@ export const IssueCard = memo(function IssueCard({ rowId, number }: RowProps): R
     <Card role="group" aria-label={`Issue ${number}`} style={styles.card}>
       <Row style={styles.head}>
         <Icon name={isViolation ? 'warning' : 'flag-outline'} ink={isViolation ? 'danger' : 'secondary'} />
-        <Text variant="heading" style={styles.name}>
-          Issue {number}
-        </Text>
-        {row.open && <Chip tone="warning" icon="alert-circle" label="Left open" />}
+        <Row wrap style={styles.name}>
+          <Text variant="heading">Issue {number}</Text>
+          {row.open && <Chip tone="warning" icon="alert-circle" label="Left open" />}
+        </Row>
         <IconButton
           icon="trash-outline"
           label={`Remove ${name}`}
