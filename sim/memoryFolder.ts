@@ -2,7 +2,7 @@ import type { MediaFolder } from '../src/types/mediaFolder';
 
 export type MemoryFolder = MediaFolder & { files: Map<string, Buffer> };
 
-/** A media folder over a Map. `captured` holds what the camera has left, by address. */
+/** A media folder over a Map. `captured` holds whatever can be adopted, by address. */
 export function memoryFolder(files = new Map<string, Buffer>(), captured = new Map<string, Buffer>()): MemoryFolder {
   return {
     files,
@@ -16,6 +16,10 @@ export function memoryFolder(files = new Map<string, Buffer>(), captured = new M
     sizeOf: async (name) => files.get(name)?.length,
     list: async () => [...files].map(([name, bytes]) => ({ name, sizeBytes: bytes.length })),
     remove: async (name) => void files.delete(name),
-    uriOf: async (name) => (files.has(name) ? `memory:${name}` : undefined),
+    async uriOf(name) {
+      const bytes = files.get(name);
+      if (bytes) captured.set(`memory:${name}`, bytes);
+      return bytes && `memory:${name}`;
+    },
   };
 }

@@ -1,7 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { userChangesSchema, withUserChanges, type User } from '../src/rules/account/user';
-import { ERROR_STATUSES, writeTermsSchema, type ErrorCode, type ErrorDetails } from '../src/rules/api/wire';
+import {
+  ERROR_STATUSES,
+  fileCheckSchema,
+  writeTermsSchema,
+  type ErrorCode,
+  type ErrorDetails,
+} from '../src/rules/api/wire';
 import { emailRequestSchema, type EmailRequest } from '../src/rules/email/email';
 import { attachmentsOf, logSchema, type Attachment, type DailyLog, type StoredLog } from '../src/rules/log/dailyLog';
 import { peopleQuerySchema, peopleRequestSchema } from '../src/rules/people/changes';
@@ -72,6 +78,7 @@ export class StandIn {
       return jsonReply(200, this.people.exchange(peopleQuerySchema.parse(Object.fromEntries(searchParams)), changes));
     }
     if (resource === 'email') return this.email(json);
+    if (pathname === '/media/check') return this.confirmFiles(json);
     if (resource === 'media') return upload ? this.upload(upload) : this.download(id);
     if (method === 'PUT') return this.write(json, Object.fromEntries(searchParams));
     if (method === 'DELETE')
@@ -114,6 +121,15 @@ export class StandIn {
     return jsonReply(200, { remoteKey: attachmentId, attachmentId, sizeBytes: bytes.length });
   }
 
+  private confirmFiles(json: unknown): ServerReply {
+    const logs = [...this.histories.values()].flatMap(({ revisions }) => revisions.map(({ log }) => log));
+    const named = logs.flatMap((log) => attachmentsOf(log).map(({ id }) => id));
+    const held = fileCheckSchema
+      .parse(json)
+      .attachments.filter(({ id, sizeBytes }) => named.includes(id) && this.media.get(id)?.bytes.length === sizeBytes);
+    return jsonReply(200, { held: held.map(({ id }) => id) });
+  }
+
   private download(remoteKey: string): ServerReply {
     const bytes = this.media.get(remoteKey)?.bytes;
     return bytes ? { status: 200, headers: {}, bytes } : errorReply('not_found');
@@ -127,7 +143,7 @@ export class StandIn {
   private write(json: unknown, query: object): ServerReply {
     const log = logSchema.safeParse(json).data;
     if (!log) return errorReply('invalid');
-    const { base, restore, replaces, replacesRevision } = writeTermsSchema.parse(query);
+    const { base, repair, restore, replaces, replacesRevision } = writeTermsSchema.parse(query);
     const { id, revision } = log;
     const history = this.histories.get(id) ?? { revisions: [], revision: 0, deleted: false, change: 0 };
 
@@ -142,7 +158,7 @@ export class StandIn {
     if (holder && (holder.id !== replaces || holder.revision !== replacesRevision)) {
       return errorReply('duplicate_log', { current: holder });
     }
-    const refusal = this.missingMedia(log);
+    const refusal = !repair && this.missingMedia(log);
     if (refusal) return refusal;
 
     if (holder) this.markDeleted(holder.id);

@@ -3,6 +3,7 @@ import { attachmentsOf, type DraftLog } from '../../src/rules/log/dailyLog';
 import type { ReportSource } from '../../src/rules/report/source';
 import type { ServerContext } from '../context';
 import type { MediaRow } from '../db/tables';
+import { Refusal } from '../errors';
 import { missingMediaRefusal, surveyMedia } from '../services/media';
 import { readUser } from '../services/users';
 import { refuseConflicts } from '../services/writeLog';
@@ -34,6 +35,9 @@ export async function gatherMaterials(
   const { rows: files, missingIds } = await surveyMedia(context, accountId, attachmentsOf(log));
   const neededIds = missingIds.filter((id) => !canLack(id));
   if (neededIds.length > 0) throw missingMediaRefusal(neededIds);
+  if (missingIds.some((id) => request.resendable?.includes(id))) {
+    throw new Refusal('revision_missing', 'The server has lost a file of this version.', { revision: log.revision });
+  }
 
   const user = await readUser(context.db, accountId);
   const companyName = request.companyName ?? user.companyName;

@@ -9,6 +9,7 @@ import { parseInput } from '../http/parseInput';
 import { publicUrl } from '../http/publicUrl';
 import { EmailSender } from '../mail/emailSender';
 import type { Mailer } from '../mail/mailer';
+import { checkFilesOf } from '../services/lostFiles';
 
 /** A message that is cut off may be sent twice, so shutdown waits this long for it. */
 const CLOSING_MS = 10_000;
@@ -35,6 +36,7 @@ export function emailRoutes(mailer: Mailer): (app: FastifyInstance, context: Ser
         throw new Refusal('invalid', 'advance: An email carries a draft or an advance copy, not both');
       if (carried && isTooLarge(carried)) throw new Refusal('too_large', LOG_TOO_LARGE_MESSAGE);
       if (carried && carried.id !== logId) throw new Refusal('invalid', `${field}.id: Not the same as logId`);
+      if (!carried) await checkFilesOf(context, accountId, logId);
       return sender.send({ accountId, request, baseUrl: publicUrl(app, context.settings), log });
     });
   };

@@ -43,10 +43,15 @@ export function useReceipts(): readonly Receipt[] {
 }
 
 export function useUploadState(attachment: StoredAttachment): UploadProgress {
-  const { uploads, runner } = useWholeAccount();
+  const { uploads, runner, runnerStorage } = useWholeAccount();
   const items = useOutboxItems();
+  const repair = items.find((item) => item.kind === 'repair' && item.files.includes(attachment.id));
+  const isUploaded = (): boolean =>
+    repair
+      ? runnerStorage.filesOf(repair).some((file) => file.uploaded && file.attachment.id === attachment.id)
+      : uploads.remoteKeyOf(attachment) !== undefined;
   return useStore(
     runner.status,
-    useShallow((status) => uploadProgress(attachment.id, uploads.remoteKeyOf(attachment) !== undefined, items, status)),
+    useShallow((status) => uploadProgress(attachment.id, isUploaded(), items, status)),
   );
 }

@@ -82,3 +82,13 @@ export function signIn(fields: SignInFields): Promise<void> {
 export function signOut(): Promise<void> {
   return keeper.signOut();
 }
+
+/** How many logs the phone holds of an earlier account with this email. Undefined if it holds no such account. */
+export function useEarlierLogs(): number | undefined {
+  return useStore(keeper.state, (session) => (session.phase === 'signed-in' ? session.earlierLogs : undefined));
+}
+
+/** Rejects with a message fit to show. */
+export function takeOverEarlierAccount(): Promise<void> {
+  return keeper.takeOverEarlier();
+}

@@ -192,6 +192,8 @@ test('freeing space removes only what the server holds, and the sweep only what 
 
   await phone.run(phone.account.files.sweep());
   expect(await phone.account.files.spaceUsed()).toEqual({ totalBytes: 1_230, freeableBytes: 1_000 });
+  await expect(phone.run(phone.account.files.freeDelivered())).rejects.toThrow('Try again with signal');
+  phone.network.setUp(true);
   await phone.run(phone.account.files.freeDelivered());
   expect(await phone.account.files.spaceUsed()).toEqual({ totalBytes: 230, freeableBytes: 0 });
 });

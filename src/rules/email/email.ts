@@ -35,6 +35,11 @@ export const emailRequestSchema = emailOptionsSchema.extend({
   submittedAt: instantSchema.optional(),
   /** Pass over those recipients who have already been sent this revision. */
   once: z.boolean().optional(),
+  /** Attachments that the phone may be able to upload again. If the server has lost one, the email waits for it. */
+  resendable: z
+    .array(idSchema)
+    .max(LIMITS.issues * LIMITS.attachmentsPerIssue)
+    .optional(),
   /** Heads the report in place of the account's, which the phone has changed but not yet sent. */
   companyName: optionalText('Company name', LIMITS.nameLength).optional(),
   draft: draftLogSchema.optional(),

@@ -10,6 +10,7 @@ import type { SpaceUsed } from '../../services/account/mediaUpkeep';
 import { useAccount } from '../../state/account';
 import { useReceipts } from '../../state/outbox';
 import { formatBytes } from '../../utils/formatBytes';
+import { plural } from '../../utils/plural';
 
 export function StorageCard(): ReactElement {
   const { files } = useAccount();
@@ -20,11 +21,14 @@ export function StorageCard(): ReactElement {
   const freeable = formatBytes(space?.freeableBytes ?? 0);
 
   async function free(): Promise<void> {
-    const message = 'These files stay on the server, and need a connection to open again. Nothing unsent is touched.';
+    const message =
+      'Each file goes only once the server has confirmed that it has it, and then needs a connection to open. Nothing unsent is touched.';
     if (!(await askToConfirm({ title: `Free ${freeable}?`, message, confirmLabel: 'Free the space' }))) return;
-    await files.freeDelivered();
+    const { freedBytes, keptFiles } = await files.freeDelivered();
     setSpace(await files.spaceUsed());
-    showToast(`${freeable} freed`);
+    const freed = `${formatBytes(freedBytes)} freed`;
+    if (keptFiles === 0) showToast(freed);
+    else showToast(`${freed}. Kept ${plural(keptFiles, 'file')} that the server did not confirm.`, { tone: 'info' });
   }
 
   return (

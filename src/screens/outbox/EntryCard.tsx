@@ -6,7 +6,7 @@ import { Chip, type ChipProps } from '../../components/Chip';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useNow } from '../../components/useNow';
-import type { OutboxItem } from '../../outbox/items';
+import type { OutboxItem, RepairItem } from '../../outbox/items';
 import type { OutboxEntry } from '../../outbox/outboxEntries';
 import { dayAndShift, siteName } from '../logs/logNames';
 import { ChangeRecipientsButton } from './emailAlerts/ChangeRecipientsButton';
@@ -19,7 +19,12 @@ const KIND_NAMES: Record<OutboxItem['kind'], string> = {
   submit: 'Log',
   email: 'Email',
   delete: 'Deletion',
-  repair: 'Sending again',
+  repair: 'Repair',
+};
+
+const LOSSES: Record<RepairItem['lost'], string> = {
+  log: 'The server no longer has the version that was submitted.',
+  files: 'The server has lost files of this log.',
 };
 
 const STATE_CHIPS: Record<OutboxEntry['state'], ChipProps> = {
@@ -49,6 +54,9 @@ export function EntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
         </Text>
         {item.kind === 'email' && (
           <Text variant="detail" ink="secondary">{`To ${item.options.recipients.join(', ')}`}</Text>
+        )}
+        {item.kind === 'repair' && (
+          <Text variant="detail">{`${LOSSES[item.lost]} Putting that right sends no email and uses no submission.`}</Text>
         )}
       </View>
       {state === 'failed' ? (

@@ -9,6 +9,7 @@ import { showFailure } from '../../components/overlay/toasts';
 import type { OutboxChoice } from '../../outbox/choices';
 import type { OutboxEntry } from '../../outbox/outboxEntries';
 import { useAccount } from '../../state/account';
+import { cameBack } from './cameBack';
 import { questionBefore } from './choiceQuestions';
 import { stakesOf } from './conflictStakes';
 
@@ -20,6 +21,8 @@ const LABELS: Record<OutboxChoice, string> = {
   keepMine: 'Keep mine',
   takeOther: 'Use the other',
 };
+
+const LABELS_AFTER_RETURN: Partial<typeof LABELS> = { retry: 'Delete it again', cancel: 'Keep it' };
 
 type Props = { entry: OutboxEntry; onChosen?: (choice: OutboxChoice) => void };
 
@@ -43,7 +46,7 @@ export function EntryChoices({ entry: { item, choices, state }, onChosen }: Prop
       {choices.map((choice, position) => (
         <Button
           key={choice}
-          label={LABELS[choice]}
+          label={(cameBack(item) && LABELS_AFTER_RETURN[choice]) || LABELS[choice]}
           variant={state !== 'failed' ? 'quiet' : position === 0 ? 'primary' : 'secondary'}
           busy={busy === choice}
           disabled={busy !== undefined}

@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import type { Failure } from '../../outbox/items';
 import type { OutboxEntry } from '../../outbox/outboxEntries';
 import { useAccount } from '../../state/account';
+import { cameBack } from './cameBack';
 import { stakesOf } from './conflictStakes';
 import { VersionComparison } from './VersionComparison';
 
@@ -26,7 +27,7 @@ export function FailureDetails({ entry: { item, reason } }: { entry: OutboxEntry
     <>
       <Notice
         tone="danger"
-        title={failure?.cause === 'refused' ? 'The server did not accept it' : undefined}
+        title={failure?.cause === 'refused' && !cameBack(item) ? 'The server did not accept it' : undefined}
         message={reason}
       />
       {stakes && <VersionComparison item={item} stakes={stakes} />}

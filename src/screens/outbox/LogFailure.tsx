@@ -4,9 +4,11 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import type { OutboxChoice } from '../../outbox/choices';
+import { writesLog } from '../../outbox/items';
 import { useAccount } from '../../state/account';
 import { useChangeElsewhere, useLogSummary } from '../../state/logs';
 import { useOutboxEntries, useOutboxItems } from '../../state/outbox';
+import { plural } from '../../utils/plural';
 import { EntryChoices } from './EntryChoices';
 import { FailureDetails } from './FailureDetails';
 
@@ -20,6 +22,9 @@ const CHANGES_ELSEWHERE = {
     message: 'If you submit, you will be asked whether to bring it back.',
   },
 };
+
+const GONE_FROM_HERE =
+  'This phone cannot put that right. Another phone of this account will, if it still has what was lost.';
 
 function FailureCard({ itemId }: { itemId: string }): ReactElement | null {
   const navigation = useNavigation();
@@ -48,13 +53,16 @@ function FailureCard({ itemId }: { itemId: string }): ReactElement | null {
 
 /** For the editor: what stands between this log and the server, and what can be done about it. Usually nothing. */
 export function LogFailure({ logId }: { logId: string }): ReactElement | null {
-  const submits = useOutboxItems().filter((item) => item.logId === logId && item.kind === 'submit');
+  const submits = useOutboxItems().filter((item) => item.logId === logId && writesLog(item));
   const failed = submits.find((item) => item.failure);
-  const refusal = useLogSummary(logId)?.refusal;
+  const { refusal, lostFiles = [] } = useLogSummary(logId) ?? {};
   const change = useChangeElsewhere(logId);
 
   if (failed) return <FailureCard itemId={failed.id} />;
   if (submits.length > 0) return null;
   if (change) return <Notice tone="warning" {...CHANGES_ELSEWHERE[change]} />;
-  return refusal ? <Notice tone="warning" title="Why the last Submit did not go" message={refusal} /> : null;
+  if (refusal) return <Notice tone="warning" title="Why the last Submit did not go" message={refusal} />;
+  if (lostFiles.length === 0) return null;
+  const title = `The server has lost ${plural(lostFiles.length, 'file')} of this log`;
+  return <Notice tone="warning" title={title} message={GONE_FROM_HERE} />;
 }

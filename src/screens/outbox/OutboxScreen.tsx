@@ -9,6 +9,8 @@ import { Page } from '../../components/Page';
 import { isOffline, type RunnerStatus } from '../../outbox/runnerStatus';
 import { useAccount } from '../../state/account';
 import { useOutboxEntries, useRunnerStatus } from '../../state/outbox';
+import { useEarlierLogs } from '../../state/session';
+import { EarlierAccountNotice } from './EarlierAccountNotice';
 import { EmailAlerts } from './emailAlerts/EmailAlerts';
 import { EntryCard } from './EntryCard';
 import { HeadlineCard } from './HeadlineCard';
@@ -41,6 +43,7 @@ export function OutboxScreen(): ReactElement {
   const navigation = useNavigation();
   const entries = useOutboxEntries();
   const status = useRunnerStatus();
+  const earlierLogs = useEarlierLogs();
   const { line, aside } = useAccount().runner.order();
   const anyCanGo = line.length + aside.length > 0;
   // A "queued" toast from the screen before would cover the choices, and may no longer be true.
@@ -70,7 +73,10 @@ export function OutboxScreen(): ReactElement {
         contentContainerStyle={PAGE_CONTENT}
         ListHeaderComponent={
           <>
-            <HeadlineCard {...outboxHeadline(entries.map((entry) => entry.item))} />
+            <EarlierAccountNotice />
+            {(entries.length > 0 || !earlierLogs) && (
+              <HeadlineCard {...outboxHeadline(entries.map((entry) => entry.item))} />
+            )}
             <EmailAlerts />
           </>
         }

@@ -51,7 +51,12 @@ export function VersionComparison({ item, stakes }: { item: OutboxItem; stakes: 
       )}
       <View style={styles.sides}>
         {!isDeletion && (
-          <Side title="Mine, on this phone" submittedAt={item.createdAt} topics={mineAlone} whole={whole} />
+          <Side
+            title="Mine, on this phone"
+            submittedAt={item.kind === 'repair' ? item.log.submittedAt : item.createdAt}
+            topics={mineAlone}
+            whole={whole}
+          />
         )}
         <Side
           title={isDeletion ? 'On the server now' : 'The other, on the server'}

@@ -1,6 +1,7 @@
 import type { askToConfirm } from '../../components/overlay/dialogs';
 import type { OutboxChoice } from '../../outbox/choices';
 import type { OutboxItem } from '../../outbox/items';
+import { cameBack } from './cameBack';
 import { abridged, type Stakes, type Topic } from './conflictStakes';
 
 type Question = Parameters<typeof askToConfirm>[0];
@@ -26,12 +27,16 @@ export function questionBefore(choice: OutboxChoice, item: OutboxItem, stakes?: 
     danger: true,
   });
 
-  if (choice === 'cancel') {
+  if (choice === 'cancel' && !cameBack(item)) {
     return { ...asking('Take it out of the outbox?', cancelWarning(item), 'Do not send'), cancelLabel: 'Leave it' };
   }
   if (choice === 'takeOther') {
     const instead = wasDeleted ? 'The log is deleted here too.' : 'The server’s version takes its place.';
-    const sentence = `All that this phone has not sent of this log is lost, later edits and files included. ${instead}`;
+    const mine =
+      item.kind === 'repair'
+        ? 'This phone’s version, which may be the last copy,'
+        : 'All that this phone has not sent of this log';
+    const sentence = `${mine} is lost, later edits and files included. ${instead}`;
     return asking('Discard your version?', withLosses(sentence, stakes?.mineAlone), 'Discard mine');
   }
   if (choice === 'keepMine' && !wasDeleted) {
@@ -40,7 +45,11 @@ export function questionBefore(choice: OutboxChoice, item: OutboxItem, stakes?: 
   }
   if (choice === 'retry' && item.kind === 'delete') {
     const sentence = 'The server’s version is erased for good, with its files and their links.';
-    return asking('Delete it anyway?', withLosses(sentence, stakes?.otherAlone), 'Delete it');
+    return asking(
+      cameBack(item) ? 'Delete it again?' : 'Delete it anyway?',
+      withLosses(sentence, stakes?.otherAlone),
+      'Delete it',
+    );
   }
   return undefined;
 }

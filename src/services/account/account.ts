@@ -69,7 +69,7 @@ export async function openAccount(device: Device, credentials: Credentials): Pro
     },
     api,
     media,
-    files: new MediaUpkeep(media, store.fileCleanup),
+    files: new MediaUpkeep(media, store.fileCleanup, api, () => void runner.nudge()),
     newId: device.newId,
     runner,
     async fetchMedia(attachment, onProgress) {

@@ -4,8 +4,10 @@ import { messageOf } from '../../utils/messageOf';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { ServerApi } from '../api/serverApi';
 import type { SessionRecord } from '../store/storage/formats';
-import { readSession, writeSession } from '../store/storage/sessionRecords';
+import { setFormerAccount } from '../store/storage/formerAccounts';
+import { readSession, stampFormat, writeSession } from '../store/storage/sessionRecords';
 import { openAccount, type Account, type Device } from './account';
+import { EarlierAccounts } from './earlierAccounts';
 
 export type TokenVault = {
   read(): Promise<string | null>;
@@ -19,9 +21,18 @@ export type Session =
   | { phase: 'blocked'; message: string }
   | { phase: 'signed-out'; email?: string; serverUrl?: string }
   /** Stays so when the session expires: then the runner's status has `needsSignIn`, and local work goes on. */
-  | { phase: 'signed-in'; account: Account; email: string; serverUrl: string };
+  | {
+      phase: 'signed-in';
+      account: Account;
+      email: string;
+      serverUrl: string;
+      /** Set while the phone holds an earlier account with this email: how many logs that has. */
+      earlierLogs?: number;
+    };
 
 export type SignInFields = { email: string; password: string; serverUrl: string };
+
+const SOME_LOGS_STAYED = 'Some of those logs have unsent changes in this account too. Send or discard those first.';
 
 /** Who is signed in. Only one account is ever open, and its runner has stopped before another's starts. */
 export class SessionKeeper {
@@ -46,10 +57,12 @@ export class SessionKeeper {
     return this.inOrder(async () => {
       try {
         this.record = await readSession(this.device.storage);
+        // A full phone must still open, and send.
+        await stampFormat(this.device.storage).catch(this.device.warn);
         if (!this.record?.signedIn) return this.showSignedOut();
         await this.open(this.record, await this.readToken(this.record));
       } catch (error) {
-        this.state.setState({ phase: 'blocked', message: messageOf(error) }, true);
+        this.block(error);
       }
     });
   }
@@ -65,6 +78,10 @@ export class SessionKeeper {
       const renews = account && this.record?.user.id === user.id && this.record.serverUrl === serverUrl;
       if (!renews) await account?.logs.saveAll();
 
+      const former = this.record;
+      if (former && former.user.id !== user.id) {
+        await setFormerAccount(storage, former.user.id, { user: former.user, serverUrl: former.serverUrl });
+      }
       const record: SessionRecord = { user, serverUrl, signedIn: true };
       await this.vault.write(`${user.id} ${token}`);
       await writeSession(storage, record);
@@ -74,6 +91,23 @@ export class SessionKeeper {
       if (renews) return void account.renewToken(token);
       await account?.close();
       await this.open(record, token);
+    });
+  }
+
+  /** Moves what the phone holds of earlier accounts with this email into the present one, which then sends it. */
+  takeOverEarlier(): Promise<void> {
+    return this.inOrder(async () => {
+      const { record } = this;
+      const account = this.account();
+      if (!account || !record) return;
+      const earlier = new EarlierAccounts(this.device, record);
+      await account.logs.saveAll();
+      await earlier.mergeInto(account);
+
+      this.state.setState({ phase: 'starting' }, true);
+      await account.close();
+      await earlier.moveLogs().finally(async () => this.open(record, await this.readToken(record)));
+      if (await earlier.countLogs()) throw new Error(SOME_LOGS_STAYED);
     });
   }
 
@@ -121,10 +155,22 @@ export class SessionKeeper {
     }
   }
 
-  private async open({ user, serverUrl }: SessionRecord, token: string | undefined): Promise<void> {
-    const account = await openAccount(this.device, { user, serverUrl, token });
-    this.state.setState({ phase: 'signed-in', account, email: user.email, serverUrl }, true);
-    account.runner.setConnected(this.connected);
+  private async open(record: SessionRecord, token: string | undefined): Promise<void> {
+    const { user, serverUrl } = record;
+    const earlier = new EarlierAccounts(this.device, record);
+    try {
+      await earlier.finishMoving();
+      const earlierLogs = await earlier.countLogs();
+      const account = await openAccount(this.device, { user, serverUrl, token });
+      this.state.setState({ phase: 'signed-in', account, email: user.email, serverUrl, earlierLogs }, true);
+      account.runner.setConnected(this.connected);
+    } catch (error) {
+      this.block(error);
+    }
+  }
+
+  private block(error: unknown): void {
+    this.state.setState({ phase: 'blocked', message: messageOf(error) }, true);
   }
 
   private showSignedOut(): void {

@@ -5,6 +5,7 @@ import { Notice } from '../../../components/Notice';
 import { useAccount } from '../../../state/account';
 import { useFirstPull, useUnreadableCount } from '../../../state/logs';
 import { plural } from '../../../utils/plural';
+import { EarlierAccountNotice } from '../../outbox/EarlierAccountNotice';
 
 /** Says so when the list may lack logs that the server has. */
 export function PullNotices(): ReactElement {
@@ -13,6 +14,7 @@ export function PullNotices(): ReactElement {
   const unreadable = useUnreadableCount();
   return (
     <>
+      <EarlierAccountNotice dismissible />
       {firstPull === 'loading' && (
         <Notice
           icon="cloud-download-outline"

@@ -16,6 +16,7 @@ import type { StoredAttachment } from '../../../rules/log/dailyLog';
 import { LIMITS } from '../../../rules/values/limits';
 import { useAccount } from '../../../state/account';
 import { useIsInWaitingEmail } from '../../../state/emails';
+import { useLogSummary } from '../../../state/logs';
 import { useLocalUri } from '../../../state/media';
 import { useUploadState } from '../../../state/outbox';
 import { RADIUS, SPACE } from '../../../theme';
@@ -24,6 +25,7 @@ import { formatSeconds } from '../../../utils/formatSeconds';
 import { MediaPlayer } from './MediaPlayer';
 
 const PREVIEW_SIZE = 56;
+const LOST_CHIP: ChipProps = { label: 'Lost by the server', tone: 'danger', icon: 'alert-circle' };
 
 /** `name` tells it from the issue's other attachments: "Photo 2". */
 type Props = { logId: string; attachment: StoredAttachment; name: string };
@@ -34,7 +36,8 @@ export function AttachmentRow({ logId, attachment, name }: Props): ReactElement 
   const [isOpen, setOpen] = useState(false);
   const localUri = useLocalUri(attachment, isOpen);
   const progress = useUploadState(attachment);
-  const upload = uploadChip(attachment, progress);
+  const isLost = useLogSummary(logId)?.lostFiles?.includes(attachment.id);
+  const upload = isLost ? LOST_CHIP : uploadChip(attachment, progress);
   const { kind, durationSec, sizeBytes } = attachment;
   const measures = [durationSec && formatSeconds(durationSec), formatBytes(sizeBytes)].filter(Boolean).join(' · ');
 

@@ -61,8 +61,11 @@ export class FileCleanup {
     await this.forgetUploads(lock, uploads.storedFileNames(), this.allUnsentFiles());
   }
 
-  async removeUnlessUnsent(_lock: WriteLock, fileName: string): Promise<void> {
-    if (!this.allUnsentFiles().has(fileName)) await this.needs.media.remove(fileName);
+  /** Resolves false if unsent work needs the file. */
+  async removeUnlessUnsent(_lock: WriteLock, fileName: string): Promise<boolean> {
+    if (this.allUnsentFiles().has(fileName)) return false;
+    await this.needs.media.remove(fileName);
+    return true;
   }
 
   /** The files that only the server's copies name. */

@@ -3,7 +3,7 @@ import { NoRoomError } from '../../../utils/noRoomError';
 import { parseJson } from '../../../utils/parseJson';
 import { sessionRecord, STORE_FORMAT, type SessionRecord } from './formats';
 
-// The two keys that belong to no account.
+// These keys belong to no account.
 const FORMAT_KEY = 'format';
 const SESSION_KEY = 'session';
 
@@ -16,6 +16,15 @@ export async function readSession(storage: KeyValue): Promise<SessionRecord | un
     );
   }
   return sessionRecord.safeParse(parseJson(stored.get(SESSION_KEY) ?? '')).data;
+}
+
+/**
+ * Format 2 only adds to format 1, and each part of the store fills in what its older records lack. The stamp keeps an
+ * older version of the app away from records that it would misread.
+ */
+export async function stampFormat(storage: KeyValue): Promise<void> {
+  const format = await storage.getItem(FORMAT_KEY);
+  if (format !== null && Number(format) < STORE_FORMAT) await storage.setItem(FORMAT_KEY, String(STORE_FORMAT));
 }
 
 export async function writeSession(storage: KeyValue, session: SessionRecord): Promise<void> {
