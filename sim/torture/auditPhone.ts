@@ -29,9 +29,7 @@ function auditCount({ witness, clock }: World, phone: SimulatedPhone, report: Re
   const counted = [...months].reduce((sum, month) => sum + queue.submissionsIn(month), 0);
   const taps = witness.submissions.filter((tap) => tap.phone === phone && tap.ownerId === profile.user().id);
   // A refusal gives its submission back, and a phone starts from what others had sent before its first pull.
-  const told = taps.filter(
-    (tap) => tap.told && (!witness.wasRefused(tap) || witness.takenAt.has(tap.form.notes)),
-  ).length;
+  const told = taps.filter((tap) => tap.told && !witness.wasRefused(tap)).length;
   const inherited = phone.network.traffic
     .filter(({ request, reply }) => request.path.startsWith('/usage') && reply?.status === 200)
     .reduce((sum, { reply }) => sum + Number(/"submissions":(\d+)/.exec(String(reply?.bytes))?.[1] ?? 0), 0);
