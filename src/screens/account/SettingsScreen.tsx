@@ -14,20 +14,27 @@ import { userChangesSchema } from '../../rules/account/user';
 import { changesBetween } from '../../rules/email/recipientChanges';
 import { readRecipients, type RecipientEntry } from '../../rules/email/recipientEntry';
 import { readWith } from '../../rules/form/formRows';
+import { filerSchema } from '../../rules/log/dailyLog';
 import { UNIT_NAMES, UNITS, type Unit } from '../../rules/log/vocabulary';
 import { tidyName } from '../../rules/values/names';
-import { useAccount, useUser } from '../../state/account';
+import { useAccount, usePreferences, useUser } from '../../state/account';
 import { PasswordSheet } from './PasswordSheet';
 import { SignOutCard } from './SignOutCard';
 import { StorageCard } from './StorageCard';
 
 /** Only what was touched is saved, so that another phone's changes to the rest stand. */
-type Edits = { companyName?: string; defaultUnit?: Unit; recipients?: RecipientEntry & { before: string[] } };
+type Edits = {
+  filedBy?: string;
+  companyName?: string;
+  defaultUnit?: Unit;
+  recipients?: RecipientEntry & { before: string[] };
+};
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const { profile } = useAccount();
   const user = useUser();
+  const { filedBy = '' } = usePreferences();
   const [edits, setEdits] = useState<Edits>();
   const [tried, setTried] = useState(false);
   const [changingPassword, setChangingPassword] = useState(false);
@@ -41,21 +48,36 @@ export function SettingsScreen(): ReactElement {
     ...(edits?.defaultUnit && { defaultUnit: edits.defaultUnit }),
     ...(recipients?.value && { recipientChanges: changesBetween(before, recipients.value) }),
   });
+  const filer = readWith(filerSchema, { filedBy: tidyName(edits?.filedBy ?? filedBy) });
 
-  function save(): void {
+  async function save(): Promise<void> {
     setTried(true);
-    if (!entry || recipients?.error) return showToast('Not saved. Check the field marked in red.', { tone: 'danger' });
-    profile.change(entry).then(() => {
-      setEdits(undefined);
-      setTried(false);
-      showToast('Settings saved');
-    }, showFailure);
+    if (!entry || !filer.entry || recipients?.error) {
+      return showToast('Not saved. Check the field marked in red.', { tone: 'danger' });
+    }
+    await profile.prefer(filer.entry);
+    await profile.change(entry);
+    setEdits(undefined);
+    setTried(false);
+    showToast('Settings saved');
   }
 
   return (
-    <Page title="Settings" onBack={() => navigation.goBack()} footer={edits && <Button label="Save" onPress={save} />}>
+    <Page
+      title="Settings"
+      onBack={() => navigation.goBack()}
+      footer={edits && <Button label="Save" onPress={() => void save().catch(showFailure)} />}
+    >
       <SectionTitle title="Logs and reports" />
       <Card>
+        <TextField
+          label="Your name"
+          hint="Reports say that you filed the logs submitted on this phone."
+          autoCapitalize="words"
+          value={edits?.filedBy ?? filedBy}
+          onChangeText={(name) => edit({ filedBy: name })}
+          error={filer.errors.filedBy}
+        />
         <TextField
           label="Company name"
           hint="Heads every report."
