@@ -1,12 +1,14 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
 
+import type { OutgoingMail } from '../../server/mail/mailer';
 import { mediaPath } from '../../server/services/mediaFiles';
 import { sweep } from '../../server/services/sweep';
 import type { LogForm } from '../../src/rules/form/logForm';
 import type { DailyLog } from '../../src/rules/log/dailyLog';
 import type { Report } from './findings';
-import { grewFrom, type Submission } from './witness';
+import { cameWithSubmit, notesIn } from './messages';
+import { grewFrom, type Email, type Submission } from './witness';
 import type { World } from './world';
 
 // The checks on the server and the mail, once the phones have nothing left to send.
@@ -92,11 +94,21 @@ export async function auditLogs(world: World, report: Report): Promise<void> {
   }
 }
 
-export function auditMail({ witness, mail, accounts }: World, report: Report): void {
+/** An email that followed its log to a later revision is not sent to someone who has that one. */
+function wasOvertaken({ witness }: World, { logId, form }: Email, mail: OutgoingMail[]): boolean {
+  const later = witness.submissions.filter((tap) => tap.logId === logId && !grewFrom(form.notes, tap.form.notes));
+  return mail.some((message) => later.some((tap) => tap.form.notes === notesIn(message)));
+}
+
+/** The emails that were asked for singly. */
+export function auditMail(world: World, report: Report): void {
+  const { witness, accounts } = world;
+  const mail = world.mail.filter((message) => !cameWithSubmit(message));
   for (const email of witness.emails) {
     const messages = mail.filter(({ subject }) => subject.includes(email.subject));
     const sender = accounts.find(({ user }) => user.id === email.ownerId)?.email;
-    if (messages.length === 0 && email.told && !email.withdrawn) report('lost', `email "${email.subject}"`);
+    if (messages.length === 0 && email.told && !email.withdrawn && !wasOvertaken(world, email, mail))
+      report('lost', `email "${email.subject}"`);
     if (messages.length > 1) report('duplicated', `email "${email.subject}"`);
     if (messages.some(({ replyTo }) => replyTo !== sender)) report('leaked', `email "${email.subject}"`);
   }

@@ -51,6 +51,7 @@ async function submit(world: World, phone: SimulatedPhone, logId: string): Promi
   const stopWatching = queue.state.subscribe(
     () => (itemId ??= queue.of(logId).find(({ id }) => !before.includes(id))?.id),
   );
+  const withEmail = phone.account.profile.user().defaultRecipients.length > 0;
   const isRetry = phone.account.logList.summary(logId)?.status !== 'draft';
   const taps = world.random.chance(0.2) ? [logs.submit(logId), logs.submit(logId)] : [logs.submit(logId)];
   const { ended, value } = await world.attempt(phone, Promise.allSettled(taps));
@@ -58,7 +59,8 @@ async function submit(world: World, phone: SimulatedPhone, logId: string): Promi
 
   const told = value?.some((tap) => tap.status === 'fulfilled' && tap.value.outcome === 'queued') ?? false;
   world.trace(`${world.nameOf(phone)}: submit ${logId} "${form.notes}" ${told ? 'queued' : ended}`);
-  if (!isRetry && (told || ended === 'killed')) world.witness.submissions.push({ ...place, form, told, itemId });
+  if (!isRetry && (told || ended === 'killed'))
+    world.witness.submissions.push({ ...place, form, told, itemId, withEmail });
 }
 
 /** Types, changes attachments, perhaps submits, perhaps types on while it goes, and leaves. */

@@ -26,6 +26,7 @@ export async function choose(
   if (choice === 'sendWithout' && failure?.cause === 'file') witness.sentWithout.add(failure.attachmentId);
   if (choice === 'takeOther') for (const id of itemIdsOf(phone, logId)) witness.refused.add(id);
   if (choice === 'takeOther') witness.withdraw({ phone, logId, ownerId: '' }, itemIdsOf(phone, logId));
+  if (choice === 'takeOther' || (choice === 'cancel' && item.kind === 'email')) witness.emailGivenUp.add(logId);
   if (choice === 'cancel') witness.withdraw({ phone, logId: '', ownerId: '' }, [item.id]);
   await world.attempt(phone, phone.account.outbox[choice](item.id));
 }

@@ -4,8 +4,10 @@ import { auditFailures, auditPhone } from './auditPhone';
 import { endFaults, MISHAPS, startFaults } from './faults';
 import type { Finding, Report } from './findings';
 import { deleteLog, editLog, emailLog, writeNewLog } from './logActions';
+import { setDefaultRecipients } from './messages';
 import { choose, chooseSomething, entriesOf, signInAs, switchAccount } from './outboxActions';
 import { auditPeopleEdits, auditPeopleOn, editPeople } from './people';
+import { auditSubmitEmails } from './submitEmails';
 import { World } from './world';
 
 const PAUSES_MS = [0, 2, 30, 300, 2_000, 15_000, 45_000, 200_000];
@@ -148,6 +150,7 @@ async function healAndAudit(world: World, report: Report): Promise<void> {
   await auditLogs(world, report);
   await auditPeopleEdits(world, report);
   auditMail(world, report);
+  await auditSubmitEmails(world, report);
   auditTraffic(world, report);
   await auditServerFiles(world, report);
 }
@@ -161,6 +164,7 @@ export async function runOnce(
   const { random, clock, phones, accounts } = world;
   const findings: Finding[] = [];
   try {
+    await setDefaultRecipients(world);
     for (const phone of phones) {
       await world.ensureRunning(phone);
       await signInAs(world, phone, accounts[0]!);

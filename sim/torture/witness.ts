@@ -8,7 +8,7 @@ export type Place = { phone: SimulatedPhone; ownerId: string; logId: string };
 /** `told` is false when the app died before answering, so that either outcome is right. */
 type Accepted = Place & { told: boolean; itemId?: string; withdrawn?: boolean; form: LogForm };
 
-export type Submission = Accepted;
+export type Submission = Accepted & { withEmail: boolean };
 export type Email = Accepted & { subject: string };
 export type SavedDraft = Place & { notes: string; withdrawn?: boolean };
 
@@ -24,6 +24,8 @@ export class Witness {
   readonly typedOver = new Set<string>();
   /** Logs that a user deleted, or began to. */
   readonly meantDeleted = new Set<string>();
+  /** Logs of which a user cancelled an email, or threw away the version that one waited for. */
+  readonly emailGivenUp = new Set<string>();
   readonly keptMine = new Set<string>();
   readonly sentWithout = new Set<string>();
   /** Attachments that were lost from the phone or refused; notes and subjects that were refused. */

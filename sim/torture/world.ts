@@ -4,6 +4,7 @@ import { realBackend, type Backend } from '../backend';
 import { SimulatedPhone } from '../phone';
 import { Random } from '../random';
 import { VirtualClock } from '../virtualClock';
+import { takeMail } from './messages';
 import type { PeopleEdit } from './people';
 import { Witness } from './witness';
 
@@ -43,8 +44,7 @@ export class World {
         delivery: 'smtp',
         async send(mail) {
           if (world.mailIsDown) throw new Error('The mail server is down');
-          world.mail.push(mail);
-          return { rejected: [] };
+          return takeMail(world, mail);
         },
       },
     });
