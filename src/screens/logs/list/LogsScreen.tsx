@@ -16,6 +16,7 @@ import { useFirstPull, useLogSummaries } from '../../../state/logs';
 import { useOpenIssues } from '../../../state/openIssues';
 import { SPACE } from '../../../theme';
 import { plural } from '../../../utils/plural';
+import { EmailAlerts } from '../../outbox/emailAlerts/EmailAlerts';
 import { TabPage } from '../../TabPage';
 import { useCaptureRecovery } from '../media/useCaptureRecovery';
 import { WaitingVideos } from '../media/WaitingVideos';
@@ -99,6 +100,7 @@ export function LogsScreen(): ReactElement {
         contentContainerStyle={PAGE_CONTENT}
         ListHeaderComponent={
           <View style={styles.head}>
+            <EmailAlerts />
             <PullNotices />
             <WaitingVideos />
             <InstallNotice />
