@@ -12,7 +12,8 @@ import { requireAccess } from '../services/media/sensorAccess';
 import type { ScreenAccount } from './account';
 import { videoIntakeOf, type IntakeEntry } from './videos';
 
-const VIDEO_ROOM_BYTES = 200 * 2 ** 20;
+// Android's picker copies a recording of up to 300 MB, and deletes it even if there was no room for the copy.
+const VIDEO_ROOM_BYTES = (Platform.OS === 'android' ? 600 : 200) * 2 ** 20;
 const PICKER_STUCK =
   'Android has left the camera and the library stuck. Close this app from the list of recent apps, then open it again. Your log is saved.';
 

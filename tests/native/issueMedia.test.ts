@@ -64,6 +64,13 @@ test('under 200 MB free, a video needs a yes first', async () => {
   await see('Video 1');
 });
 
+test('Android, whose picker needs room for two copies of a large recording, warns sooner', async () => {
+  phone.freeBytes = 400 * 2 ** 20;
+  phone.picker = async () => videoAsset();
+  await tap('Video');
+  await see(isIos ? 'Video 1' : /Only 400 MB is free/);
+});
+
 test('unknown free space is no reason to warn', async () => {
   phone.freeBytes = undefined;
   phone.picker = async () => videoAsset();

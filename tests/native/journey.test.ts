@@ -5,7 +5,7 @@ import { sampleForm } from '../../sim/sampleForms';
 import { appModule, attachmentsIn, beginLog, launch, serveThisFile, untilStatus } from './app';
 import { bytesAt, cacheUri, filesUnder, moveDocuments, purgeCache } from './fakes/disk';
 import { photoAsset, videoAsset } from './fakes/imagePicker';
-import { killApp, phone, resetPhone, setAppState, setNetwork } from './fakes/phone';
+import { killApp, letTimePass, phone, resetPhone, setAppState, setNetwork } from './fakes/phone';
 import { until } from './until';
 
 const server = serveThisFile();
@@ -105,6 +105,40 @@ test('the background task sends the outbox with no screen and the phone locked',
   appModule('state/session');
   await phone.definedTasks.get([...phone.scheduledTasks.keys()][0])();
   expect(await serverBytes(logId)).toEqual(bytes);
+});
+
+test('a request that stalls in the background task ends, and the next run sends the log', async () => {
+  const { logId, bytes } = await queueLogWithPhoto();
+  killApp();
+  setAppState('background');
+  goOnline();
+  const route = phone.server;
+  let hasStalled = false;
+  phone.server = (request) => (request.method === 'PUT' ? new Promise(() => (hasStalled = true)) : route(request));
+
+  appModule('state/session');
+  const task = phone.definedTasks.get([...phone.scheduledTasks.keys()][0]);
+  const firstRun = task();
+  await until(() => expect(hasStalled).toBe(true));
+  phone.server = route;
+  letTimePass(60_000);
+  await firstRun;
+
+  await task();
+  expect(await serverBytes(logId)).toEqual(bytes);
+});
+
+test('a phone whose keystore has lost the token keeps its queue, and sends it after a sign-in', async () => {
+  const { logId } = await queueLogWithPhoto();
+  phone.keychain.clear();
+  goOnline();
+
+  const account = await launch();
+  expect([account.runner.status.getState().needsSignIn, account.logList.summary(logId).status]).toEqual([
+    true,
+    'queued',
+  ]);
+  await untilStatus(await server.signIn(), logId, 'submitted');
 });
 
 test('a new phone downloads a photo when it is opened', async () => {

@@ -86,7 +86,7 @@ if (!isIos) {
 }
 
 test.each([
-  [20, /What was recorded until then is attached/, [expect.stringMatching(/^Play Audio 1, 0:20/)]],
+  [20.5, /What was recorded until then is attached/, [expect.stringMatching(/^Play Audio 1, 0:20/)]],
   [0, /could not be kept/, []],
 ])('a kill %d s into a recording keeps what there is, and says so', async (seconds, told, players) => {
   await openIssuesOfNewLog(`Adit ${seconds}`);

@@ -23,10 +23,10 @@ export function WaitingVideos({ logId, issueId }: Props): ReactElement[] {
         <Notice
           key={video.name}
           icon="videocam"
-          title="Making the video smaller"
+          title="Preparing the video"
           message="It is safe on this phone. Keep the app open: its log can be sent once this is done."
         >
-          <ProgressBar label="Making the video smaller" share={video.share} />
+          <ProgressBar label="Preparing the video" share={video.share} />
         </Notice>
       ),
     );

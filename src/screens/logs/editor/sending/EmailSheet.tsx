@@ -23,12 +23,15 @@ import { tidyName } from '../../../../rules/values/names';
 import { useAccount, useUser } from '../../../../state/account';
 import { useEmailedTo, useRememberedRecipients } from '../../../../state/emails';
 import { useLogSummary } from '../../../../state/logs';
+import { useIsShrinking } from '../../../../state/videos';
+import { WaitingVideos } from '../../media/WaitingVideos';
 import { useEditor, useForm } from '../editorContext';
 import { useOneAtATime } from '../useOneAtATime';
 
 export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { logs, profile } = useAccount();
   const { logId, form } = useEditor();
+  const isShrinking = useIsShrinking(logId);
   const { status = 'draft', revision = 1 } = useLogSummary(logId) ?? {};
   const unfinishedRows = useForm((whole) => draftLogOf(whole, { id: logId, revision }).unfinishedRows);
   const isBlank = useForm((whole) => isBlankLog(draftLogOf(whole, { id: logId, revision })));
@@ -69,10 +72,11 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
       footer={
         <>
           {error && <Notice tone="danger" title="Not queued" message={error} />}
-          <Button icon="mail" label="Send email" disabled={isBlank} busy={busy} onPress={run} />
+          <Button icon="mail" label="Send email" disabled={isBlank || isShrinking} busy={busy} onPress={run} />
         </>
       }
     >
+      <WaitingVideos logId={logId} />
       {isBlank && <Notice tone="warning" message={BLANK_LOG_MESSAGE} />}
       {countsAsDraft(status) && !isBlank && (
         <Notice message="This version has not been submitted, so it goes marked DRAFT. Emailing does not submit it." />
