@@ -67,7 +67,7 @@ test('while the browser may clear its storage, the app asks to be installed, and
   const { page, context } = await newPhone({ evictable: true });
   await words(page, 'This browser may clear logs').waitFor();
   expect(await accessibilityFaults(page, 'Install notice')).toEqual([]);
-  await button(page, 'Install the app').click();
+  await button(page, /Tap to install/).click();
   await textOf(dialog(page, 'Install the app')).toContain('Add to Home Screen');
   await button(page, 'OK').click();
 
@@ -88,7 +88,7 @@ test('while the browser may clear its storage, the app asks to be installed, and
     };
     dispatchEvent(Object.assign(new Event('beforeinstallprompt'), { prompt }));
   });
-  await button(page, 'Install the app').click();
+  await button(page, /Tap to install/).click();
   await words(page, 'This browser may clear logs').waitFor({ state: 'detached' });
 });
 
