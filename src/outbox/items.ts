@@ -1,4 +1,4 @@
-import type { WriteTerms } from '../rules/api/wire';
+import type { EmailReply, WriteTerms } from '../rules/api/wire';
 import type { EmailOptions } from '../rules/email/email';
 import type { LogForm } from '../rules/form/logForm';
 import type { Filer, StoredLog } from '../rules/log/dailyLog';
@@ -14,7 +14,14 @@ export type Failure =
   | { cause: 'deleted'; message: string; revision: number };
 
 /** Why the last try did not get through. Every one of these is tried again without end. */
-export const DELAYS = ['no_answer', 'foreign_answer', 'server_error', 'rate_limited', 'storage'] as const;
+export const DELAYS = [
+  'no_answer',
+  'foreign_answer',
+  'server_error',
+  'rate_limited',
+  'storage',
+  'short_signal',
+] as const;
 export type Delay = (typeof DELAYS)[number];
 
 /** Names the log on screen, also once it has been deleted. */
@@ -40,6 +47,8 @@ export type ItemProgress = {
   nextAttemptAt?: string;
   retryAfter?: { until: string; waitMs: number };
   heldBy?: HeldBy;
+  /** An email has gone ahead of this submission, by mail or into the server's folder. */
+  emailedAhead?: EmailReply['delivery'];
   failure?: Failure;
   /** The final request has left at least once, so the server may hold it. */
   dispatched?: boolean;
@@ -48,6 +57,8 @@ export type ItemProgress = {
   terms?: WriteTerms;
   /** Set at an email's first request. From then on it no longer follows its log. */
   named?: NamedRevision;
+  /** The Submit whose revision that request carried, as an advance copy. */
+  aheadOf?: string;
 };
 
 type ItemBase = ItemProgress & {

@@ -33,6 +33,8 @@ export type OutboxStorage = {
   onItemsChanged(listener: () => void): () => void;
   /** Whether the revision that this email is about has yet to reach the server. */
   awaitsItsLog(item: EmailItem): boolean;
+  /** Whether this email carries an advance copy of a revision that a file keeps from the server. */
+  goesAhead(item: EmailItem): boolean;
   filesOf(item: OutboxItem): ItemFile[];
   /** Whether the file is on the phone, at its full size. */
   hasFile(attachment: Attachment): Promise<boolean>;

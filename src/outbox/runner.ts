@@ -7,9 +7,9 @@ import type { CallOptions, ItemFile, OutboxApi, OutboxStorage, RefreshStep } fro
 import { isOffline, type RunnerStatus } from './runnerStatus';
 import { SendError } from './sendError';
 import { candidatesOf, hasSteppedAside, isQuickEmail, sendingOrder, type SendingOrder } from './sendingOrder';
-import { SignalWindows } from './signalWindows';
-import { Postponed, underlying } from './uploadErrors';
-import { heldByAfter, judge, steppedAside } from './verdict';
+import { SlowClips } from './slowClips';
+import { underlying } from './uploadErrors';
+import { judge } from './verdict';
 import { backoffMs, Waits } from './waits';
 
 const IDLE_CHECK_MS = 5 * 60_000;
@@ -29,7 +29,7 @@ export class OutboxRunner {
   readonly status: StoreApi<RunnerStatus>;
   private readonly sender: ItemSender;
   private readonly waits: Waits;
-  private readonly windows: SignalWindows;
+  private readonly slowClips: SlowClips;
   private readonly stopWatching: () => void;
   private sendableIds: ReadonlySet<string>;
   private pass?: Promise<void>;
@@ -45,7 +45,7 @@ export class OutboxRunner {
     const { api, storage, clock, needsSignIn = false } = inputs;
     this.status = createStore<RunnerStatus>(() => ({ connected: true, reachable: true, needsSignIn, uploads: {} }));
     this.sender = new ItemSender(api, storage, clock, this.status, (...slow) => this.weighSlowClip(...slow));
-    this.windows = new SignalWindows(clock, this.status);
+    this.slowClips = new SlowClips(clock, storage, this.status);
     this.waits = new Waits(clock, storage.items());
     this.sendableIds = new Set(this.sendable().map(({ id }) => id));
     this.stopWatching = storage.onItemsChanged(() => this.itemsChanged());
@@ -59,7 +59,7 @@ export class OutboxRunner {
 
   /** Like `wake`, and a file that looks hopeless gets a full try. */
   sendNow(): Promise<void> {
-    return this.windows.insistDuring(this.wake());
+    return this.slowClips.insistDuring(this.wake());
   }
 
   /** Like `wake`, for when there is news to send but no reason to think that the link has changed. */
@@ -92,8 +92,7 @@ export class OutboxRunner {
   }
 
   order(): SendingOrder {
-    const { storage } = this.inputs;
-    return sendingOrder(storage.items(), (item) => storage.awaitsItsLog(item));
+    return sendingOrder(this.inputs.storage);
   }
 
   remainingWaitMs(itemId: string): number {
@@ -180,55 +179,34 @@ export class OutboxRunner {
       this.sender.uploader.rest();
       // A try that delivered a file wipes the slate.
       const tried = filesUp() > filesUpBefore ? { ...item, attempts: 0, setbacks: 0 } : item;
-      if (error instanceof Postponed) this.waits.set(item.id, error.waitMs);
-      else if (this.sendableIds.has(item.id)) await this.recordSetback(tried, error);
+      if (this.sendableIds.has(item.id)) await this.recordSetback(tried, error);
     }
     this.status.setState({ sendingItemId: undefined });
   }
 
   private async recordSetback(item: OutboxItem, error: unknown): Promise<void> {
     const { api, storage } = this.inputs;
-    this.learnFrom(underlying(error));
-
     const verdict = judge(item, error);
-    const heldBy = heldByAfter(item, error);
-    if (verdict.outcome === 'pause') return;
-    if (verdict.outcome === 'fail') {
-      const { failure, terms = item.terms } = verdict;
-      return storage.recordProgress(item.id, { failure, terms, heldBy, delay: undefined, nextAttemptAt: undefined });
-    }
+    if (verdict.outcome === 'postpone') this.waits.set(item.id, verdict.waitMs);
+    else this.learnFrom(underlying(error));
+    if (verdict.outcome !== 'back_off') return storage.recordProgress(item.id, verdict.progress);
 
-    const { delay, setbacks, retryAfterMs, unexplained, followsItsLog } = verdict;
-    const schedule = this.waits.begin(item.id, item.attempts, retryAfterMs);
-    await storage.recordProgress(item.id, {
-      ...schedule,
-      setbacks,
-      delay,
-      heldBy,
-      ...(followsItsLog && { named: undefined }),
-    });
+    const schedule = this.waits.begin(item.id, item.attempts, verdict.retryAfterMs);
+    await storage.recordProgress(item.id, { ...verdict.progress, ...schedule });
+    if (!verdict.unexplained || !this.status.getState().connected || this.woken || this.stopped) return;
+
+    // If our server answers another call, the trouble is this item's own.
     this.status.setState({ sendingItemId: undefined });
-
-    const mayAsk = unexplained && this.status.getState().connected && !this.woken && !this.stopped;
-    if (mayAsk && (await this.tryWithoutItem((options) => api.ping(options)))) {
+    if (await this.tryWithoutItem((options) => api.ping(options)))
       await storage.recordProgress(item.id, { setbacks: item.setbacks + 1 });
-    }
   }
 
   /** A slow clip gives way to any email that is due, and stops if this connection is unlikely to last it out. */
-  private weighSlowClip(item: OutboxItem, { attachment }: ItemFile, needsMs: number): void {
-    const { storage } = this.inputs;
-    const { heldBy: noted, setbacks } = storage.items().find(({ id }) => id === item.id) ?? item;
-    const heldBy = { attachmentId: attachment.id, needsMs, breaksMs: noted?.breaksMs ?? [] };
-    // Stored now, because an app that is killed mid-video records nothing afterwards.
-    if (Math.abs(needsMs - (noted?.needsMs ?? 0)) > needsMs / 4 || setbacks < steppedAside(item)) {
-      void storage.recordProgress(item.id, { heldBy, setbacks: steppedAside(item) });
-    }
-
+  private weighSlowClip(item: OutboxItem, clip: ItemFile, needsMs: number): void {
+    const hopelessMs = this.slowClips.hopelessForMs(this.slowClips.note(item, clip, needsMs));
     const { line, aside } = this.order();
-    const isDue = ({ id }: OutboxItem): boolean => id !== item.id && this.waits.remainingMs(id) === 0;
-    const hopelessMs = this.windows.hopelessForMs(heldBy);
-    if (hopelessMs > 0 || [...line, ...aside].filter(isQuickEmail).some(isDue))
+    const emails = [...line, ...aside].filter((other) => isQuickEmail(other) && other.id !== item.id);
+    if (hopelessMs > 0 || emails.some(({ id }) => this.waits.remainingMs(id) === 0))
       this.sender.uploader.postpone(hopelessMs);
   }
 

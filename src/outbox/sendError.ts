@@ -1,7 +1,7 @@
 import type { ErrorDetails } from '../rules/api/wire';
 import type { Delay } from './items';
 
-export type SendErrorKind = Exclude<Delay, 'storage'> | 'unauthorized' | 'refused';
+export type SendErrorKind = Exclude<Delay, 'storage' | 'short_signal'> | 'unauthorized' | 'refused';
 
 type Particulars = {
   /** Present when our own server answered. */

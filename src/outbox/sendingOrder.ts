@@ -1,6 +1,7 @@
-import type { EmailItem, OutboxItem } from './items';
+import type { OutboxItem } from './items';
+import type { OutboxStorage } from './ports';
 
-export const SETBACKS_TO_STEP_ASIDE = 3;
+const SETBACKS_TO_STEP_ASIDE = 3;
 
 export type SendingOrder = {
   /** Sent in this order. While one waits, those behind it wait too, unless it is an email. */
@@ -15,13 +16,23 @@ export function hasSteppedAside(item: OutboxItem): boolean {
   return item.setbacks >= SETBACKS_TO_STEP_ASIDE;
 }
 
+/** The setbacks of an item that steps aside at once. */
+export function steppedAside(item: OutboxItem): number {
+  return Math.max(item.setbacks + 1, SETBACKS_TO_STEP_ASIDE);
+}
+
+/** A proxy or firewall keeps turning its request away, while our server answers others. */
+export function isBlocked(item: OutboxItem): boolean {
+  return hasSteppedAside(item) && item.delay === 'foreign_answer';
+}
+
 /** An email that would be gone in a moment, since no slow file of its own holds it. */
 export function isQuickEmail(item: OutboxItem): boolean {
   return item.kind === 'email' && !item.heldBy;
 }
 
 /** Sorts the items that have not failed by when they may go. */
-export function sendingOrder(items: readonly OutboxItem[], awaitsItsLog: (item: EmailItem) => boolean): SendingOrder {
+export function sendingOrder(storage: Pick<OutboxStorage, 'items' | 'awaitsItsLog' | 'goesAhead'>): SendingOrder {
   const order: SendingOrder = { line: [], aside: [], held: [] };
   const logsHeldUp = new Set<string>();
   const logsInLine = new Set<string>();
@@ -33,10 +44,11 @@ export function sendingOrder(items: readonly OutboxItem[], awaitsItsLog: (item: 
     if (item.draft) return false;
     // A correction must not reach the office before the email that it corrects.
     if (logsWithLateEmail.has(logId)) return true;
-    return !item.named && (logsHeldUp.has(logId) || (awaitsItsLog(item) && !logsInLine.has(logId)));
+    if (item.named || storage.goesAhead(item)) return false;
+    return logsHeldUp.has(logId) || (storage.awaitsItsLog(item) && !logsInLine.has(logId));
   }
 
-  for (const item of items) {
+  for (const item of storage.items()) {
     const place = item.failure ? undefined : isHeld(item) ? 'held' : hasSteppedAside(item) ? 'aside' : 'line';
     if (place) order[place].push(item);
 
@@ -44,6 +56,8 @@ export function sendingOrder(items: readonly OutboxItem[], awaitsItsLog: (item: 
     else if (place && item.named && item.attempts > 0) logsWithLateEmail.add(item.logId);
   }
 
+  const isAdvance = (item: OutboxItem): boolean => item.kind === 'email' && storage.goesAhead(item);
+  order.line.sort((a, b) => Number(isAdvance(b)) - Number(isAdvance(a)));
   // The least troubled first, so that one video that never fits cannot take every window.
   order.aside.sort(
     (a, b) => Number(isQuickEmail(b)) - Number(isQuickEmail(a)) || a.setbacks - b.setbacks || a.order - b.order,

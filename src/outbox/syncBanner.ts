@@ -1,30 +1,25 @@
-import { plural } from '../utils/plural';
-import type { OutboxItem } from './items';
 import { isOffline, type RunnerStatus } from './runnerStatus';
+import type { UnsentWork } from './unsentWork';
 
-export type SyncBanner = { kind: 'offline' | 'sign-in' | 'sending' | 'waiting' | 'failed'; text: string };
+export type SyncBanner = {
+  kind: 'offline' | 'sign-in' | 'sending' | 'waiting' | 'failed';
+  text: string;
+  /** Something has failed. */
+  alarming: boolean;
+};
 
-/** To the user, a log and the email that goes with it are one thing sent. */
-function countSubmissions(items: readonly OutboxItem[]): number {
-  const submits = items.filter((item) => item.kind === 'submit');
-  const submittedIds = new Set(submits.map((item) => item.logId));
-  return submits.length + items.filter((item) => !submittedIds.has(item.logId)).length;
-}
+export function syncBanner({ waiting, failed, changes }: UnsentWork, status: RunnerStatus): SyncBanner | undefined {
+  const alarming = failed.count > 0;
+  const andFailed = alarming ? `, ${failed.words} failed` : '';
+  const banner = (kind: SyncBanner['kind'], text: string): SyncBanner => ({ kind, text, alarming });
 
-export function syncBanner(items: readonly OutboxItem[], status: RunnerStatus): SyncBanner | undefined {
-  const failed = countSubmissions(items.filter((item) => item.failure));
-  const waiting = countSubmissions(items.filter((item) => !item.failure));
-  const submissions = plural(waiting, 'submission');
-
-  if (isOffline(status) && (waiting > 0 || failed === 0))
-    return { kind: 'offline', text: `Offline — ${submissions} waiting` };
-  if (status.needsSignIn) {
-    return {
-      kind: 'sign-in',
-      text: waiting > 0 ? `Sign in to send — ${submissions} waiting` : 'Sign in again to keep sending',
-    };
+  if (waiting.count > 0) {
+    if (isOffline(status)) return banner('offline', `Offline — ${waiting.words} waiting${andFailed}`);
+    if (status.needsSignIn) return banner('sign-in', `Sign in to send — ${waiting.words} waiting${andFailed}`);
+    if (status.sendingItemId) return banner('sending', `Sending — ${waiting.words} to go${andFailed}`);
+    return banner('waiting', `${waiting.words} waiting${andFailed} — tap to ${alarming ? 'fix' : 'see why'}`);
   }
-  if (status.sendingItemId && waiting > 0) return { kind: 'sending', text: `Sending — ${submissions} to go` };
-  if (failed > 0) return { kind: 'failed', text: `${plural(failed, 'submission')} failed — tap to fix` };
-  return waiting > 0 ? { kind: 'waiting', text: `${submissions} waiting — tap to see why` } : undefined;
+  if (status.needsSignIn && !isOffline(status)) return banner('sign-in', `Sign in again to keep sending${andFailed}`);
+  if (alarming) return banner('failed', `${failed.words} failed — tap to fix`);
+  return isOffline(status) ? banner('offline', `Offline — ${changes ?? 'nothing'} waiting`) : undefined;
 }

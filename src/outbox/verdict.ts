@@ -1,39 +1,31 @@
-import type { WriteTerms } from '../rules/api/wire';
-import { termsOver, writesLog, type Delay, type Failure, type HeldBy, type OutboxItem } from './items';
+import { termsOver, type Failure, type HeldBy, type ItemProgress, type OutboxItem } from './items';
 import { SendError } from './sendError';
-import { hasSteppedAside, SETBACKS_TO_STEP_ASIDE } from './sendingOrder';
-import { withBreak } from './signalWindows';
+import { hasSteppedAside, steppedAside } from './sendingOrder';
 import { isClip, isLarge } from './uploader';
-import { underlying, UploadError } from './uploadErrors';
+import { Postponed, underlying, UploadError } from './uploadErrors';
 
-/** What becomes of an item after a try that did not deliver it. */
-export type Verdict =
-  | { outcome: 'pause' }
-  | { outcome: 'fail'; failure: Failure; terms?: WriteTerms }
+/** What becomes of an item after a try that did not deliver it. `progress` is what to store of that. */
+export type Verdict = { progress: Partial<ItemProgress> } & (
+  | { outcome: 'pause' | 'fail' }
+  | { outcome: 'postpone'; waitMs: number }
   /** `unexplained`: the fault may be the link's or this item's, and only another call can tell which. */
-  | {
-      outcome: 'wait';
-      delay: Delay;
-      setbacks: number;
-      retryAfterMs?: number;
-      unexplained?: boolean;
-      followsItsLog?: boolean;
-    };
+  | { outcome: 'back_off'; retryAfterMs?: number; unexplained?: boolean }
+);
 
+const BREAKS_REMEMBERED = 3;
 const CHANGED_BEFORE_DELETE =
   'Another phone has changed this log, so it is still on the server. Retry deletes it anyway. Cancel brings it back.';
 
-export function steppedAside(item: OutboxItem): number {
-  return Math.max(item.setbacks + 1, SETBACKS_TO_STEP_ASIDE);
+function failing(failure: Failure, more: Partial<ItemProgress> = {}): Verdict {
+  return { outcome: 'fail', progress: { ...more, failure, delay: undefined, nextAttemptAt: undefined } };
 }
 
-function fileFailure({ file }: UploadError, reason: string): Verdict {
-  const message = `${file.name} ${reason}`;
-  return { outcome: 'fail', failure: { cause: 'file', attachmentId: file.attachment.id, message } };
+function fileFailure({ file }: UploadError, reason: string): Failure {
+  return { cause: 'file', attachmentId: file.attachment.id, message: `${file.name} ${reason}` };
 }
 
 function refusalOf(item: OutboxItem, { message, details }: SendError): Failure {
-  if (writesLog(item) && details) {
+  if (item.kind !== 'delete' && details) {
     const { code, current, revision = 0 } = details;
     if (code === 'deleted') return { cause: code, message, revision };
     if (current && (code === 'revision_conflict' || code === 'duplicate_log')) return { cause: code, message, current };
@@ -51,38 +43,48 @@ function setbacksAfter(item: OutboxItem, error: SendError, upload?: UploadError)
   return hasSteppedAside(item) ? item.setbacks : 0;
 }
 
-/** The file that holds the item back after this try: a clip that broke off, or any file that was refused. */
-export function heldByAfter({ heldBy }: OutboxItem, thrown: unknown): HeldBy | undefined {
-  if (!(thrown instanceof UploadError && thrown.cause instanceof SendError)) return heldBy;
-  const { file, pace, cause } = thrown;
-  const held = { attachmentId: file.attachment.id, breaksMs: heldBy?.breaksMs ?? [] };
-  if (cause.kind === 'refused') return held;
-  if (!isClip(file) || pace.sentShare === 0 || cause.kind === 'unauthorized') return heldBy;
-  const breaksMs = cause.kind === 'no_answer' ? withBreak(held.breaksMs, pace.movedMs) : held.breaksMs;
-  return { ...held, breaksMs, needsMs: Math.round(pace.movedMs / pace.sentShare) };
+/** A file that was refused holds its item back, and so does a clip that stopped part of the way. */
+function holdOf({ heldBy }: OutboxItem, { kind }: SendError, upload?: UploadError): { heldBy?: HeldBy } {
+  if (!upload) return {};
+  const { sentShare, movedMs } = upload.pace;
+  const held = { attachmentId: upload.file.attachment.id, breaksMs: heldBy?.breaksMs ?? [] };
+  if (kind === 'refused') return { heldBy: held };
+  if (!isClip(upload.file) || sentShare === 0) return {};
+  if (kind === 'no_answer') held.breaksMs = [...held.breaksMs, Math.round(movedMs)].slice(-BREAKS_REMEMBERED);
+  return { heldBy: { ...held, needsMs: Math.round(movedMs / sentShare) } };
 }
 
 export function judge(item: OutboxItem, thrown: unknown): Verdict {
   const upload = thrown instanceof UploadError ? thrown : undefined;
   const error = underlying(thrown);
 
-  if (upload && error === undefined) return fileFailure(upload, 'is no longer on this phone.');
-  if (!(error instanceof SendError)) return { outcome: 'wait', delay: 'storage', setbacks: steppedAside(item) };
-  if (error.kind === 'unauthorized') return { outcome: 'pause' };
+  if (error instanceof Postponed) {
+    const delay = error.waitMs > 0 ? 'short_signal' : undefined;
+    return { outcome: 'postpone', waitMs: error.waitMs, progress: { attempts: item.attempts, delay } };
+  }
+  if (upload && error === undefined) return failing(fileFailure(upload, 'is no longer on this phone.'));
+  if (!(error instanceof SendError))
+    return { outcome: 'back_off', progress: { delay: 'storage', setbacks: steppedAside(item) } };
+  if (error.kind === 'unauthorized') return { outcome: 'pause', progress: {} };
   if (item.kind === 'delete' && error.details?.current) {
-    const failure = { cause: 'refused', message: CHANGED_BEFORE_DELETE, current: error.details.current } as const;
-    return { outcome: 'fail', failure, terms: termsOver(failure.current, item.terms) };
+    const { current } = error.details;
+    return failing(
+      { cause: 'refused', message: CHANGED_BEFORE_DELETE, current },
+      { terms: termsOver(current, item.terms) },
+    );
   }
   // The server has lost something. The pull that follows finds out what, and the email then waits for its repair.
-  if (error.details?.code === 'revision_missing') {
-    return { outcome: 'wait', delay: 'server_error', setbacks: steppedAside(item), followsItsLog: true };
-  }
-  if (error.kind === 'refused') {
-    return upload
-      ? fileFailure(upload, `was refused: ${error.message}`)
-      : { outcome: 'fail', failure: refusalOf(item, error) };
-  }
+  if (error.details?.code === 'revision_missing')
+    return { outcome: 'back_off', progress: { delay: 'server_error', setbacks: steppedAside(item), named: undefined } };
+
+  const hold = holdOf(item, error, upload);
+  if (error.kind === 'refused')
+    return failing(upload ? fileFailure(upload, `was refused: ${error.message}`) : refusalOf(item, error), hold);
   const setbacks = setbacksAfter(item, error, upload);
-  const unexplained = !error.details && error.kind !== 'rate_limited' && setbacks <= item.setbacks;
-  return { outcome: 'wait', delay: error.kind, setbacks, retryAfterMs: error.retryAfterMs, unexplained };
+  return {
+    outcome: 'back_off',
+    retryAfterMs: error.retryAfterMs,
+    unexplained: !error.details && error.kind !== 'rate_limited' && setbacks <= item.setbacks,
+    progress: { ...hold, delay: error.kind, setbacks },
+  };
 }

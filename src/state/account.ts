@@ -13,7 +13,7 @@ export type ScreenAccount = Pick<
   Account,
   'logs' | 'logList' | 'openLogs' | 'outbox' | 'receipts' | 'roster' | 'schedule' | 'profile' | 'files' | 'newId'
 > & {
-  runner: Pick<Account['runner'], 'status' | 'wake' | 'order'>;
+  runner: Pick<Account['runner'], 'status' | 'wake' | 'sendNow' | 'order'>;
 };
 
 export type MonthlyUsage = { used: number; limit: number; subscribed: boolean };

@@ -184,7 +184,7 @@ test.each(['loses signal', 'is killed'])('other logs pass a video that never fit
 
   phone.setOnline(true);
   await clock.advance(5 * MINUTE);
-  expect(await receivedIds()).toEqual([...others, withVideo, withVideo]);
+  expect(await receivedIds()).toEqual([...others, withVideo]);
 });
 
 test('a video on its second try gives way to a new Submit', async () => {

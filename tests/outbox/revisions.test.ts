@@ -66,10 +66,13 @@ test('editing a Failed log keeps its revision, and its email waits for the new S
 
 test('a later revision replaces a refused one that it waits behind', async () => {
   const { phone, clock, received } = await startRig();
-  phone.setOnline(false);
+  phone.strike(isWrite, { kind: 'lose_request' });
   const logId = await phone.file();
+  await clock.advance(SECOND);
+  phone.setOnline(false);
   await phone.edit(logId, { notes: 'Second' });
   await phone.submit(logId);
+  expect(phone.entries()).toHaveLength(2);
   phone.strike(isWrite, REFUSAL);
   phone.setOnline(true);
   await clock.advance(SECOND);

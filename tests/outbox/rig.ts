@@ -8,6 +8,7 @@ import { sampleForm } from '../../sim/sampleForms';
 import { VirtualClock } from '../../sim/virtualClock';
 import { outboxEntries } from '../../src/outbox/outboxEntries';
 import { syncBanner } from '../../src/outbox/syncBanner';
+import { unsentWork } from '../../src/outbox/unsentWork';
 import type { LogForm } from '../../src/rules/form/logForm';
 import { startTestServer } from '../support/testServer';
 
@@ -84,7 +85,8 @@ export async function startRig() {
       status: (logId: string) => phone.account.logList.summary(logId)?.status,
       form: async (logId: string) => (await run(phone.account.logs.read(logId)))!,
       entries: () => outboxEntries(phone.account.runnerStorage, phone.account.runner, clock.now()),
-      banner: () => syncBanner(phone.account.queue.items(), phone.account.runner.status.getState())?.text,
+      banner: () =>
+        syncBanner(unsentWork(phone.account.queue.items(), {}), phone.account.runner.status.getState())?.text,
       counted: () => phone.account.queue.submissionsIn('2027-01'),
       files: () => phone.filesOf(account.user.id),
       sent: (matches: (request: ServerRequest) => boolean) =>

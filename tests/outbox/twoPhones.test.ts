@@ -67,7 +67,7 @@ test('a higher revision number alone overwrites nothing', async () => {
   const { other, logId, clock, received } = await editedOnBoth();
   await other.edit(logId, { notes: 'Revision 3' });
   await other.submit(logId);
-  await other.run(other.account.outbox.cancel(other.entries()[0]!.item.id));
+  expect([other.entries().length, other.summary(logId)?.revision]).toEqual([1, 3]);
   other.setOnline(true);
   await clock.advance(MINUTE);
   expect([other.status(logId), (await received()).at(-1).notes]).toEqual(['failed', 'First phone']);

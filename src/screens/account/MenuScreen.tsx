@@ -9,7 +9,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Tappable } from '../../components/Tappable';
 import { useNow } from '../../components/useNow';
 import { useUsage, useUser } from '../../state/account';
-import { useOutboxItems } from '../../state/outbox';
+import { useUnsentWork } from '../../state/outbox';
 import { SPACE, themed } from '../../theme';
 import { outboxHeadline } from '../outbox/outboxWords';
 import { TabPage } from '../TabPage';
@@ -47,7 +47,7 @@ function MenuGroup({ title, entries }: { title: string; entries: MenuEntry[] }):
 export function MenuScreen(): ReactElement {
   const user = useUser();
   const plan = planInWords(user, useUsage(useNow(60_000)));
-  const headline = outboxHeadline(useOutboxItems());
+  const headline = outboxHeadline(useUnsentWork());
   return (
     <TabPage title="More" subtitle={user.email}>
       <MenuGroup

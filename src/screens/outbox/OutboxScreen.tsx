@@ -4,11 +4,12 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { PAGE_CONTENT } from '../../components/column';
-import { hideToast, showToast } from '../../components/overlay/toasts';
+import { Notice } from '../../components/Notice';
+import { hideToast } from '../../components/overlay/toasts';
 import { Page } from '../../components/Page';
 import { isOffline, type RunnerStatus } from '../../outbox/runnerStatus';
 import { useAccount } from '../../state/account';
-import { useOutboxEntries, useRunnerStatus } from '../../state/outbox';
+import { useOutboxEntries, useRunnerStatus, useUnsentWork } from '../../state/outbox';
 import { useEarlierLogs } from '../../state/session';
 import { EarlierAccountNotice } from './EarlierAccountNotice';
 import { EmailAlerts } from './emailAlerts/EmailAlerts';
@@ -23,20 +24,26 @@ function connectionInWords({ connected, reachable, needsSignIn }: RunnerStatus):
   return needsSignIn ? 'Sign-in needed' : 'Connected';
 }
 
-function SendNowButton(): ReactElement {
+function SendNowButton({ offline }: { offline: boolean }): ReactElement {
   const { runner } = useAccount();
   const [tries, setTries] = useState(0);
+  const [foundNoConnection, setFoundNoConnection] = useState(false);
+  if (foundNoConnection && !offline) setFoundNoConnection(false);
 
   // It stays tappable while busy: a second tap abandons a request that has gone silent.
   async function sendNow(): Promise<void> {
-    hideToast();
     setTries((count) => count + 1);
-    await runner.wake();
+    await runner.sendNow();
     setTries((count) => count - 1);
-    if (isOffline(runner.status.getState())) showToast('Still no connection. It will keep trying.', { tone: 'info' });
+    setFoundNoConnection(isOffline(runner.status.getState()));
   }
 
-  return <Button label={tries > 0 ? 'Trying…' : 'Send now'} icon="paper-plane" onPress={() => void sendNow()} />;
+  return (
+    <>
+      {foundNoConnection && tries === 0 && <Notice message="Still no connection. It will keep trying." />}
+      <Button label={tries > 0 ? 'Trying…' : 'Send now'} icon="paper-plane" onPress={() => void sendNow()} />
+    </>
+  );
 }
 
 export function OutboxScreen(): ReactElement {
@@ -45,7 +52,8 @@ export function OutboxScreen(): ReactElement {
   const status = useRunnerStatus();
   const earlierLogs = useEarlierLogs();
   const { line, aside } = useAccount().runner.order();
-  const anyCanGo = line.length + aside.length > 0;
+  const work = useUnsentWork();
+  const anyCanGo = line.length + aside.length > 0 || work.changes !== undefined;
   // A "queued" toast from the screen before would cover the choices, and may no longer be true.
   useEffect(hideToast, []);
 
@@ -59,7 +67,7 @@ export function OutboxScreen(): ReactElement {
         status.needsSignIn ? (
           <Button label="Sign in to send" icon="key" onPress={() => navigation.navigate('SignIn')} />
         ) : (
-          anyCanGo && <SendNowButton />
+          anyCanGo && <SendNowButton offline={isOffline(status)} />
         )
       }
     >
@@ -74,9 +82,7 @@ export function OutboxScreen(): ReactElement {
         ListHeaderComponent={
           <>
             <EarlierAccountNotice />
-            {(entries.length > 0 || !earlierLogs) && (
-              <HeadlineCard {...outboxHeadline(entries.map((entry) => entry.item))} />
-            )}
+            {(entries.length > 0 || !earlierLogs) && <HeadlineCard {...outboxHeadline(work)} />}
             <EmailAlerts />
           </>
         }

@@ -22,13 +22,13 @@ export function SyncStrip(): ReactElement | null {
   const banner = useSyncBanner();
   if (!banner) return null;
 
-  const { kind, text } = banner;
+  const { kind, text, alarming } = banner;
   return (
     <Tappable
       aria-label={text}
       aria-live="polite"
       onPress={() => navigation.navigate(kind === 'sign-in' ? 'SignIn' : 'Outbox')}
-      style={[styles.strip, kind === 'failed' && styles.alarm]}
+      style={[styles.strip, alarming && styles.alarm]}
     >
       <Icon name={ICONS[kind]} size={18} color={CONSTANT_INKS.stripText} />
       <Text variant="strong" maxFontSizeMultiplier={1.4} style={styles.text}>
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
   },
   alarm: { backgroundColor: CONSTANT_INKS.stripAlarm },
-  text: { color: CONSTANT_INKS.stripText, fontSize: 14 },
+  text: { color: CONSTANT_INKS.stripText, flexShrink: 1, fontSize: 14 },
 });

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 
 import type { IconName } from '../../components/Icon';
-import type { OutboxItem } from '../../outbox/items';
+import type { Tally, UnsentWork } from '../../outbox/unsentWork';
 import { without } from '../../rules/email/recipientChanges';
 import type { Receipt } from '../../state/outbox';
 import type { Tone } from '../../theme';
@@ -9,22 +9,35 @@ import { plural } from '../../utils/plural';
 
 export type Headline = { title: string; hint: string; tone: Tone; icon: IconName };
 
+const KEEPS_SENDING = 'Safe on this phone. Sending goes on whenever the app is open and connected.';
+
+function alsoWaiting(...parts: (string | undefined)[]): string {
+  const named = parts.filter(Boolean).join(', ');
+  return named && ` Also waiting: ${named}.`;
+}
+
+/** Such as "2 submissions have not gone yet". Undefined when all has. */
+export function notGoneYet({ count, words }: Tally, changes?: string): string | undefined {
+  if (count > 0) return `${words} ${count === 1 ? 'has' : 'have'} not gone yet`;
+  return changes && `${changes.charAt(0).toUpperCase()}${changes.slice(1)} have not gone yet`;
+}
+
 /** The short answer to "has it gone?". */
-export function outboxHeadline(items: readonly OutboxItem[]): Headline {
-  const failed = items.filter((item) => item.failure).length;
-  const waiting = items.length - failed;
-  if (failed > 0) {
-    const hint = waiting > 0 ? `${waiting} more waiting to go.` : 'It is safe on this phone until you decide.';
+export function outboxHeadline({ waiting, failed, emailsAlong, changes }: UnsentWork): Headline {
+  const emails =
+    emailsAlong > 0 ? plural(emailsAlong, 'email that goes with its log', 'emails that go with their logs') : undefined;
+  if (failed.count > 0) {
     return {
-      title: `${plural(failed, 'item needs', 'items need')} your decision`,
-      hint,
+      title: `${failed.words} ${failed.count === 1 ? 'needs' : 'need'} your decision`,
+      hint: `Safe on this phone until you decide.${alsoWaiting(waiting.words, emails, changes)}`,
       tone: 'danger',
       icon: 'alert-circle',
     };
   }
-  if (waiting > 0) {
-    const hint = 'Safe on this phone. Sending goes on whenever the app is open and connected.';
-    return { title: `${plural(waiting, 'item has', 'items have')} not gone yet`, hint, tone: 'warning', icon: 'time' };
+  const title = notGoneYet(waiting, changes);
+  if (title) {
+    const hint = KEEPS_SENDING + (waiting.count > 0 ? alsoWaiting(emails, changes) : '');
+    return { title, hint, tone: 'warning', icon: 'time' };
   }
   return {
     title: 'Nothing is waiting',

@@ -5,6 +5,8 @@ import { errorReplySchema } from '../../rules/api/wire';
 import type { HttpReply } from '../../types/transport';
 import { parseJson } from '../../utils/parseJson';
 
+const TOO_LARGE_FOR_PROXY =
+  'It is too large for a proxy in front of the server. Whoever runs the server can raise that limit.';
 const LONGEST_RETRY_AFTER_MS = 24 * 3_600_000;
 
 /** Retry-After holds seconds or a date; a date is read against the reply's own, not the phone's clock. */
@@ -28,8 +30,7 @@ export function errorFrom(reply: HttpReply): SendError {
   if (status >= 500) {
     return new SendError('server_error', details?.message ?? 'The server has a problem. Try again later.', { details });
   }
-  if (status === 413)
-    return new SendError('refused', details?.message ?? 'It is too large for the server.', { details });
+  if (status === 413) return new SendError('refused', details?.message ?? TOO_LARGE_FOR_PROXY, { details });
   if (details && status >= 400 && status !== 408) {
     return new SendError(details.code === 'unauthorized' ? 'unauthorized' : 'refused', details.message, { details });
   }

@@ -78,7 +78,7 @@ async function assemble(storage: KeyValue, user: User, environment: StoreEnviron
 
   const runnerStorage: OutboxStorage = {
     ...keeper.expose(new RunnerStorage(parts), {
-      free: ['items', 'onItemsChanged', 'awaitsItsLog', 'filesOf', 'hasFile'],
+      free: ['items', 'onItemsChanged', 'awaitsItsLog', 'goesAhead', 'filesOf', 'hasFile'],
       locked: ['recordProgress', 'dispatch', 'complete', 'tidy'],
     }),
     ...keeper.expose(uploads, { free: ['markNotOnServer'] }),

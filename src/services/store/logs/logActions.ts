@@ -5,7 +5,6 @@ import { emailOptionsSchema, type EmailOptions } from '../../../rules/email/emai
 import { draftLogOf, reviewForm, type FormProblem } from '../../../rules/form/formReview';
 import { draftLogSchema, isTooLarge, LOG_TOO_LARGE_MESSAGE } from '../../../rules/log/dailyLog';
 import { lineageText } from '../../../rules/log/lineage';
-import { countsAsDraft } from '../../../rules/report/source';
 import { localMonth } from '../../../rules/values/calendar';
 import { checked } from '../../../rules/values/fields';
 import type { Clock } from '../../../types/clock';
@@ -19,7 +18,7 @@ import { instantNow } from '../storage/environment';
 import type { WriteLock } from '../storage/writeLock';
 import type { FileCleanup } from './fileCleanup';
 import type { LogCleanup } from './logCleanup';
-import { blocksSubmit, type LogList, type LogSummary } from './logList';
+import { emailsAsDraft, blocksSubmit, type LogList, type LogSummary } from './logList';
 import { LOG_GONE_MESSAGE } from './openLogs';
 import type { OpenLogs } from './openLogs';
 import { newestKnownRevision } from './revisionNumbers';
@@ -100,8 +99,9 @@ export class LogActions {
       if (!form) throw new Error(LOG_GONE_MESSAGE);
 
       const filed = asSubmitted ? serverCopies.outline(logId) : undefined;
-      const { status = 'draft', revision = 1 } = logList.summary(logId) ?? {};
-      const draft = countsAsDraft(status) && !asSubmitted ? logList.withOpenIssues(logId, form) : undefined;
+      const summary = logList.summary(logId);
+      const revision = summary?.revision ?? 1;
+      const draft = emailsAsDraft(summary) && !asSubmitted ? logList.withOpenIssues(logId, form) : undefined;
       const copy = copies.latest(logId);
       if (draft && isBlankLog(checked(draftLogSchema, draftLogOf(draft, { id: logId, revision })))) {
         throw new Error(BLANK_LOG_MESSAGE);
@@ -191,7 +191,7 @@ export class LogActions {
   }
 
   private async queued(lock: WriteLock, logId: string, email: NewEmail | undefined): Promise<SubmitResult> {
-    await this.needs.logCleanup.dropSpentEmails(lock, logId).catch(this.needs.warn);
+    await this.needs.logCleanup.dropSpentCopies(lock, logId).catch(this.needs.warn);
     return { outcome: 'queued', emailedTo: email?.options.recipients };
   }
 

@@ -1,4 +1,6 @@
-import { isConflict, type OutboxItem, type RepairItem } from '../../../outbox/items';
+import { isConflict, type OutboxItem, type RepairItem, type SubmitItem } from '../../../outbox/items';
+import { isBlocked } from '../../../outbox/sendingOrder';
+import { hasCarried } from '../outbox/advanceCopies';
 import type { OutboxQueue } from '../outbox/outboxQueue';
 import { isSpentEmail } from '../outbox/waitingEmails';
 import type { Records } from '../storage/records';
@@ -47,13 +49,25 @@ export class LogCleanup {
     for (const copy of copies.of(logId)) {
       const later = copies.of(logId).filter((other) => other.generation > copy.generation && other.savedForm);
       const item = queue.submitOf(copy);
-      const isReplaced = (other: WorkingCopy): boolean =>
-        !item ||
-        (item.failure !== undefined &&
-          (other.revision === copy.revision || (!isConflict(item.failure) && queue.submitOf(other) !== undefined)));
-      if (later.some(isReplaced)) await this.discard(lock, copy);
+      const heir = later.map((other) => queue.submitOf(other)).find(Boolean);
+      if (item && heir && this.givesWayToLaterSubmit(item)) {
+        await queue.update(lock, heir, { terms: heir.terms ?? item.terms, heldBy: heir.heldBy ?? item.heldBy });
+        await this.discard(lock, copy);
+      } else if (later.some((other) => !item || (item.failure && other.revision === copy.revision))) {
+        await this.discard(lock, copy);
+      }
     }
     await this.dropSpentEmails(lock, logId);
+  }
+
+  /** One that has not left the phone does, and so does one that cannot get through as it is. A conflict never does. */
+  private givesWayToLaterSubmit(item: SubmitItem): boolean {
+    if (item.failure) return !isConflict(item.failure);
+    // Its email must go on saying the same until the server has answered.
+    const isBeingEmailed = this.needs.queue
+      .of(item.logId)
+      .some((other) => other.kind === 'email' && !other.failure && hasCarried(other, item));
+    return (!item.dispatched || isBlocked(item)) && !isBeingEmailed;
   }
 
   /** Removes the automatic emails that would repeat a later one, or whose Submit has been taken back. */

@@ -5,6 +5,7 @@ import { storesAlike } from '../../../rules/form/formChanges';
 import type { LogForm } from '../../../rules/form/logForm';
 import { OpenIssues } from '../../../rules/log/openIssues';
 import { SHIFT_RANKS, type LogStatus, type Shift } from '../../../rules/log/vocabulary';
+import { countsAsDraft } from '../../../rules/report/source';
 import { shiftKey } from '../../../rules/values/names';
 import type { OutboxQueue } from '../outbox/outboxQueue';
 import type { LogOutline } from '../storage/formats';
@@ -17,6 +18,8 @@ type Needs = { copies: WorkingCopies; queue: OutboxQueue; serverCopies: ServerCo
 
 export type LogSummary = LogOutline & {
   status: LogStatus;
+  /** It failed only because a file was refused, so its email can go ahead. */
+  heldByRefusedFile?: boolean;
   /** Set while any revision of the log stands refused. */
   lastError?: string;
   /** Set while a draft mends a refused revision. */
@@ -37,6 +40,10 @@ export function blocksSubmit(twin: LogSummary, log: LogSummary | undefined): boo
 
 function descending(a: string, b: string): number {
   return a === b ? 0 : a < b ? 1 : -1;
+}
+
+export function emailsAsDraft(log: LogSummary | undefined): boolean {
+  return countsAsDraft(log?.status ?? 'draft') && !log?.heldByRefusedFile;
 }
 
 function newestFirst(a: LogSummary, b: LogSummary): number {
@@ -152,6 +159,8 @@ export class LogList {
       lastError: lastError ?? repair?.failure?.message,
       lostFiles: serverCopies.outline(id)?.lostFiles,
       refusal: copy.refusal,
+      heldByRefusedFile:
+        submit?.failure?.cause === 'file' && submit.failure.attachmentId === submit.heldBy?.attachmentId,
       revisionBeneath: submit ? undefined : this.newestSubmitted(id),
     };
   }

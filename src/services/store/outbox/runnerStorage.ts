@@ -1,12 +1,17 @@
-import type { EmailItem, ItemProgress, OutboxItem, SubmitItem } from '../../../outbox/items';
+import {
+  isConflict,
+  type EmailItem,
+  type Failure,
+  type ItemProgress,
+  type OutboxItem,
+  type SubmitItem,
+} from '../../../outbox/items';
 import type { Acknowledgement, Delivery, ItemFile } from '../../../outbox/ports';
 import { refusalInWords } from '../../../rules/api/refusalWords';
-import { draftLogOf, submittedContent } from '../../../rules/form/formReview';
+import { submittedContent } from '../../../rules/form/formReview';
 import type { Attachment } from '../../../rules/log/dailyLog';
 import { lineageFrom } from '../../../rules/log/lineage';
 import { mediaFileName } from '../../../rules/log/mediaTypes';
-import { MEDIA_KIND_NAMES } from '../../../rules/log/vocabulary';
-import { tidyName } from '../../../rules/values/names';
 import type { MediaFolder } from '../../../types/mediaFolder';
 import type { LogCleanup } from '../logs/logCleanup';
 import type { LogList } from '../logs/logList';
@@ -18,12 +23,15 @@ import type { PullPosition } from '../pull/pullPosition';
 import type { Repairs } from '../pull/repairs';
 import type { Warn } from '../storage/environment';
 import type { WriteLock } from '../storage/writeLock';
+import { advanceCopyOf, submitBehind } from './advanceCopies';
+import { emailRequest } from './emailRequest';
+import { filesToSend } from './filesToSend';
 import { formToSend } from './formToSend';
 import type { OutboxQueue } from './outboxQueue';
 import type { Receipts } from './receipts';
 import { repairDelivery, repairedCopy } from './repairDelivery';
 import { submitDelivery, type LogWrite } from './submitDelivery';
-import { awaitsItsLog, goesOnce, resendableFiles, revisionToName } from './waitingEmails';
+import { awaitsItsLog, revisionToName, subjectFor } from './waitingEmails';
 
 type Needs = {
   media: MediaFolder;
@@ -58,21 +66,12 @@ export class RunnerStorage {
     return awaitsItsLog(this.needs, item);
   }
 
+  goesAhead(item: EmailItem): boolean {
+    return submitBehind(this.needs, item) !== undefined;
+  }
+
   filesOf(item: OutboxItem): ItemFile[] {
-    const { copies, uploads } = this.needs;
-    const repair = item.kind === 'repair' ? item : undefined;
-    return ((repair?.log ?? formToSend(copies, item))?.issues ?? []).flatMap(({ title, attachments }) =>
-      attachments.flatMap((attachment, position) => {
-        const { id, omitted } = attachment;
-        if (omitted || (repair && (!repair.files.includes(id) || repair.omitted?.includes(id)))) return [];
-        const name = `${MEDIA_KIND_NAMES[attachment.kind]} ${position + 1} of "${tidyName(title).slice(0, 60) || 'Untitled issue'}"`;
-        // A lost file still has its old remote key.
-        const uploaded = repair
-          ? uploads.has(mediaFileName(attachment))
-          : uploads.remoteKeyOf(attachment) !== undefined;
-        return { attachment, name, uploaded };
-      }),
-    );
+    return filesToSend(this.needs, item);
   }
 
   async hasFile(attachment: Attachment): Promise<boolean> {
@@ -83,6 +82,7 @@ export class RunnerStorage {
     const item = this.needs.queue.find(itemId);
     if (!item) return;
     const { failure } = progress;
+    if (item.kind === 'email' && failure && isConflict(failure)) return this.recordConflict(lock, item, failure);
     const form = failure?.cause === 'refused' && formToSend(this.needs.copies, item);
     const content = form && submittedContent(form);
     const reworded = content && { failure: { ...failure, message: refusalInWords(failure.message, content) } };
@@ -98,6 +98,8 @@ export class RunnerStorage {
       return undefined;
     }
 
+    const heldSubmit = item.kind === 'email' && submitBehind(this.needs, item);
+    if (heldSubmit) return this.dispatchAhead(lock, item, heldSubmit);
     // A Submit may have come since the runner chose this email.
     if (item.kind === 'email' && !item.draft && this.awaitsItsLog(item)) return undefined;
 
@@ -126,12 +128,39 @@ export class RunnerStorage {
         await repairs.noteDeletion(lock, logId, lineageFrom(item.terms?.known));
         await logCleanup.purge(lock, logId);
       }
+      const heldSubmit = item.kind === 'email' && item.named && submitBehind(this.needs, item);
+      if (heldSubmit && (acknowledgement.rejected ?? []).length < item.options.recipients.length)
+        await this.note(lock, heldSubmit, { emailedAhead: acknowledgement.delivery });
       await queue.remove(lock, item);
     });
   }
 
   tidy(lock: WriteLock): Promise<void> {
     return this.needs.logCleanup.finishInterrupted(lock);
+  }
+
+  private async dispatchAhead(lock: WriteLock, item: EmailItem, submit: SubmitItem): Promise<Delivery | undefined> {
+    const { copies, warn } = this.needs;
+    const advance = await advanceCopyOf(this.needs, submit);
+    if (!advance) return void (await this.note(lock, submit, { failure: { cause: 'refused', message: UNREADABLE } }));
+
+    const { log, terms } = advance;
+    if (!submit.terms?.linkSeed)
+      await this.note(lock, submit, { terms: { ...submit.terms, linkSeed: terms.linkSeed } });
+    const latest = copies.latest(item.logId);
+    if (latest && !latest.leftThePhone)
+      await copies.save(lock, Object.assign(latest, { leftThePhone: true })).catch(warn);
+    const named = { revision: log.revision, submittedAt: log.submittedAt, subject: subjectFor(item, log) };
+    await this.note(lock, item, { dispatched: true, named, aheadOf: submit.id });
+    return { kind: 'email', request: { ...emailRequest(this.needs, { ...item, named }), advance } };
+  }
+
+  /** An advance copy's conflict is its Submit's to settle, and the email waits for that. */
+  private async recordConflict(lock: WriteLock, item: EmailItem, conflict: Failure): Promise<void> {
+    const submit = submitBehind(this.needs, item);
+    if (!submit) return this.note(lock, item, { failure: { cause: 'refused', message: conflict.message } });
+    await this.note(lock, submit, { failure: conflict, delay: undefined, nextAttemptAt: undefined });
+    await this.note(lock, item, { named: undefined });
   }
 
   /** Until the item goes, a kill leads to the same request again, and so to the same reply. */
@@ -165,13 +194,6 @@ export class RunnerStorage {
     if (item.kind === 'submit') return submitDelivery(this.needs, item);
     if (item.kind === 'repair') return repairDelivery(item);
     if (item.kind === 'delete') return { kind: 'delete', logId, requestId: id, base: terms?.base, known: terms?.known };
-
-    const form = formToSend(this.needs.copies, item);
-    const draft = form && draftLogOf(form, { id: logId, revision: item.revision });
-    const { companyName } = this.needs.profile.state.getState().unsent;
-    const { options, named } = item;
-    const once = goesOnce(item);
-    const resendable = named && resendableFiles(this.needs, logId);
-    return { kind: 'email', request: { id, logId, ...options, ...named, once, companyName, ...{ resendable }, draft } };
+    return { kind: 'email', request: emailRequest(this.needs, item) };
   }
 }

@@ -50,6 +50,8 @@ const item = z.object({
   nextAttemptAt: text.optional(),
   retryAfter: z.object({ until: text, waitMs: z.number() }).optional(),
   heldBy: z.object({ attachmentId: text, needsMs: z.number().optional(), breaksMs: z.array(z.number()) }).optional(),
+  emailedAhead: emailReplySchema.shape.delivery.optional(),
+  aheadOf: text.optional(),
   failure: failure.optional(),
   dispatched: z.boolean().optional(),
   omitted: z.array(text).optional(),
