@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
@@ -39,23 +39,25 @@ export const LogCard = memo(function LogCard({ log, openIssues }: Props): ReactE
       onPress={() => navigation.navigate('LogEditor', { logId: id })}
       style={[styles.card, { borderLeftColor }]}
     >
-      <Row wrap spread gap={SPACE.xs}>
-        <Text variant="heading">{formatDay(date)}</Text>
-        <StatusChip status={status} />
-      </Row>
-      <Row wrap>
-        <Row gap={6} style={styles.shift}>
-          <Icon name={mark.icon} size={20} ink={mark.tone} />
-          <Text variant="detail" ink="secondary">
-            {siteName(log)} · {shiftName(log)}
-          </Text>
-        </Row>
-        <Row gap={SPACE.xs}>
-          {violations > 0 && <Icon name="warning" size={14} ink="danger" />}
-          <Text variant="caption" ink={violations > 0 ? 'danger' : 'faint'}>
-            {violationCount}
-          </Text>
-        </Row>
+      <Row wrap gap={SPACE.xs}>
+        <View style={styles.name}>
+          <Text variant="heading">{formatDay(date)}</Text>
+          <Row gap={6}>
+            <Icon name={mark.icon} size={20} ink={mark.tone} />
+            <Text variant="detail" ink="secondary">
+              {siteName(log)} · {shiftName(log)}
+            </Text>
+          </Row>
+        </View>
+        <View style={styles.standing}>
+          <StatusChip status={status} />
+          <Row gap={SPACE.xs}>
+            {violations > 0 && <Icon name="warning" size={14} ink="danger" />}
+            <Text variant="caption" ink={violations > 0 ? 'danger' : 'faint'}>
+              {violationCount}
+            </Text>
+          </Row>
+        </View>
       </Row>
       {(high ?? open) && (
         <Row wrap gap={6}>
@@ -74,5 +76,6 @@ export const LogCard = memo(function LogCard({ log, openIssues }: Props): ReactE
 
 const styles = StyleSheet.create({
   card: { borderLeftWidth: 5, gap: 6, padding: SPACE.md },
-  shift: { flexBasis: 140, flexGrow: 1, flexShrink: 1 },
+  name: { flexBasis: 140, flexGrow: 1, flexShrink: 1, gap: SPACE.xs },
+  standing: { alignItems: 'flex-end', gap: SPACE.xs },
 });

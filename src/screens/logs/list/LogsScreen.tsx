@@ -93,7 +93,8 @@ export function LogsScreen(): ReactElement {
           </View>
         )}
         initialNumToRender={8}
-        windowSize={5}
+        // Each key may swap every row, so few are drawn beyond the screen.
+        windowSize={typed === '' ? 5 : 2}
         keyboardShouldPersistTaps="handled"
         // Android takes the cursor out of a field that is clipped.
         removeClippedSubviews={false}
