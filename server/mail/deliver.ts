@@ -48,7 +48,7 @@ function refusalOf({ refusals, cutOff }: Try): Refusal {
     return notNow(cutOff ?? new Error(refusals.map(({ answer }) => answer).join('\n')));
   }
   const addresses = refusals.map(({ address }) => address).join(', ');
-  return new Refusal('invalid', `recipients: The mail server rejected ${addresses}. Check the spelling`);
+  return new Refusal('invalid', `The mail server rejected ${addresses}. Check the spelling.`);
 }
 
 /** Sends to those who do not have the message yet. Rejects only while nobody has it. */

@@ -2,10 +2,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { without } from '../rules/email/recipientChanges';
-import { forgetting, type Remembered } from '../rules/email/rememberedRecipients';
 import { attachmentsOf } from '../rules/log/dailyLog';
 import { isAlert } from '../services/store/outbox/receipts';
-import { usePreferences, useWholeAccount } from './account';
+import { useWholeAccount } from './account';
 import { useOutboxItems, useReceipts, type Receipt } from './outbox';
 
 /** Emails that may not have reached everyone, until the user dismisses them. Newest first. */
@@ -14,12 +13,6 @@ export function useEmailAlerts(): Receipt[] {
     useWholeAccount().receipts.state,
     useShallow((receipts) => receipts.filter(isAlert)),
   );
-}
-
-/** Without those that stand rejected. */
-export function useRememberedRecipients(): Remembered {
-  const rejected = useEmailAlerts().flatMap((alert) => alert.rejected ?? []);
-  return forgetting(usePreferences(), rejected);
 }
 
 /** Whom this phone has lately sent that revision, or is about to. */

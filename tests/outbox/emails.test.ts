@@ -132,6 +132,21 @@ test('a mended address gets the submitted revision, not the draft begun since', 
   expect(mailer.sent).toMatchObject([{ subject: TO_OFFICE.subject, text: expect.stringContaining('First Pit') }]);
 });
 
+test.each([
+  ['the only recipient', []],
+  ['one of two', OFFICE],
+])('an address that is rejected as %s is no longer remembered', async (_which, others) => {
+  const { phone, clock, mailer } = await startRig();
+  const recipients = [...others, 'ofice@mine.example'];
+  vi.spyOn(mailer, 'send').mockResolvedValue({
+    refusals: [{ address: recipients.at(-1), verdict: 'rejected', answer: '550' }],
+  });
+  await phone.run(phone.account.profile.prefer({ recentRecipients: recipients }));
+  await phone.run(phone.account.logs.email(await phone.file(), { ...TO_OFFICE, recipients }));
+  await clock.advance(SECOND);
+  expect(phone.account.profile.preferences().recentRecipients).toEqual(others);
+});
+
 test('a rejection outlasts later receipts and a restart, until it is dismissed', async () => {
   const { phone, clock, mailer } = await startRig();
   const logId = await phone.file();

@@ -141,7 +141,7 @@ test('a rejected recipient is named, at every repeat, and the others get it', as
 });
 
 test.each([
-  [{ recipients: { [OFFICE]: 550 } }, `recipients: The mail server rejected ${OFFICE}`],
+  [{ recipients: { [OFFICE]: 550 } }, `The mail server rejected ${OFFICE}`],
   [{ message: 552 }, 'The mail server refused this message: 552'],
 ])('a refusal for good is a 422, and Retry tries afresh', async (refusals, reason) => {
   const { inbox, submit, post } = await openMailRoom();

@@ -6,7 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { showFailure } from '../../../components/overlay/toasts';
 import { Row } from '../../../components/Row';
 import { defaultSubject } from '../../../rules/email/email';
-import { forgetting } from '../../../rules/email/rememberedRecipients';
+import { without } from '../../../rules/email/recipientChanges';
 import { useAccount } from '../../../state/account';
 import { useEmailAlerts } from '../../../state/emails';
 import { useLogSummary } from '../../../state/logs';
@@ -19,15 +19,12 @@ import { ResendSheet } from './ResendSheet';
 function EmailAlert({ receipt, othersCount }: { receipt: Receipt; othersCount: number }): ReactElement {
   const { itemId, logId, label, revision, rejected = [], unconfirmed = [] } = receipt;
   const { subject = defaultSubject(label), attachFiles = true } = receipt;
-  const { receipts, profile } = useAccount();
+  const { receipts } = useAccount();
   const isOnPhone = useLogSummary(logId) !== undefined;
   const [isResending, setResending] = useState(false);
   const recipients = [...rejected, ...unconfirmed];
-
-  async function dismiss(): Promise<void> {
-    await profile.prefer(forgetting(profile.preferences(), rejected));
-    await receipts.dismiss(itemId);
-  }
+  const reached = without(receipt.recipients ?? [], recipients);
+  const dismiss = (): Promise<void> => receipts.dismiss(itemId);
 
   const message = [
     `${siteName(label)} · ${dayAndShift(label)}.`,
@@ -57,8 +54,14 @@ function EmailAlert({ receipt, othersCount }: { receipt: Receipt; othersCount: n
       </Row>
       {isResending && (
         <ResendSheet
-          email={{ logId, label, options: { recipients, subject, attachFiles }, wasDraft: revision === undefined }}
-          onQueued={() => receipts.dismiss(itemId)}
+          email={{
+            logId,
+            label,
+            options: { recipients, subject, attachFiles },
+            reached,
+            wasDraft: revision === undefined,
+          }}
+          onQueued={dismiss}
           onClose={() => setResending(false)}
         />
       )}

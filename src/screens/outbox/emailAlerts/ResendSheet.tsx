@@ -9,21 +9,27 @@ import { Sheet } from '../../../components/Sheet';
 import { SwitchRow } from '../../../components/SwitchRow';
 import type { LogLabel } from '../../../outbox/items';
 import type { EmailOptions } from '../../../rules/email/email';
-import { changesBetween } from '../../../rules/email/recipientChanges';
+import { changesBetween, without, withRecipientChanges } from '../../../rules/email/recipientChanges';
 import { readRecipients, type RecipientEntry } from '../../../rules/email/recipientEntry';
-import { forgetting } from '../../../rules/email/rememberedRecipients';
+import { remembering } from '../../../rules/email/rememberedRecipients';
 import { useAccount, useUser } from '../../../state/account';
 import { useOneAtATime } from '../../logs/editor/useOneAtATime';
 import { dayAndShift, siteName } from '../../logs/logNames';
 
-/** `options.recipients` are those who may not have it. */
-export type MissedEmail = { logId: string; label: LogLabel; options: EmailOptions; wasDraft: boolean };
+/** `options.recipients` are those who may not have it, and `reached` the rest. */
+export type MissedEmail = {
+  logId: string;
+  label: LogLabel;
+  options: EmailOptions;
+  reached?: string[];
+  wasDraft: boolean;
+};
 
 type Props = { email: MissedEmail; onQueued: () => Promise<void>; onClose: () => void };
 
 /** Mends the addresses of an email that did not reach them, and sends it to those alone. */
 export function ResendSheet({ email, onQueued, onClose }: Props): ReactElement {
-  const { logId, label, options, wasDraft } = email;
+  const { logId, label, options, reached = [], wasDraft } = email;
   const { logs, profile } = useAccount();
   const { defaultRecipients } = useUser();
   // As text and not as chips, so that one wrong letter can be put right.
@@ -34,14 +40,13 @@ export function ResendSheet({ email, onQueued, onClose }: Props): ReactElement {
 
   const { value: recipients = [], error: problem } = readRecipients(to);
   const changes = changesBetween(options.recipients, recipients);
-  const touchesDefaults = options.recipients.some((address) => defaultRecipients.includes(address));
+  const replacesDefault =
+    recipients.length > 0 && changes.removed.some((address) => defaultRecipients.includes(address));
 
   async function tidyUp(): Promise<void> {
     await onQueued();
-    await profile.prefer(forgetting(profile.preferences(), changes.removed));
-    if (touchesDefaults && mendsDefaults && changes.removed.length > 0) {
-      await profile.change({ recipientChanges: changes });
-    }
+    await profile.prefer(remembering(profile.preferences(), [...without(reached, recipients), ...recipients]));
+    if (replacesDefault && mendsDefaults) await profile.change({ recipientChanges: changes });
   }
 
   const { run, busy, error } = useOneAtATime(async () => {
@@ -67,15 +72,15 @@ export function ResendSheet({ email, onQueued, onClose }: Props): ReactElement {
     >
       <RecipientsField
         label="Recipients"
-        hint="Mend the address. It goes to nobody else."
+        hint="It goes to nobody else."
         value={to}
         onChange={setTo}
         error={tried && recipients.length === 0 ? (problem ?? 'Add at least one recipient') : undefined}
       />
-      {touchesDefaults && (
+      {replacesDefault && (
         <SwitchRow
           label="Mend the default recipients too"
-          hint="So that later logs go to the right address."
+          hint={`Later logs then go to ${withRecipientChanges(defaultRecipients, changes).join(', ')}.`}
           value={mendsDefaults}
           onChange={setMendsDefaults}
         />

@@ -87,6 +87,12 @@ export class RunnerStorage {
     const content = form && submittedContent(form);
     const reworded = content && { failure: { ...failure, message: refusalInWords(failure.message, content) } };
     await this.note(lock, item, { ...progress, ...reworded });
+    if (item.kind !== 'email' || !failure) return;
+    // The server's message names the recipients if it is they who were rejected.
+    await this.forget(
+      lock,
+      item.options.recipients.filter((address) => failure.message.includes(address)),
+    );
   }
 
   async dispatch(lock: WriteLock, itemId: string): Promise<Delivery | undefined> {
@@ -120,6 +126,7 @@ export class RunnerStorage {
 
     await logCleanup.changing(lock, [logId], async () => {
       await this.needs.receipts.add(lock, { ...acknowledgement, itemId, kind, logId, label, revision, ...email });
+      await this.forget(lock, acknowledgement.rejected ?? []);
       if (kind !== 'email') await position.awaitConfirmation(lock, logId);
       if (item.kind === 'submit' && delivery.kind === 'submit') return this.file(lock, item, delivery);
       if (item.kind === 'repair' && delivery.kind === 'submit')
@@ -178,6 +185,10 @@ export class RunnerStorage {
     await serverCopies.put(lock, [{ ...log, issues, ancestors: [...lineageFrom(terms.known)] }]);
     const delivered = copies.of(item.logId).findIndex((copy) => copy.id === item.copyId);
     for (const copy of copies.of(item.logId).slice(0, delivered + 1)) await logCleanup.discard(lock, copy);
+  }
+
+  private forget(lock: WriteLock, rejected: string[]): Promise<void> {
+    return this.needs.profile.forgetRecipients(lock, rejected).catch(this.needs.warn);
   }
 
   private async note(lock: WriteLock, item: OutboxItem, progress: Partial<ItemProgress>): Promise<void> {

@@ -52,6 +52,11 @@ export class Profile {
     this.state.setState({ preferences });
   }
 
+  /** They are no longer prefilled or suggested. */
+  async forgetRecipients(lock: WriteLock, addresses: string[]): Promise<void> {
+    if (addresses.length > 0) await this.prefer(lock, forgetting(this.preferences(), addresses));
+  }
+
   /** Takes the server's record, given after it heard `sent`. What changed here since then stays unsent. */
   async accept(lock: WriteLock, serverUser: User, sent: UserChanges): Promise<void> {
     const changedSince = Object.entries(this.state.getState().unsent).filter(
@@ -64,8 +69,7 @@ export class Profile {
     const { preferences: _preferences, ...before } = this.state.getState();
     const profile = { user: withUserChanges(base, unsent), unsent };
     if (JSON.stringify(profile) === JSON.stringify(before)) return;
-    const removed = without(before.user.defaultRecipients, profile.user.defaultRecipients);
-    if (removed.length > 0) await this.prefer(lock, forgetting(this.preferences(), removed));
+    await this.forgetRecipients(lock, without(before.user.defaultRecipients, profile.user.defaultRecipients));
     await this.records.write(lock, 'profile', profile);
     this.state.setState(profile);
   }

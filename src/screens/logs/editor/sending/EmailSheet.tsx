@@ -20,8 +20,8 @@ import { leftOutWarning } from '../../../../rules/report/notices';
 import { countsAsDraft } from '../../../../rules/report/source';
 import { LIMITS } from '../../../../rules/values/limits';
 import { tidyName } from '../../../../rules/values/names';
-import { useAccount, useUser } from '../../../../state/account';
-import { useEmailedTo, useRememberedRecipients } from '../../../../state/emails';
+import { useAccount, usePreferences, useUser } from '../../../../state/account';
+import { useEmailedTo } from '../../../../state/emails';
 import { useLogSummary } from '../../../../state/logs';
 import { useIsShrinking } from '../../../../state/videos';
 import { WaitingVideos } from '../../media/WaitingVideos';
@@ -36,7 +36,7 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
   const unfinishedRows = useForm((whole) => draftLogOf(whole, { id: logId, revision }).unfinishedRows);
   const isBlank = useForm((whole) => isBlankLog(draftLogOf(whole, { id: logId, revision })));
   const { defaultRecipients } = useUser();
-  const remembered = useRememberedRecipients();
+  const remembered = usePreferences();
   const emailedTo = useEmailedTo(logId, revision);
   const [prefilled] = useState(() => ({
     to: { addresses: prefilledRecipients(defaultRecipients, remembered), typed: '' },
