@@ -1,5 +1,5 @@
 import type { WriteTerms } from '../../src/rules/api/wire';
-import { joinLineages, lineageFrom } from '../../src/rules/log/lineage';
+import { deletionMark, joinLineages, lineageFrom } from '../../src/rules/log/lineage';
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
 import type { Database, Tables } from '../db/tables';
@@ -8,11 +8,18 @@ import { removeMediaFiles, type StoredFile } from './mediaFiles';
 import { logsReplacedBy } from './replacedLogs';
 import { conflictRefusal, isKnownTo, lineageIn, recordChange } from './storedLogs';
 
+type DeleteTerms = Pick<WriteTerms, 'base' | 'known'> & { request?: string };
+
 /** The tables whose rows go with their log. */
 const PARTS_OF_A_LOG = ['revisions', 'media_uses', 'links', 'mailed_versions'] as const;
 
 /** Gives the files that no other log needs. */
-async function eraseLog(db: Database, accountId: string, logId: string, terms: WriteTerms = {}): Promise<StoredFile[]> {
+async function eraseLog(
+  db: Database,
+  accountId: string,
+  logId: string,
+  terms: DeleteTerms = {},
+): Promise<StoredFile[]> {
   const stored = await db
     .selectFrom('logs')
     .selectAll()
@@ -20,7 +27,9 @@ async function eraseLog(db: Database, accountId: string, logId: string, terms: W
     .where('id', '=', logId)
     .executeTakeFirst();
   if (stored?.slot && !isKnownTo(terms, stored)) throw await conflictRefusal(db, accountId, logId);
-  const lineage = JSON.stringify(joinLineages(lineageIn(stored), lineageFrom(terms.known)));
+  const versions = joinLineages(lineageIn(stored), lineageFrom(terms.known));
+  const marks = terms.request && versions.length > 0 ? [deletionMark(terms.request)] : [];
+  const lineage = JSON.stringify(joinLineages(versions, marks));
   if (stored?.slot !== null || lineage !== stored.lineage) {
     const revision = stored?.revision ?? 0;
     await recordChange(db, { account_id: accountId, id: logId, revision, slot: null, lineage, lost_files: '[]' });
@@ -65,8 +74,9 @@ export async function deleteLog(
   { db, settings }: ServerContext,
   accountId: string,
   logId: string,
-  { request: requestId, ...terms }: { request?: string } & Pick<WriteTerms, 'base' | 'known'> = {},
+  terms: DeleteTerms = {},
 ): Promise<void> {
+  const requestId = terms.request;
   const files = await withAccountLock(db, accountId, async (transaction) => {
     const isRepeat =
       requestId && !(await isFirstAsking(transaction, { account_id: accountId, log_id: logId, id: requestId }));

@@ -1,13 +1,14 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { OutgoingMail } from '../../server/mail/mailer';
-import { mediaPath } from '../../server/services/mediaFiles';
 import { sweep } from '../../server/services/sweep';
 import type { LogForm } from '../../src/rules/form/logForm';
 import type { DailyLog } from '../../src/rules/log/dailyLog';
 import type { Report } from './findings';
-import { cameWithSubmit, notesIn } from './messages';
+import { wholeFiles } from './losses';
+import { cameWithSubmit, notesIn, wasForgotten } from './messages';
 import { grewFrom, type Email, type Submission } from './witness';
 import type { World } from './world';
 
@@ -30,15 +31,31 @@ function contentOf(log: DailyLog | LogForm): unknown {
   ];
 }
 
-async function checkMedia(world: World, { ownerId, log }: HeldRevision, report: Report): Promise<void> {
-  const { witness, server } = world;
-  for (const { id, omitted } of log.issues.flatMap((issue) => issue.attachments)) {
-    if (omitted && witness.sentWithout.has(id)) continue;
-    const media = server.context.db.selectFrom('media').selectAll().where('account_id', '=', ownerId);
-    const row = await media.where('attachment_id', '=', id).executeTakeFirst();
-    const bytes = row && !omitted && readFileSync(mediaPath(server.settings.dataDir, row));
-    if (!bytes || !witness.mediaBytes.get(id)?.equals(bytes)) report('lost', `attachment ${id} of "${log.notes}"`);
+/** A file that the server lost comes back if the log's newest revision names it and a phone could still send it. */
+function isGoneForGood({ witness, losses }: World, logId: string, fileId: string, isNewest: boolean): boolean {
+  const wasOnAPhone = losses.files.get(fileId);
+  if (wasOnAPhone === undefined) return false;
+  const wasGivenUp =
+    witness.lostFromPhone.has(fileId) || witness.sentWithout.has(fileId) || witness.wasDecidedOn(logId);
+  return !wasOnAPhone || !isNewest || wasGivenUp;
+}
+
+async function auditMedia(world: World, held: HeldRevision[], report: Report): Promise<void> {
+  const whole = await wholeFiles(world);
+  for (const { log } of held) {
+    const isNewest = held.findLast((other) => other.log.id === log.id)?.log === log;
+    for (const { id, omitted } of log.issues.flatMap((issue) => issue.attachments)) {
+      const isInOrder = omitted
+        ? world.witness.sentWithout.has(id)
+        : whole.has(id) || isGoneForGood(world, log.id, id, isNewest);
+      if (!isInOrder) report('lost', `attachment ${id} of "${log.notes}"`);
+    }
   }
+}
+
+/** The server lost it, and a user has since decided about that log. */
+export function wasGivenUpAfterLoss({ witness, losses }: World, logId: string, notes: string): boolean {
+  return witness.wasDecidedOn(logId) && [...losses.versions].some((lost) => grewFrom(lost, notes));
 }
 
 /** Deleted on purpose after the server had taken it. */
@@ -47,11 +64,14 @@ export function wasDeletedLater({ witness }: World, logId: string, notes: string
   return [...witness.takenAt].some(([taken, at]) => grewFrom(taken, notes) && at < deletedAt);
 }
 
-function isExcused(world: World, submission: Submission): boolean {
+function isExcused(world: World, submission: Submission, held: HeldRevision[]): boolean {
   const { witness } = world;
   const { logId, form, told, withdrawn } = submission;
   const deletedAt = witness.deletedAt.get(logId) ?? 0;
   if (!told || withdrawn || (witness.takenAt.get(form.notes) ?? Infinity) < deletedAt) return true;
+  // A phone keeps only a log's newest revision, so that is the one that it sends again.
+  const isOutgrown = world.losses.versions.has(form.notes) && held.some(({ log }) => grewFrom(log.notes, form.notes));
+  if (isOutgrown || wasGivenUpAfterLoss(world, logId, form.notes)) return true;
 
   return witness.wasRefused(submission) && witness.typedOver.has(form.notes);
 }
@@ -59,11 +79,12 @@ function isExcused(world: World, submission: Submission): boolean {
 export async function auditLogs(world: World, report: Report): Promise<void> {
   const { witness } = world;
   const held = await revisionsHeld(world);
+  await auditMedia(world, held, report);
 
   for (const submission of witness.submissions) {
     const { notes } = submission.form;
     const copies = held.filter(({ log }) => log.notes === notes);
-    if (copies.length === 0 && !isExcused(world, submission)) report('lost', `submission "${notes}"`);
+    if (copies.length === 0 && !isExcused(world, submission, held)) report('lost', `submission "${notes}"`);
     const taps = witness.submissions.filter(({ form }) => form.notes === notes);
     if (copies.length > taps.length && !witness.keptMine.has(submission.logId)) {
       report('duplicated', `submission "${notes}"`);
@@ -80,7 +101,6 @@ export async function auditLogs(world: World, report: Report): Promise<void> {
     if ((witness.takenAt.get(log.notes) ?? 0) < (witness.deletedAt.get(log.id) ?? 0) && !witness.keptMine.has(log.id)) {
       report('leaked', `"${log.notes}" outlived its deletion`);
     }
-    await checkMedia(world, revision, report);
 
     const before = held.slice(0, position).findLast((other) => other.log.id === log.id)?.log;
     if (before && !grewFrom(log.notes, before.notes) && !witness.keptMine.has(log.id)) {
@@ -109,7 +129,8 @@ export function auditMail(world: World, report: Report): void {
     const sender = accounts.find(({ user }) => user.id === email.ownerId)?.email;
     if (messages.length === 0 && email.told && !email.withdrawn && !wasOvertaken(world, email, mail))
       report('lost', `email "${email.subject}"`);
-    if (messages.length > 1) report('duplicated', `email "${email.subject}"`);
+    if (messages.filter((message) => !wasForgotten(world, message)).length > 1)
+      report('duplicated', `email "${email.subject}"`);
     if (messages.some(({ replyTo }) => replyTo !== sender)) report('leaked', `email "${email.subject}"`);
   }
   const unasked = mail.filter(({ subject }) => !witness.emails.some((email) => subject.includes(email.subject)));
@@ -129,14 +150,17 @@ export function auditTraffic({ phones }: World, report: Report): void {
 
 export async function auditServerFiles(world: World, report: Report): Promise<void> {
   const { context, settings } = world.server;
-  world.serverAheadMs = 120 * 86_400_000;
-  await sweep(context);
+  // The first sweep may only find a file, and start its 30 days.
+  for (const days of [120, 240]) {
+    world.serverAheadMs = days * 86_400_000;
+    await sweep(context);
+  }
 
   const named = (await revisionsHeld(world)).flatMap(({ log }) => log.issues.flatMap((issue) => issue.attachments));
   const rows = await context.db.selectFrom('media').selectAll().execute();
   const wanted = rows.filter((row) => named.some(({ id }) => id === row.attachment_id)).map((row) => row.file_name);
   for (const entry of readdirSync(settings.dataDir, { recursive: true, withFileTypes: true })) {
-    if (entry.isFile() && entry.parentPath !== settings.dataDir && !wanted.includes(entry.name))
+    if (entry.isFile() && entry.parentPath.startsWith(join(settings.dataDir, 'media')) && !wanted.includes(entry.name))
       report('leaked', `stray file on the server: ${entry.name}`);
   }
 }

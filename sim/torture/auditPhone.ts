@@ -1,7 +1,8 @@
-import { attachmentsOf, type Attachment, type StoredLog } from '../../src/rules/log/dailyLog';
+import { attachmentsOf, type Attachment } from '../../src/rules/log/dailyLog';
 import { localMonth } from '../../src/rules/values/calendar';
 import type { SimulatedPhone } from '../phone';
-import { revisionsHeld, wasDeletedLater } from './audit';
+import { revisionsHeld, wasDeletedLater, wasGivenUpAfterLoss } from './audit';
+import { filedOn } from './auditTruth';
 import type { Report } from './findings';
 import { entriesOf } from './outboxActions';
 import { grewFrom } from './witness';
@@ -16,12 +17,13 @@ export function auditFailures(world: World, phone: SimulatedPhone, report: Repor
     const submission = witness.submissions.find(({ itemId }) => itemId === item.id);
     const email = witness.emails.find(({ itemId }) => itemId === item.id);
     const isReal = submission ? witness.wasRefused(submission) : !email || witness.wasRefused(email, email.subject);
-    if (state === 'failed' && !witness.refused.has(item.id) && (!isReal || item.kind === 'delete'))
+    const asksAboutReturn = item.kind === 'delete' && item.cameBack && world.losses.happened;
+    if (state === 'failed' && !asksAboutReturn && !witness.refused.has(item.id) && (!isReal || item.kind === 'delete'))
       report('stuck', `failed without a refusal: ${reason}`);
   }
 }
 
-function auditCount({ witness, clock }: World, phone: SimulatedPhone, report: Report): void {
+function auditCount({ witness, clock, losses }: World, phone: SimulatedPhone, report: Report): void {
   const { queue, profile } = phone.account;
   const months = new Set(
     [-366, -365, -364, -1, 0, 1, 364, 365, 366].map((days) => localMonth(clock.now() + days * 86_400_000)),
@@ -33,7 +35,8 @@ function auditCount({ witness, clock }: World, phone: SimulatedPhone, report: Re
   const inherited = phone.network.traffic
     .filter(({ request, reply }) => request.path.startsWith('/usage') && reply?.status === 200)
     .reduce((sum, { reply }) => sum + Number(/"submissions":(\d+)/.exec(String(reply?.bytes))?.[1] ?? 0), 0);
-  if (counted < told) report('lost', `${counted} submissions counted of ${told}`);
+  if (counted < told && !losses.accountWasRemade(profile.user().email))
+    report('lost', `${counted} submissions counted of ${told}`);
   if (counted > taps.length + inherited) report('duplicated', `${counted} submissions counted of ${taps.length}`);
 }
 
@@ -67,14 +70,12 @@ export async function auditPhone(world: World, phone: SimulatedPhone, report: Re
   for (const draft of witness.drafts) {
     if (draft.phone !== phone || draft.ownerId !== ownerId || draft.withdrawn) continue;
     const survives = versions.some((notes) => grewFrom(notes, draft.notes));
-    if (!survives && !wasDeletedLater(world, draft.logId, draft.notes))
-      report('lost', `${name}: saved draft "${draft.notes}"`);
+    const wasEnded = [wasDeletedLater, wasGivenUpAfterLoss].some((test) => test(world, draft.logId, draft.notes));
+    if (!survives && !wasEnded) report('lost', `${name}: saved draft "${draft.notes}"`);
   }
 
   // A draft may have dropped a file that the submitted revision beneath it still names.
-  const filed = [...phone.flash.values].filter(([key]) => key.startsWith(`account/${ownerId}/filed/`));
-  for (const [, log] of filed)
-    attachmentIds.push(...attachmentsOf<Attachment>(JSON.parse(log) as StoredLog).map(({ id }) => id));
+  attachmentIds.push(...filedOn(phone).flatMap((log) => attachmentsOf<Attachment>(log).map(({ id }) => id)));
   await clock.waitFor(files.sweep());
   for (const fileName of phone.filesOf(ownerId).keys()) {
     if (!attachmentIds.includes(fileName.slice(0, 36))) report('leaked', `${name}: stray file ${fileName}`);

@@ -81,6 +81,8 @@ export const MISHAPS = {
   loseFile({ random, witness, accounts }: World, phone: SimulatedPhone): void {
     const files = phone.filesOf(random.pick(accounts).user.id);
     const name = random.pick([...files.keys()]);
-    if (files.delete(name)) witness.refused.add(name.slice(0, 36));
+    if (!files.delete(name)) return;
+    witness.refused.add(name.slice(0, 36));
+    witness.lostFromPhone.add(name.slice(0, 36));
   },
 };

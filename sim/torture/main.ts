@@ -11,9 +11,10 @@ const RUNS_PER_PROCESS = 100;
 async function runHere(firstSeed: number, runs: number, trace: boolean): Promise<Totals> {
   const totals = noTotals();
   for (let seed = firstSeed; seed < firstSeed + runs; seed++) {
-    const { faults, findings } = await runOnce(seed, trace ? console.log : undefined);
+    const { faults, serverLost, findings } = await runOnce(seed, trace ? console.log : undefined);
     totals.runs += 1;
     totals.faults += faults;
+    totals.serverLosses += Number(serverLost);
     for (const { kind, what } of findings) {
       totals[kind] += 1;
       console.log(`seed ${seed}: ${kind}: ${what}`);
@@ -64,7 +65,7 @@ async function main(): Promise<void> {
   const totals = inOneProcess ? await runHere(seed, runs, values.trace) : await runInProcesses(seed, runs, jobs);
   if (process.send) return void process.send(totals);
   console.log(JSON.stringify(totals));
-  process.exitCode = totals.lost + totals.duplicated + totals.stuck + totals.leaked > 0 ? 1 : 0;
+  process.exitCode = totals.lost + totals.duplicated + totals.stuck + totals.leaked + totals.untrue > 0 ? 1 : 0;
 }
 
 main().catch((error: unknown) => {

@@ -27,3 +27,8 @@ export function takeMail({ random, mail }: World, message: OutgoingMail): MailOu
 export function notesIn({ text }: OutgoingMail): string {
   return /^NOTES\n(.*)$/m.exec(text)?.[1] ?? '';
 }
+
+/** Whether the server has since lost its record of this message, and so cannot know a repeat of the request. */
+export function wasForgotten({ mail, losses }: World, message: OutgoingMail): boolean {
+  return mail.indexOf(message) < losses.mailForgotten;
+}

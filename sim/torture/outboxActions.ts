@@ -23,6 +23,8 @@ export async function choose(
   if (choice === 'edit') return editLog(world, phone, logId);
 
   if (choice === 'keepMine' || (choice === 'cancel' && item.kind === 'delete')) witness.keptMine.add(logId);
+  if (choice === 'takeOther') witness.gaveWay.add(logId);
+  if (choice === 'keepMine' && failure?.cause === 'duplicate_log') witness.gaveWay.add(failure.current.id);
   if (choice === 'sendWithout' && failure?.cause === 'file') witness.sentWithout.add(failure.attachmentId);
   if (choice === 'takeOther') for (const id of itemIdsOf(phone, logId)) witness.refused.add(id);
   if (choice === 'takeOther') witness.withdraw({ phone, logId, ownerId: '' }, itemIdsOf(phone, logId));
@@ -41,6 +43,20 @@ export async function chooseSomething(world: World, phone: SimulatedPhone): Prom
 export async function signInAs(world: World, phone: SimulatedPhone, account: TestAccount): Promise<void> {
   const { ended } = await world.attempt(phone, phone.signIn(account));
   world.trace(`${world.nameOf(phone)}: sign in as ${account.email} ${ended}`);
+  await takeOverEarlier(world, phone);
+}
+
+/** Accepts the offer of an earlier account's logs, if there is one. */
+export async function takeOverEarlier(world: World, phone: SimulatedPhone): Promise<void> {
+  const session = phone.isRunning() ? phone.keeper.state.getState() : undefined;
+  if (session?.phase !== 'signed-in' || session.earlierLogs === undefined) return;
+  const { ended } = await world.attempt(phone, phone.keeper.takeOverEarlier());
+  world.trace(`${world.nameOf(phone)}: take over ${session.earlierLogs} logs ${ended}`);
+}
+
+/** The account that now has the email with which this phone is signed in. */
+export function accountOf({ accounts }: World, phone: SimulatedPhone): TestAccount | undefined {
+  return accounts.find(({ email }) => email === phone.keeper.account()?.profile.user().email);
 }
 
 export async function switchAccount(world: World, phone: SimulatedPhone): Promise<void> {

@@ -1,11 +1,22 @@
+import { sweep } from '../../server/services/sweep';
 import type { SimulatedPhone } from '../phone';
 import { auditLogs, auditMail, auditServerFiles, auditTraffic } from './audit';
 import { auditFailures, auditPhone } from './auditPhone';
+import { auditTruth } from './auditTruth';
 import { endFaults, MISHAPS, startFaults } from './faults';
 import type { Finding, Report } from './findings';
 import { deleteLog, editLog, emailLog, writeNewLog } from './logActions';
+import { planLosses, renameOwners } from './losses';
 import { setDefaultRecipients } from './messages';
-import { choose, chooseSomething, entriesOf, signInAs, switchAccount } from './outboxActions';
+import {
+  accountOf,
+  choose,
+  chooseSomething,
+  entriesOf,
+  signInAs,
+  switchAccount,
+  takeOverEarlier,
+} from './outboxActions';
 import { auditPeopleEdits, auditPeopleOn, editPeople } from './people';
 import { auditSubmitEmails } from './submitEmails';
 import { World } from './world';
@@ -13,6 +24,7 @@ import { World } from './world';
 const PAUSES_MS = [0, 2, 30, 300, 2_000, 15_000, 45_000, 200_000];
 const HOUR_MS = 3_600_000;
 const MOST_CHOICES = 60;
+const MOST_ROUNDS = 8;
 
 const ACTIONS = {
   writeNewLog,
@@ -70,9 +82,10 @@ async function takeStep(world: World): Promise<void> {
   const account = phone.keeper.account();
   if (!account || (account.runner.status.getState().needsSignIn && random.chance(0.5))) {
     phone.setOnline(true);
-    const last = accounts.find(({ user }) => user.id === account?.profile.user().id);
-    return signInAs(world, phone, last ?? random.pick(accounts));
+    return signInAs(world, phone, accountOf(world, phone) ?? random.pick(accounts));
   }
+  await takeOverEarlier(world, phone);
+  if (!phone.isRunning() || !phone.keeper.account()) return;
   const action = random.weighted(ACTION_WEIGHTS);
   world.trace(`${world.nameOf(phone)}: ${action}`);
   await ACTIONS[action](world, phone);
@@ -80,16 +93,14 @@ async function takeStep(world: World): Promise<void> {
 
 /** Leaves the app to its own timers, as a wake would hide a runner that had stopped. Signs in again if it asks. */
 async function drain(world: World, phone: SimulatedPhone): Promise<void> {
-  const { runner, profile } = phone.account;
-  const isAsking = (): boolean => runner.status.getState().needsSignIn;
-  const hasWork = (): boolean => runner.order().line.length + runner.order().aside.length > 0;
+  const isAsking = (): boolean => phone.account.runner.status.getState().needsSignIn;
+  const hasWork = (): boolean => {
+    const { line, aside } = phone.account.runner.order();
+    return line.length + aside.length > 0;
+  };
   await world.clock.advanceUntil(() => !hasWork() || isAsking(), 6 * HOUR_MS);
   if (!isAsking()) return;
-  await signInAs(
-    world,
-    phone,
-    world.accounts.find(({ user }) => user.id === profile.user().id)!,
-  );
+  await signInAs(world, phone, accountOf(world, phone)!);
   await world.clock.advanceUntil(() => !hasWork(), 6 * HOUR_MS);
 }
 
@@ -97,6 +108,7 @@ async function drain(world: World, phone: SimulatedPhone): Promise<void> {
 async function everywhere(world: World, visit: (phone: SimulatedPhone) => Promise<void>): Promise<void> {
   for (const phone of world.phones) {
     await world.ensureRunning(phone);
+    await takeOverEarlier(world, phone);
     const currentId = phone.keeper.account()?.profile.user().id;
     const accounts = world.accounts[1]?.user.id === currentId ? [...world.accounts].reverse() : world.accounts;
     for (const account of accounts) {
@@ -125,6 +137,33 @@ async function settle(world: World, phone: SimulatedPhone, report: Report): Prom
   }
 }
 
+/** Pulls, and sends what that has found missing. A restore may have ended the session. */
+async function sync(world: World, phone: SimulatedPhone): Promise<void> {
+  for (let pass = 0; pass < 2; pass++) {
+    await world.clock.waitFor(phone.keeper.wake());
+    await drain(world, phone);
+  }
+}
+
+/** One phone's repair can give the other something to repair or decide, so they take turns until neither writes. */
+async function settleLosses(world: World, report: Report): Promise<void> {
+  const countWrites = (): number =>
+    world.phones
+      .flatMap(({ network }) => network.traffic)
+      .filter(({ request }) => request.method !== 'GET' && !request.path.startsWith('/auth')).length;
+
+  await sweep(world.server.context);
+  for (let round = 0, before = -1; before < countWrites(); round++) {
+    if (round === MOST_ROUNDS) return report('stuck', 'the phones never stop putting the server right');
+    before = countWrites();
+    await everywhere(world, async (phone) => {
+      await sync(world, phone);
+      await settle(world, phone, report);
+    });
+  }
+  renameOwners(world);
+}
+
 async function healAndAudit(world: World, report: Report): Promise<void> {
   world.trace('The network heals');
   for (const phone of world.phones) {
@@ -135,6 +174,7 @@ async function healAndAudit(world: World, report: Report): Promise<void> {
   await everywhere(world, (phone) => settle(world, phone, report));
   // Delayed repeats are still on their way.
   await world.clock.advance(11 * 60_000);
+  if (world.losses.backup) await settleLosses(world, report);
 
   for (const phone of world.phones) {
     phone.kill();
@@ -145,6 +185,7 @@ async function healAndAudit(world: World, report: Report): Promise<void> {
     await drain(world, phone);
     await world.clock.waitFor(phone.keeper.wake());
     await auditPeopleOn(world, phone, report);
+    await auditTruth(world, phone, report);
     await auditPhone(world, phone, report);
   });
   await auditLogs(world, report);
@@ -159,7 +200,7 @@ async function healAndAudit(world: World, report: Report): Promise<void> {
 export async function runOnce(
   seed: number,
   trace: (line: string) => void = () => {},
-): Promise<{ faults: number; findings: Finding[] }> {
+): Promise<{ faults: number; serverLost: boolean; findings: Finding[] }> {
   const world = await World.create(seed, trace);
   const { random, clock, phones, accounts } = world;
   const findings: Finding[] = [];
@@ -170,7 +211,10 @@ export async function runOnce(
       await signInAs(world, phone, accounts[0]!);
       startFaults(world, phone);
     }
-    for (let steps = random.between(10, 45); steps > 0; steps--) {
+    const steps = random.between(10, 45);
+    const losses = planLosses(world, steps);
+    for (let step = 0; step < steps; step++) {
+      await losses.get(step)?.(world);
       await takeStep(world);
       await clock.advance(random.pick(PAUSES_MS));
     }
@@ -181,5 +225,5 @@ export async function runOnce(
     for (const phone of phones) phone.kill();
     await world.server.close();
   }
-  return { faults: world.faults, findings };
+  return { faults: world.faults, serverLost: world.losses.happened, findings };
 }

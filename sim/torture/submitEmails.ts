@@ -1,13 +1,14 @@
 import type { OutgoingMail } from '../../server/mail/mailer';
 import { revisionsHeld } from './audit';
 import type { Report } from './findings';
-import { cameWithSubmit, DEFAULT_RECIPIENTS, notesIn } from './messages';
+import { cameWithSubmit, DEFAULT_RECIPIENTS, notesIn, wasForgotten } from './messages';
 import { grewFrom } from './witness';
 import type { World } from './world';
 
 // The checks on the emails that go with Submit.
 
-function auditCopies({ witness }: World, messages: OutgoingMail[], report: Report): void {
+function auditCopies(world: World, messages: OutgoingMail[], report: Report): void {
+  const { witness } = world;
   for (const [position, message] of messages.entries()) {
     const notes = notesIn(message);
     const submission = witness.submissions.find(({ form }) => form.notes === notes);
@@ -20,7 +21,9 @@ function auditCopies({ witness }: World, messages: OutgoingMail[], report: Repor
       }
       // Keep mine gives the same words a new revision.
       const isRepeat = isSameVersion && earlier.deliverTo.some((address) => message.deliverTo.includes(address));
-      if (isRepeat && !witness.keptMine.has(submission?.logId ?? '')) report('duplicated', `email of "${notes}"`);
+      const isOfForgottenRequest = earlier.messageId === message.messageId && wasForgotten(world, earlier);
+      if (isRepeat && !isOfForgottenRequest && !witness.keptMine.has(submission?.logId ?? ''))
+        report('duplicated', `email of "${notes}"`);
     }
   }
 }

@@ -27,6 +27,9 @@ export class Witness {
   /** Logs of which a user cancelled an email, or threw away the version that one waited for. */
   readonly emailGivenUp = new Set<string>();
   readonly keptMine = new Set<string>();
+  /** Logs of which a user gave up a version, in favour of another phone's or of another log of the shift. */
+  readonly gaveWay = new Set<string>();
+  readonly lostFromPhone = new Set<string>();
   readonly sentWithout = new Set<string>();
   /** Attachments that were lost from the phone or refused; notes and subjects that were refused. */
   readonly refused = new Set<string>();
@@ -42,6 +45,11 @@ export class Witness {
       if (sent.itemId && itemIds.includes(sent.itemId)) sent.withdrawn = true;
     }
     for (const draft of this.drafts) if (draft.phone === phone && draft.logId === logId) draft.withdrawn = true;
+  }
+
+  /** Whether a user's choice may have put an end to some version of the log. */
+  wasDecidedOn(logId: string): boolean {
+    return [this.keptMine, this.gaveWay, this.meantDeleted].some((logIds) => logIds.has(logId));
   }
 
   wasRefused({ form }: Accepted, name = form.notes): boolean {

@@ -4,6 +4,7 @@ import { realBackend, type Backend } from '../backend';
 import { SimulatedPhone } from '../phone';
 import { Random } from '../random';
 import { VirtualClock } from '../virtualClock';
+import { Losses } from './losses';
 import { takeMail } from './messages';
 import type { PeopleEdit } from './people';
 import { Witness } from './witness';
@@ -16,6 +17,7 @@ export type Outcome<Value> = { ended: 'done'; value: Value } | { ended: 'failed'
 export class World {
   readonly clock = new VirtualClock();
   readonly witness = new Witness();
+  readonly losses = new Losses();
   readonly mail: OutgoingMail[] = [];
   readonly peopleEdits: PeopleEdit[] = [];
   readonly random: Random;

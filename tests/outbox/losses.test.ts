@@ -216,6 +216,19 @@ describe('after a restore from backup', () => {
     expect([phone.status(logId), (await received()).length, phone.entries()]).toEqual([status, status ? 1 : 0, []]);
   });
 
+  test('a deleted log that comes back is asked about even if another phone has corrected it since', async () => {
+    const { phone, other, backUp, correct, syncBoth } = await start();
+    const logId = await phone.file();
+    await syncBoth();
+    const backup = await backUp();
+    await phone.run(phone.account.logs.remove(logId));
+    await phone.sync();
+    await backup.restore();
+    await correct(other, logId, 'Corrected');
+    await phone.sync();
+    expect(phone.entries()).toMatchObject([{ item: { cameBack: true, failure: { current: { notes: 'Corrected' } } } }]);
+  });
+
   test('a phone without the photo brings the log back, and the phone with it adds the photo', async () => {
     const { phone, other, backUp, syncBoth, bytesOnServer } = await start();
     const backup = await backUp();

@@ -34,6 +34,11 @@ export function fingerprintOf(log: DailyLog): string {
   return bytesToHex(sha256(utf8ToBytes(JSON.stringify(content)))).slice(0, FINGERPRINT_LENGTH);
 }
 
+/** A deletion has a place in the lineage too, so that a log brought back on purpose can be told from one restored. */
+export function deletionMark(requestId: string): string {
+  return requestId.slice(-FINGERPRINT_LENGTH);
+}
+
 export function ancestorsOf(log: Version): Lineage {
   return log.ancestors ?? (log.revision > 1 ? [FIRST_REVISION] : []);
 }

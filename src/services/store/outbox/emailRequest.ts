@@ -16,5 +16,5 @@ export function emailRequest(needs: Needs, item: EmailItem): EmailRequest {
   const draft = form && draftLogOf(form, { id: logId, revision: item.revision });
   const { companyName } = needs.profile.state.getState().unsent;
   const resendable = named && resendableFiles(needs, logId);
-  return { id, logId, ...options, ...named, once: goesOnce(item), companyName, ...{ resendable }, draft };
+  return { id, logId, ...options, ...named, once: goesOnce(item), companyName, resendable, draft };
 }

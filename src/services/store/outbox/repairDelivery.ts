@@ -35,6 +35,6 @@ export function repairedCopy({ log, omitted = [] }: RepairItem, delivered: LogWr
     ...log,
     revision: delivered.log.revision,
     ancestors: [...lineageFrom(delivered.terms.known)],
-    lostFiles: [...(log.lostFiles ?? []), ...omitted],
+    lostFiles: omitted.length > 0 ? [...(log.lostFiles ?? []), ...omitted] : log.lostFiles,
   };
 }

@@ -132,7 +132,7 @@ export class RunnerStorage {
       if (item.kind === 'repair' && delivery.kind === 'submit')
         await serverCopies.put(lock, [repairedCopy(item, delivery)]);
       if (kind === 'delete') {
-        await repairs.noteDeletion(lock, logId, lineageFrom(item.terms?.known));
+        await repairs.noteDeletion(lock, item);
         await logCleanup.purge(lock, logId);
       }
       const heldSubmit = item.kind === 'email' && item.named && submitBehind(this.needs, item);

@@ -1,6 +1,6 @@
-import { isConflict, type RepairItem } from '../../../outbox/items';
+import { isConflict, type DeleteItem, type RepairItem } from '../../../outbox/items';
 import { attachmentsOf, type StoredAttachment, type StoredLog } from '../../../rules/log/dailyLog';
-import { fingerprintOf, isAmong, lineageText } from '../../../rules/log/lineage';
+import { deletionMark, fingerprintOf, lineageOf, lineageText } from '../../../rules/log/lineage';
 import { mediaFileName } from '../../../rules/log/mediaTypes';
 import type { MediaFolder } from '../../../types/mediaFolder';
 import type { Uploads } from '../logs/uploads';
@@ -45,28 +45,27 @@ export class Repairs {
     await queue.add(lock, { kind: 'repair', logId: log.id, label: log, ...repair });
   }
 
-  /** Remembers which versions the user deleted, so as to know them if they come back. */
-  async noteDeletion(lock: WriteLock, logId: string, lineage: readonly string[]): Promise<void> {
-    if (lineage.length > 0) await this.needs.records.write(lock, deletionName(logId), lineage);
+  noteDeletion(lock: WriteLock, item: DeleteItem): Promise<void> {
+    return this.needs.records.write(lock, deletionName(item.logId), deletionMark(item.id));
   }
 
-  async wasDeletedHere(log: StoredLog): Promise<boolean> {
+  /** Whether this phone deleted the log, and the server's version knows nothing of that. */
+  async hasComeBack(log: StoredLog): Promise<boolean> {
     const { records } = this.needs;
     const name = deletionName(log.id);
-    return records.has(name) && isAmong((await records.read(name, deletionRecord)) ?? [], log);
+    const mark = records.has(name) && (await records.read(name, deletionRecord));
+    return Boolean(mark && !log.ancestors?.includes(mark));
   }
 
   /** The restore may have been made to get this very log back, so it is the user who decides. */
   async askAboutReturn(lock: WriteLock, log: StoredLog): Promise<void> {
-    const { queue, records } = this.needs;
-    const deleted = (await records.read(deletionName(log.id), deletionRecord)) ?? [];
-    await queue.add(lock, {
+    await this.needs.queue.add(lock, {
       kind: 'delete',
       logId: log.id,
       label: log,
       cameBack: true,
       failure: { cause: 'refused', message: CAME_BACK, current: log },
-      terms: { base: log.revision, known: lineageText(deleted) },
+      terms: { base: log.revision, known: lineageText(lineageOf(log)) },
     });
   }
 

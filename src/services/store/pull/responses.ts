@@ -25,7 +25,7 @@ export type Response = {
   later?: boolean;
 };
 
-type Lookups = Pick<Repairs, 'atHand' | 'wasDeletedHere'>;
+type Lookups = Pick<Repairs, 'atHand' | 'hasComeBack'>;
 
 /** Keeps `log` as the server's copy, and sends what it can of the `lacking` files. The rest are marked lost. */
 async function keep(
@@ -67,7 +67,7 @@ export async function respondTo(
     return { logId, ...files, passedOver: 'corrected' };
   }
   if (log && (standing === 'newer' || standing === 'same')) {
-    if (!mine && (await lookups.wasDeletedHere(log))) return { logId, cameBack: log };
+    if (!work && (await lookups.hasComeBack(log))) return { logId, cameBack: log };
     return { logId, ...(await keep(log, mine, { lacking: filesLost(log, log), lost: 'files' }, lookups)) };
   }
 

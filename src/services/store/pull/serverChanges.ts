@@ -81,7 +81,7 @@ export class ServerChanges {
   async adopt(lock: WriteLock, log: StoredLog): Promise<void> {
     const { serverCopies, logCleanup, position, repairs, roster } = this.needs;
     await position.awaitConfirmation(lock, log.id);
-    if (serverCopies.outline(log.id) || this.workOn(log.id) || (await repairs.wasDeletedHere(log))) return;
+    if (serverCopies.outline(log.id) || this.workOn(log.id) || (await repairs.hasComeBack(log))) return;
     await roster.rebuildFrom(lock, [log]);
     await logCleanup.changing(lock, [log.id], () => serverCopies.put(lock, [log]));
   }

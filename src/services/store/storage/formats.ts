@@ -133,8 +133,8 @@ export const uploadRecord = text;
 /** `unconfirmed` logs must show up in the server's changes. Those `behind` did not or were passed over, and are fetched singly. */
 export const pullRecord = z.object({ cursor: text, behind: z.array(text), unconfirmed: z.array(text).optional() });
 
-/** The fingerprints of the versions of a log that were deleted from this phone. */
-export const deletionRecord = z.array(text);
+/** The mark that a deletion from this phone left in the log's lineage. */
+export const deletionRecord = text;
 
 export const pullNotesRecord = z.object({
   /** The phone has yet to hear of all the account's logs. */
