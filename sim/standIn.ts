@@ -7,6 +7,7 @@ import {
   writeTermsSchema,
   type ErrorCode,
   type ErrorDetails,
+  type WriteTerms,
 } from '../src/rules/api/wire';
 import { emailRequestSchema, type EmailRequest } from '../src/rules/email/email';
 import { attachmentsOf, logSchema, type Attachment, type DailyLog, type StoredLog } from '../src/rules/log/dailyLog';
@@ -135,17 +136,27 @@ export class StandIn {
     return bytes ? { status: 200, headers: {}, bytes } : errorReply('not_found');
   }
 
-  private missingMedia(log: Pick<DailyLog, 'issues'>): ServerReply | undefined {
-    const missing = attachmentsOf(log).filter((file) => !file.omitted && !this.media.has(file.id));
+  private missingMedia(log: Pick<DailyLog, 'issues'>, toFollow: readonly string[] = []): ServerReply | undefined {
+    const missing = attachmentsOf(log).filter(
+      (file) => !file.omitted && !this.media.has(file.id) && !toFollow.includes(file.id),
+    );
     return missing.length > 0 ? errorReply('media_missing', { attachmentIds: missing.map(({ id }) => id) }) : undefined;
   }
 
-  private write(json: unknown, query: object): ServerReply {
-    const log = logSchema.safeParse(json).data;
-    if (!log) return errorReply('invalid');
-    const { base, repair, restore, replaces, replacesRevision } = writeTermsSchema.parse(query);
+  private historyOf(id: string): History {
+    return this.histories.get(id) ?? { revisions: [], revision: 0, deleted: false, change: 0 };
+  }
+
+  private holderOfShift(log: DailyLog): StoredLog | undefined {
+    const others = [...this.histories.keys()].flatMap((other) => (other === log.id ? [] : (this.current(other) ?? [])));
+    return others.find((other) => shiftKey(other) === shiftKey(log));
+  }
+
+  /** The answer to a write that is a repeat or a conflict. */
+  private answerWithoutWriting(log: DailyLog, terms: WriteTerms): ServerReply | undefined {
+    const { base, restore, replaces, replacesRevision } = terms;
     const { id, revision } = log;
-    const history = this.histories.get(id) ?? { revisions: [], revision: 0, deleted: false, change: 0 };
+    const history = this.historyOf(id);
 
     const isNext = revision > history.revision && history.revision <= (base ?? Infinity);
     if (history.deleted && !(restore && isNext && base === history.revision)) return this.read(id);
@@ -153,14 +164,20 @@ export class StandIn {
     if (earlier) return jsonReply(200, { id, revision, receivedAt: earlier.receivedAt });
     if (!isNext) return errorReply('revision_conflict', { current: this.current(id) });
 
-    const others = [...this.histories.keys()].flatMap((other) => (other === id ? [] : (this.current(other) ?? [])));
-    const holder = others.find((other) => shiftKey(other) === shiftKey(log));
-    if (holder && (holder.id !== replaces || holder.revision !== replacesRevision)) {
-      return errorReply('duplicate_log', { current: holder });
-    }
-    const refusal = !repair && this.missingMedia(log);
-    if (refusal) return refusal;
+    const holder = this.holderOfShift(log);
+    const takesIt = holder?.id === replaces && holder?.revision === replacesRevision;
+    return holder && !takesIt ? errorReply('duplicate_log', { current: holder }) : undefined;
+  }
 
+  private write(json: unknown, query: object): ServerReply {
+    const log = logSchema.safeParse(json).data;
+    if (!log) return errorReply('invalid');
+    const terms = writeTermsSchema.parse(query);
+    const answer = this.answerWithoutWriting(log, terms) ?? (!terms.repair && this.missingMedia(log));
+    if (answer) return answer;
+
+    const { id, revision } = log;
+    const [history, holder] = [this.historyOf(id), this.holderOfShift(log)];
     if (holder) this.markDeleted(holder.id);
     this.submittedAt.push(Date.parse(log.submittedAt));
     const receivedAt = new Date().toISOString();
@@ -185,20 +202,27 @@ export class StandIn {
     return jsonReply(200, { id, deleted: true });
   }
 
+  private emailRefusal({ logId, draft, advance, revision, submittedAt }: EmailRequest): ServerReply | undefined {
+    if (advance) {
+      const answer = this.answerWithoutWriting(advance.log, advance.terms);
+      return answer && answer.status !== 200 ? answer : this.missingMedia(advance.log, advance.toFollow);
+    }
+    const history = this.historyOf(logId);
+    const named = history.revisions.find(
+      ({ log }) => log.revision === revision && log.submittedAt === (submittedAt ?? log.submittedAt),
+    );
+    if (!draft && revision && !named && !history.deleted) {
+      return errorReply('revision_missing', { revision: history.revision });
+    }
+    const log = draft ?? named?.log ?? this.current(logId);
+    return log ? this.missingMedia(log) : this.read(logId);
+  }
+
   private email(json: unknown): ServerReply {
     const request = emailRequestSchema.safeParse(json).data;
     if (!request) return errorReply('invalid');
     if (!this.emails.has(request.id)) {
-      const { logId, draft, revision, submittedAt } = request;
-      const history = this.histories.get(logId);
-      const named = history?.revisions.find(
-        ({ log }) => log.revision === revision && log.submittedAt === (submittedAt ?? log.submittedAt),
-      );
-      if (!draft && revision && !named && !history?.deleted) {
-        return errorReply('revision_missing', { revision: history?.revision ?? 0 });
-      }
-      const log = draft ?? named?.log ?? this.current(logId);
-      const refusal = log ? this.missingMedia(log) : this.read(request.logId);
+      const refusal = this.emailRefusal(request);
       if (refusal) return refusal;
       this.emails.set(request.id, request);
     }

@@ -23,7 +23,7 @@ const NOUNS: Record<OutboxItem['kind'], string> = {
   submit: 'submission',
   email: 'email',
   delete: 'deletion',
-  repair: 'resend',
+  repair: 'repair',
 };
 
 /** Counts each name, in the order given: "1 video and 2 photos". */

@@ -6,7 +6,7 @@ import type { LogSummary } from '../services/store/logs/logList';
 import type { ChangeElsewhere } from '../services/store/pull/pullNotes';
 import { useAccount, useWholeAccount } from './account';
 
-export { blocksSubmit, isFirstDraft, type LogSummary } from '../services/store/logs/logList';
+export { blocksSubmit, emailsAsDraft, isFirstDraft, type LogSummary } from '../services/store/logs/logList';
 
 /** Newest first. */
 export function useLogSummaries(): readonly LogSummary[] {

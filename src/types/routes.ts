@@ -2,7 +2,7 @@ export type TabParams = { Logs: undefined; Roster: undefined; Schedule: undefine
 
 export type StackParams = {
   Tabs: { screen: keyof TabParams } | undefined;
-  LogEditor: { logId: string; section?: 'details' | 'crew' | 'minerals' | 'issues' };
+  LogEditor: { logId: string; section?: 'details' | 'crew' | 'minerals' | 'issues'; sheet?: 'email' };
   EmployeePicker: { logId: string };
   Outbox: undefined;
   /** `fromSubmit`: a log's Submit met the free limit, and its editor lies beneath. */

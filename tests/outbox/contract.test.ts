@@ -125,6 +125,26 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, start) => {
     expect(await run(api.changesOf(log.id))).toMatchObject({ logs: [{ revision: 2 }] });
   });
 
+  test('emails an advance copy without the files that are to follow, unless its write would conflict', async () => {
+    const { api, run, random, newLog, put } = await connect(await start());
+    const video = { id: random.uuid(), kind: 'video', sizeBytes: 10 } as const;
+    const log = newLog();
+    log.issues[0]!.attachments.push(video);
+    const email = (toFollow: string[]) => {
+      const request = {
+        ...TO_OFFICE,
+        id: random.uuid(),
+        logId: log.id,
+        advance: { log, terms: { base: 0 }, toFollow },
+      };
+      return run(api.deliver({ kind: 'email', request }));
+    };
+    await expect(email([])).rejects.toMatchObject(refusal('media_missing', { attachmentIds: [video.id] }));
+    expect(await email([video.id])).toMatchObject({ rejected: [] });
+    await put(newLog());
+    await expect(email([video.id])).rejects.toMatchObject(refusal('duplicate_log'));
+  });
+
   test('emails a stored log or a draft, and no log that it lacks', async () => {
     const { api, run, newLog, put, random } = await connect(await start());
     const log = newLog();

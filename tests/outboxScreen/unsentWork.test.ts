@@ -13,7 +13,7 @@ test.each([
   [[], {}, 'Offline — nothing waiting', 'Nothing is waiting'],
   [[submit('a'), email('a')], {}, 'Offline — 1 submission waiting', '1 submission has not gone yet'],
   [[email('a')], {}, 'Offline — 1 email waiting', '1 email has not gone yet'],
-  [[{ kind: 'repair' }, { kind: 'repair' }], {}, 'Offline — 2 resends waiting', '2 resends have not gone yet'],
+  [[{ kind: 'repair' }, { kind: 'repair' }], {}, 'Offline — 2 repairs waiting', '2 repairs have not gone yet'],
   [
     [{ kind: 'delete' }, email('a', { draft: {} }), submit('a'), submit('b')],
     {},

@@ -13,6 +13,7 @@ import { ChangeRecipientsButton } from './emailAlerts/ChangeRecipientsButton';
 import { EntryChoices } from './EntryChoices';
 import { FailureDetails } from './FailureDetails';
 import { FileList } from './FileList';
+import { HeldLog } from './HeldLog';
 import { formatInstant, formatWait } from './outboxWords';
 
 const KIND_NAMES: Record<OutboxItem['kind'], string> = {
@@ -59,6 +60,7 @@ export function EntryCard({ entry }: { entry: OutboxEntry }): ReactElement {
           <Text variant="detail">{`${LOSSES[item.lost]} Putting that right sends no email and uses no submission.`}</Text>
         )}
       </View>
+      {item.heldBy && <HeldLog entry={entry} />}
       {state === 'failed' ? (
         <FailureDetails entry={entry} />
       ) : (

@@ -11,10 +11,15 @@ function withLosses(sentence: string, topics: readonly Topic[] = []): string {
   return losses.length > 0 ? `${sentence} This goes:\n\n${losses.join('\n')}` : sentence;
 }
 
-function cancelWarning({ kind, failure }: OutboxItem): string {
+const OFFICE_HAS_IT = ' The office has already been emailed it, and will not get a file that is still to follow.';
+
+function cancelWarning({ kind, failure, dispatched, emailedAhead }: OutboxItem): string {
+  const mayHaveArrived = dispatched && !failure ? ' An earlier try may have reached the server all the same.' : '';
   if (kind === 'email') return 'The log itself is not changed. An email that was already on its way may still arrive.';
-  if (kind === 'delete') return 'The server keeps its copy of this log, and it comes back to this phone.';
-  return `The log becomes a draft again.${failure ? '' : ' It still counts as one of this month’s submissions.'}`;
+  if (kind === 'delete')
+    return `The server keeps its copy of this log, and it comes back to this phone.${mayHaveArrived}`;
+  const counts = failure ? '' : ' It still counts as one of this month’s submissions.';
+  return `The log becomes a draft again.${counts}${mayHaveArrived}${emailedAhead ? OFFICE_HAS_IT : ''}`;
 }
 
 /** What to ask first, where a slip of the thumb would cost something. */
@@ -36,7 +41,7 @@ export function questionBefore(choice: OutboxChoice, item: OutboxItem, stakes?: 
       item.kind === 'repair'
         ? 'This phone’s version, which may be the last copy,'
         : 'All that this phone has not sent of this log';
-    const sentence = `${mine} is lost, later edits and files included. ${instead}`;
+    const sentence = `${mine} is lost, later edits and files included. ${instead}${item.emailedAhead ? OFFICE_HAS_IT : ''}`;
     return asking('Discard your version?', withLosses(sentence, stakes?.mineAlone), 'Discard mine');
   }
   if (choice === 'keepMine' && !wasDeleted) {

@@ -1,3 +1,4 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -10,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { useAccount } from '../../../state/account';
 import { useLogSummary } from '../../../state/logs';
 import { SPACE } from '../../../theme';
+import type { StackParams } from '../../../types/routes';
 import { ExportSheet } from '../export/ExportSheet';
 import { DiscardChanges } from './DiscardChanges';
 import { useEditor } from './editorContext';
@@ -23,7 +25,8 @@ export const EditorActions = memo(function EditorActions(): ReactElement {
   const { logs } = useAccount();
   const { logId } = useEditor();
   const summary = useLogSummary(logId);
-  const [sheet, setSheet] = useState<SheetName>();
+  const { params } = useRoute<RouteProp<StackParams, 'LogEditor'>>();
+  const [sheet, setSheet] = useState<SheetName | undefined>(params.sheet);
   const isCramped = useCramped();
   const close = (): void => setSheet(undefined);
   const isSent = summary?.status === 'queued' || summary?.status === 'submitted';

@@ -11,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { LOG_STATUS_NAMES, type Shift } from '../../../rules/log/vocabulary';
 import { formatDay } from '../../../rules/values/calendar';
 import type { LogSummary } from '../../../state/logs';
+import { useToFollowNote } from '../../../state/outbox';
 import { SPACE, usePalette, type Tone } from '../../../theme';
 import { plural } from '../../../utils/plural';
 import { shiftName, siteName } from '../logNames';
@@ -29,13 +30,14 @@ export const LogCard = memo(function LogCard({ log, openIssues }: Props): ReactE
   const { id, date, shift, status, violations, highIssues, lastError } = log;
   const mark = SHIFT_MARKS[shift];
   const borderLeftColor = usePalette().tones[mark.tone].ink;
+  const toFollow = useToFollowNote(id);
   const violationCount = plural(violations, 'violation');
   const high = highIssues > 0 ? plural(highIssues, 'High issue') : undefined;
   const open = openIssues > 0 ? `${openIssues} still open` : undefined;
   const name = [formatDay(date), siteName(log), shiftName(log), LOG_STATUS_NAMES[status]];
   return (
     <Card
-      aria-label={[...name, violationCount, high, open, lastError].filter(Boolean).join(', ')}
+      aria-label={[...name, violationCount, high, open, toFollow, lastError].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('LogEditor', { logId: id })}
       style={[styles.card, { borderLeftColor }]}
     >
@@ -63,6 +65,14 @@ export const LogCard = memo(function LogCard({ log, openIssues }: Props): ReactE
         <Row wrap gap={6}>
           {high && <Chip tone="danger" icon="flag" label={high} />}
           {open && <Chip tone="warning" icon="alert-circle" label={open} />}
+        </Row>
+      )}
+      {toFollow && (
+        <Row gap={6}>
+          <Icon name="mail" size={16} ink="secondary" />
+          <Text variant="detail" style={styles.words}>
+            {toFollow}
+          </Text>
         </Row>
       )}
       {lastError ? (

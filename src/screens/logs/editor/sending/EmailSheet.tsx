@@ -17,12 +17,11 @@ import { prefilledRecipients, remembering, suggestedRecipients } from '../../../
 import { draftLogOf } from '../../../../rules/form/formReview';
 import { readWith } from '../../../../rules/form/formRows';
 import { leftOutWarning } from '../../../../rules/report/notices';
-import { countsAsDraft } from '../../../../rules/report/source';
 import { LIMITS } from '../../../../rules/values/limits';
 import { tidyName } from '../../../../rules/values/names';
 import { useAccount, usePreferences, useUser } from '../../../../state/account';
 import { useEmailedTo } from '../../../../state/emails';
-import { useLogSummary } from '../../../../state/logs';
+import { emailsAsDraft, useLogSummary } from '../../../../state/logs';
 import { useIsShrinking } from '../../../../state/videos';
 import { WaitingVideos } from '../../media/WaitingVideos';
 import { useEditor, useForm } from '../editorContext';
@@ -32,7 +31,9 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { logs, profile } = useAccount();
   const { logId, form } = useEditor();
   const isShrinking = useIsShrinking(logId);
-  const { status = 'draft', revision = 1 } = useLogSummary(logId) ?? {};
+  const summary = useLogSummary(logId);
+  const revision = summary?.revision ?? 1;
+  const isDraft = emailsAsDraft(summary);
   const unfinishedRows = useForm((whole) => draftLogOf(whole, { id: logId, revision }).unfinishedRows);
   const isBlank = useForm((whole) => isBlankLog(draftLogOf(whole, { id: logId, revision })));
   const { defaultRecipients } = useUser();
@@ -54,7 +55,7 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
     attachFiles,
   });
   const suggestions = suggestedRecipients(defaultRecipients, remembered, to);
-  const repeats = countsAsDraft(status) ? [] : to.addresses.filter((address) => emailedTo.includes(address));
+  const repeats = isDraft ? [] : to.addresses.filter((address) => emailedTo.includes(address));
 
   const { run, busy, error } = useOneAtATime(async () => {
     setTried(true);
@@ -78,7 +79,7 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
     >
       <WaitingVideos logId={logId} />
       {isBlank && <Notice tone="warning" message={BLANK_LOG_MESSAGE} />}
-      {countsAsDraft(status) && !isBlank && (
+      {isDraft && !isBlank && (
         <Notice message="This version has not been submitted, so it goes marked DRAFT. Emailing does not submit it." />
       )}
       {unfinishedRows ? (
