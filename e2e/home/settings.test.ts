@@ -17,6 +17,24 @@ import {
 } from '../support/screens';
 import { openFromMore, userOnServer } from './steps';
 
+test("the supervisor's name is kept on the phone and goes with each log", async ({ phone, account }) => {
+  const { page } = phone;
+  await openFromMore(page, 'Settings');
+  await field(page, 'Your name').fill('S'.repeat(81));
+  await button(page, 'Save').click();
+  await words(page, 'Your name can be at most 80 characters').waitFor();
+  await field(page, 'Your name').fill(' Sam  Okoro ');
+  await button(page, 'Save').click();
+  await words(page, 'Settings saved').waitFor();
+
+  const reopened = await phone.reopen();
+  await writeLog(reopened, { site: 'North Pit' });
+  await submitLog(reopened);
+  await eventually(async () => (await account.call('GET', '/logs')).json().logs).toMatchObject([
+    { filedBy: 'Sam Okoro', utcOffsetMinutes: expect.any(Number) },
+  ]);
+});
+
 test('settings changed offline reach the user record later', async ({ phone, account }) => {
   const { page } = phone;
   await phone.goOffline();

@@ -58,7 +58,7 @@ export function buildCli() {
       });
     await bundle('server/cli.ts', cliFile);
     // The command looks beside itself for its report threads' code, and they for their template.
-    await bundle('server/reports/reportFiles.ts', join(root, 'dist', 'reportWorker.cjs'));
+    await bundle('server/mail/contents.ts', join(root, 'dist', 'reportWorker.cjs'));
     copyFileSync(join(root, 'server', 'reports', 'report.typ'), join(root, 'dist', 'report.typ'));
   });
 }

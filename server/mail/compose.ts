@@ -2,14 +2,14 @@ import type { FastifyBaseLogger } from 'fastify';
 
 import type { EmailRequest } from '../../src/rules/email/email';
 import type { ServerContext } from '../context';
-import { reportFiles } from '../reports/reportThreads';
 import { mediaPath } from '../services/mediaFiles';
 import { digestOf } from '../services/secrets';
+import { reportAttachments } from './attachments';
 import type { MediaLinks } from './body';
-import { contentsOf } from './contents';
 import { earlierVersion } from './earlierVersion';
 import type { OutgoingMail } from './mailer';
 import type { Materials } from './materials';
+import { makeContents } from './reportThreads';
 
 /** One account's request, as one server got it. */
 export type EmailJob = { accountId: string; request: EmailRequest; baseUrl: string; log: FastifyBaseLogger };
@@ -31,13 +31,19 @@ export async function composeMail(
   const paths = new Map(files.map((file) => [file.attachment_id, mediaPath(settings.dataDir, file)]));
   const date = new Date(now());
   const messageId = messageIdOf(job, settings.mailFrom);
-  const contents = await contentsOf(source, job.request, links, async (order) => {
-    const made = await reportFiles(messageId, { ...order, paths, madeAt: date });
-    for (const [id, why] of Object.entries(made.unreadable)) job.log.warn({ id, why }, 'A photo is only linked');
-    return made;
+  const { subject, attachFiles } = job.request;
+  const { files: made, ...words } = await makeContents(messageId, {
+    source,
+    subject,
+    attachFiles,
+    links,
+    paths,
+    madeAt: date,
   });
+  for (const [id, why] of Object.entries(made.unreadable)) job.log.warn({ id, why }, 'A photo is only linked');
   return {
-    ...contents,
+    ...words,
+    attachments: reportAttachments(source, made),
     messageId,
     date,
     to: [...new Map(job.request.recipients.map((address) => [address.toLowerCase(), address])).values()],

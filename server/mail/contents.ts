@@ -1,16 +1,20 @@
 import type { EmailOptions } from '../../src/rules/email/email';
 import { reportOf } from '../../src/rules/report/content';
-import { REPORT_FORMATS, reportFileName, type ReportFormat } from '../../src/rules/report/fileName';
 import { markOf, type ReportSource } from '../../src/rules/report/source';
 import { oneLine } from '../../src/rules/report/text';
-import type { ReportFiles, ReportOrder } from '../reports/reportFiles';
+import { makeReportFiles, type ReportFiles, type ReportOrder } from '../reports/reportFiles';
+import { digestOf } from '../services/secrets';
 import { bodyOf, withMissingLetters, type MediaLinks } from './body';
 import { bodyHtml } from './bodyHtml';
 import { bodyText } from './bodyText';
 import type { OutgoingMail } from './mailer';
 
-export type MailContents = Pick<OutgoingMail, 'subject' | 'text' | 'html' | 'attachments'>;
-type FileMaker = (order: Pick<ReportOrder, 'source' | 'withWorkbook' | 'room'>) => Promise<ReportFiles>;
+export type MailOrder = Pick<ReportOrder, 'source' | 'paths' | 'madeAt'> &
+  Omit<EmailOptions, 'recipients'> & { links: MediaLinks; lastTry?: MadeFiles };
+
+/** `digest` stands for all that the files were made from. */
+export type MadeFiles = ReportFiles & { digest: string };
+export type MailContents = Pick<OutgoingMail, 'subject' | 'text' | 'html'> & { files: MadeFiles };
 
 // With base64's third and its line ends on top, this stays under 15 MB.
 const MOST_BYTES = 10_500_000;
@@ -22,25 +26,16 @@ function subjectOf(source: ReportSource, typed: string): string {
   return mark && !subject.toLowerCase().startsWith(`${mark.toLowerCase()}:`) ? `${mark}: ${subject}` : subject;
 }
 
-export async function contentsOf(
-  source: ReportSource,
-  { subject, attachFiles }: Omit<EmailOptions, 'recipients'>,
-  links: MediaLinks,
-  makeFiles: FileMaker,
-): Promise<MailContents> {
-  const words = bodyOf(source, reportOf(source), links);
+/** The work of one report thread. The words are written at every try, since each has links of its own. */
+export async function contentsOf(order: MailOrder): Promise<MailContents> {
+  const { source, paths, madeAt, attachFiles: withWorkbook, lastTry } = order;
+  const words = bodyOf(source, reportOf(source), order.links);
   const room = MOST_BYTES - BODY_GROWTH * Buffer.byteLength(bodyText(words) + bodyHtml(words));
-  const { pdf, workbook, missing } = await makeFiles({ source, withWorkbook: attachFiles, room });
-  const body = withMissingLetters(words, missing);
-  const file = (format: ReportFormat, bytes: Uint8Array): OutgoingMail['attachments'][number] => ({
-    filename: reportFileName(source, format),
-    contentType: REPORT_FORMATS[format].mimeType,
-    content: Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
-  });
-  return {
-    subject: subjectOf(source, subject),
-    text: bodyText(body),
-    html: bodyHtml(body),
-    attachments: [file('pdf', pdf), ...(workbook ? [file('spreadsheet', workbook)] : [])],
-  };
+  const digest = digestOf(JSON.stringify([source, [...paths], withWorkbook]));
+  const files =
+    lastTry?.digest === digest
+      ? lastTry
+      : { ...(await makeReportFiles({ source, paths, madeAt, withWorkbook, room })), digest };
+  const body = withMissingLetters(words, files.missing);
+  return { subject: subjectOf(source, order.subject), text: bodyText(body), html: bodyHtml(body), files };
 }

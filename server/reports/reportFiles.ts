@@ -30,7 +30,6 @@ export type ReportFiles = {
 const PHOTO_ROOM = 10_000_000;
 const LEAST_TEXT_ROOM = 10_000;
 
-/** The work of one report thread. */
 export async function makeReportFiles({
   source,
   paths,

@@ -114,6 +114,12 @@ test('text for thousands of pages is cut short, says so, and leaves the rest of 
   expect(pages.join(' ')).toMatch(/Fault 99 .*Cut short here.* Fan 3 restarted.* Total hours 14.75/);
 });
 
+test('thousands of marks stacked on one letter cost no more than other text', async () => {
+  const pdf = pdfOfLog(shiftLog({ notes: `a${'\u0301'.repeat(9999)}` }));
+  expect(pdf.length).toBeLessThan(60_000);
+  expect(await pdfText(pdf)).toContain('Total hours 14.75');
+});
+
 test('markup, formulas, paths, addresses and emoji stay text', async () => {
   const texts = [...HOSTILE_TEXTS, 'data:image/png;base64,AAAA', 'file:///no/such.png', '#panic("x") $a$ *b* = c'];
   const text = await pdfText(pdfOfLog(shiftLog({ issues: texts.map((title) => issue(title)) })));

@@ -6,23 +6,18 @@ import { pdfText } from '../support/readReports';
 import { linksIn } from '../support/smtpInbox';
 import { emailOf, openMailRoom, photoBytes } from './mailRoom';
 
-function watchThreads() {
-  const run = vi.spyOn(Piscina.prototype, 'run');
-  onTestFinished(() => run.mockRestore());
-  return run;
-}
-
 test('the retries of an outage send the report that was made for the first try', async () => {
-  const { inbox, submit, withEvidence, post } = await openMailRoom();
+  const { inbox, clock, submit, withEvidence, post, follow } = await openMailRoom();
   const email = emailOf(await submit(await withEvidence(['photo', await photoBytes()])));
-  const run = watchThreads();
   inbox.refuse.sender = 451;
-  for (let tries = 0; tries < 3; tries++) expect((await post(email)).statusCode).toBe(503);
+  for (let tries = 0; tries < 3; tries++, clock.time += 60_000) expect((await post(email)).statusCode).toBe(503);
   inbox.refuse.sender = 0;
 
   expect((await post(email)).statusCode).toBe(200);
-  expect(run).toHaveBeenCalledTimes(1);
-  expect(await pdfText(inbox.messages[0].attachments[0].content)).toContain('Guard is off');
+  const [message] = inbox.messages;
+  expect(message.date).toEqual(new Date('2027-01-06T07:03:00Z'));
+  expect(message.attachments[0].content.toString('latin1')).toMatch(/CreationDate ?\(D:20270106070000/);
+  expect((await follow(linksIn(message)[0])).statusCode).toBe(200);
 });
 
 test('a report is made again when what it shows has changed since the last try', async () => {
@@ -39,7 +34,8 @@ test('a report is made again when what it shows has changed since the last try',
 test('many emails at once all go, made on two threads', async () => {
   const { inbox, submit, post } = await openMailRoom();
   const log = await submit();
-  const run = watchThreads();
+  const run = vi.spyOn(Piscina.prototype, 'run');
+  onTestFinished(() => run.mockRestore());
   await Promise.all(Array.from({ length: 12 }, () => post(emailOf(log))));
   expect(inbox.messages).toHaveLength(12);
   expect(run.mock.contexts[0].threads).toHaveLength(2);
