@@ -70,7 +70,7 @@ export const LogCard = memo(function LogCard({ log, openIssues }: Props): ReactE
       {toFollow && (
         <Row gap={6}>
           <Icon name="mail" size={16} ink="secondary" />
-          <Text variant="detail" style={styles.words}>
+          <Text variant="detail" style={styles.note}>
             {toFollow}
           </Text>
         </Row>
@@ -87,5 +87,6 @@ export const LogCard = memo(function LogCard({ log, openIssues }: Props): ReactE
 const styles = StyleSheet.create({
   card: { borderLeftWidth: 5, gap: 6, padding: SPACE.md },
   name: { flexBasis: 140, flexGrow: 1, flexShrink: 1, gap: SPACE.xs },
+  note: { flex: 1 },
   standing: { alignItems: 'flex-end', gap: SPACE.xs },
 });
