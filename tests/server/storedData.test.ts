@@ -6,6 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { createApp } from '../../server/app';
 import { sqlitePath } from '../../server/db/sqlite';
 import { readSettings } from '../../server/settings';
+import { fingerprintOf } from '../../src/rules/log/lineage';
 import held from '../fixtures/server-data.json';
 import { callsOf, onPostgres } from '../support/testServer';
 import { newLog, outcome, setUp, storageForTest } from './support';
@@ -36,6 +37,14 @@ test('a data folder of version 1.0 opens whole', async () => {
   expect((await call('POST', '/email', held.email.request)).json()).toEqual(held.email.reply);
   expect(mailer.send).not.toHaveBeenCalled();
   expect(outcome(await put(newLog()))).toBe('200');
+});
+
+test('the revisions that version 1.0 stored become each log’s ancestry', async () => {
+  const app = await createApp(await copyOfFixture(), { now: () => Date.parse(held.time) + 60_000 });
+  onTestFinished(() => app.close());
+  const { log } = held.superseded;
+  const reply = await callsOf(app, held.token).call('GET', `/logs/${log.id}?history=true`);
+  expect(reply.json().ancestors).toEqual([fingerprintOf(log)]);
 });
 
 test.each(['delete', 'wal'])('a SQLite file from a newer version is refused, untouched (%s journal)', async (mode) => {
