@@ -13,7 +13,7 @@ type Needs = { copies: WorkingCopies; queue: OutboxQueue; serverCopies: ServerCo
 export function emailRequest(needs: Needs, item: EmailItem): EmailRequest {
   const { id, logId, options, named } = item;
   const form = formToSend(needs.copies, item);
-  const draft = form && draftLogOf(form, { id: logId, revision: item.revision });
+  const draft = form && { ...draftLogOf(form, { id: logId, revision: item.revision }), ...item.filer };
   const { companyName } = needs.profile.state.getState().unsent;
   const resendable = named && resendableFiles(needs, logId);
   return { id, logId, ...options, ...named, once: goesOnce(item), companyName, resendable, draft };
