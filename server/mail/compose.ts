@@ -1,12 +1,14 @@
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { EmailRequest } from '../../src/rules/email/email';
+import type { DraftLog } from '../../src/rules/log/dailyLog';
 import type { ServerContext } from '../context';
 import { mediaPath } from '../services/mediaFiles';
 import { digestOf } from '../services/secrets';
 import { reportAttachments } from './attachments';
 import type { MediaLinks } from './body';
 import { earlierVersion } from './earlierVersion';
+import { versionDigest } from './mailedVersions';
 import type { OutgoingMail } from './mailer';
 import type { Materials } from './materials';
 import { makeContents } from './reportThreads';
@@ -14,8 +16,13 @@ import { makeContents } from './reportThreads';
 /** One account's request, as one server got it. */
 export type EmailJob = { accountId: string; request: EmailRequest; baseUrl: string; log: FastifyBaseLogger };
 
-function messageIdOf({ accountId, request }: EmailJob, mailFrom: string = ''): string {
-  const name = Buffer.from(digestOf(`${accountId} ${request.id}`), 'base64url').toString('hex', 0, 16);
+/** Mail programs drop a repeated Message-ID, so other content must have another. */
+function messageIdOf({ accountId, request }: EmailJob, log: DraftLog, mailFrom: string = ''): string {
+  const name = Buffer.from(digestOf(`${accountId} ${request.id} ${versionDigest(log)}`), 'base64url').toString(
+    'hex',
+    0,
+    16,
+  );
   return `<${name}@${/@([^@>]+)>?$/.exec(mailFrom)?.[1] ?? 'localhost'}>`;
 }
 
@@ -30,7 +37,7 @@ export async function composeMail(
   const source = { ...asFiled, corrects: earlier && { earlier } };
   const paths = new Map(files.map((file) => [file.attachment_id, mediaPath(settings.dataDir, file)]));
   const date = new Date(now());
-  const messageId = messageIdOf(job, settings.mailFrom);
+  const messageId = messageIdOf(job, source.log, settings.mailFrom);
   const { subject, attachFiles } = job.request;
   const { files: made, ...words } = await makeContents(messageId, {
     source,

@@ -25,6 +25,7 @@ export type Progress = Omit<EmailReply, 'id'> & {
   lostReplies?: number;
   /** What the first recipients were sent, and so what the others get. */
   revision?: number;
+  digest?: string;
 };
 
 export type EmailKey = { accountId: string; id: string };

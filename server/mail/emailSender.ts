@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 
 import type { EmailReply } from '../../src/rules/api/wire';
+import { without } from '../../src/rules/email/recipientChanges';
 import type { ReportSource } from '../../src/rules/report/source';
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
@@ -21,7 +22,7 @@ import {
   type Progress,
 } from './emailRecord';
 import { makeLinks } from './links';
-import { alreadyReached, recordMailed } from './mailedVersions';
+import { alreadyReached, recordMailed, versionDigest } from './mailedVersions';
 import type { Mailer } from './mailer';
 import { gatherMaterials, type Materials } from './materials';
 
@@ -71,7 +72,9 @@ export class EmailSender {
     const sent = this.unrecorded.get(nameOf(job));
     const { delivery, rejected, deferred, unconfirmed } = await (sent ? this.record(job, sent) : this.advance(job));
     if (deferred.length > 0) {
-      throw new Refusal('unavailable', `The mail server has not yet taken the message for ${deferred.join(', ')}.`);
+      throw new Refusal('unavailable', `The mail server has not yet taken the message for ${deferred.join(', ')}.`, {
+        deferred,
+      });
     }
     return { id: job.request.id, delivery, rejected, unconfirmed: unconfirmed?.length ? unconfirmed : undefined };
   }
@@ -93,11 +96,9 @@ export class EmailSender {
     if (state.progress?.deferred.length === 0) return state.progress;
     if (state.isClaimed) return undefined;
 
-    // A request that names another revision than the last one did is for another message.
     const revision = job.request.revision ?? state.progress?.revision;
-    const begun = (state.progress?.revision ?? revision) === revision ? state.progress : undefined;
     const materials = await gatherMaterials(locked, job.accountId, { ...job.request, revision });
-    const before = begun ?? (await this.progressOfOthers(locked, job, materials.source));
+    const before = await this.progressOf(locked, job, materials.source, state.progress);
     if (before?.deferred.length === 0) return before;
 
     const claim = await claimEmail(locked, keyOf(job), state);
@@ -105,16 +106,25 @@ export class EmailSender {
     return { ...materials, claim, links, before };
   }
 
-  /** For an email that is to go `once`: how far earlier ones have brought the same content. */
-  private async progressOfOthers(
+  /** How far this content has come: by this email's earlier tries and, if it is to go `once`, by other emails. */
+  private async progressOf(
     { db, now }: ServerContext,
     { accountId, request }: EmailJob,
     { log, isDraft }: ReportSource,
+    recorded: Progress | undefined,
   ): Promise<Progress | undefined> {
-    const reached = request.once && !isDraft ? await alreadyReached(db, accountId, log, request.recipients) : [];
-    if (reached.length === 0) return undefined;
-    const deferred = request.recipients.filter((address) => !reached.includes(address));
-    return { delivery: this.mailer.delivery, rejected: [], deferred, firstSentAt: now() };
+    // An email that has since followed its log to other content starts afresh.
+    const own = recorded?.digest && recorded.digest !== versionDigest(log) ? undefined : recorded;
+    const left = own?.deferred ?? request.recipients;
+    const reached = request.once && !isDraft ? await alreadyReached(db, accountId, log, left) : [];
+    if (reached.length === 0) return own;
+    return {
+      delivery: this.mailer.delivery,
+      rejected: [],
+      firstSentAt: now(),
+      ...own,
+      deferred: without(left, reached),
+    };
   }
 
   private async sendClaimed(job: EmailJob, claimed: ClaimedEmail): Promise<Sent> {
@@ -126,7 +136,11 @@ export class EmailSender {
       const sending = { mailer: this.mailer, signal: this.stopping.signal, log: job.log };
       const { source, before } = claimed;
       const { progress, reached } = await deliver(sending, mail, before);
-      return { source, reached, progress: { ...progress, revision: source.log.revision } };
+      return {
+        source,
+        reached,
+        progress: { ...progress, revision: source.log.revision, digest: versionDigest(source.log) },
+      };
     } catch (error) {
       const wasRefused = error instanceof Refusal && error.details.code === 'invalid';
       await (wasRefused ? forgetEmail : releaseClaim)(this.context, claimed.claim);

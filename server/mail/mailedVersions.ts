@@ -9,7 +9,7 @@ export type MailedVersion = { log: DraftLog; sentAt: number; hasReached(address:
 /** These differ between a log as it was sent, as it is stored, and as it is when submitted again unchanged. */
 const INCIDENTAL_FIELDS = new Set(['submittedAt', 'remoteKey', 'hours']);
 
-function versionDigest(log: DraftLog): string {
+export function versionDigest(log: DraftLog): string {
   return digestOf(JSON.stringify(log, (name, value: unknown) => (INCIDENTAL_FIELDS.has(name) ? undefined : value)));
 }
 

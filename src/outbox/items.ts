@@ -18,6 +18,7 @@ export const DELAYS = [
   'no_answer',
   'foreign_answer',
   'server_error',
+  'put_off',
   'rate_limited',
   'storage',
   'short_signal',

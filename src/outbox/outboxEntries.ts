@@ -33,6 +33,7 @@ export type OutboxEntry = {
 const DELAY_REASONS: Record<Delay, string> = {
   no_answer: 'The server did not answer.',
   foreign_answer: 'Something other than the server answered. This Wi-Fi may want you to log in.',
+  put_off: 'The mail server has not yet taken it for every recipient.',
   server_error: 'The server has a problem just now.',
   rate_limited: 'The server asked us to wait.',
   storage: 'This phone had trouble with its own storage. It may be out of space.',

@@ -2,6 +2,8 @@ import type { OutboxItem } from './items';
 import type { OutboxStorage } from './ports';
 
 const SETBACKS_TO_STEP_ASIDE = 3;
+/** Tries over some 40 minutes, which greylisting does not outlast. */
+const TRIES_FOR_LAST_RECIPIENTS = 4;
 
 export type SendingOrder = {
   /** Sent in this order. While one waits, those behind it wait too, unless it is an email. */
@@ -31,6 +33,11 @@ export function isQuickEmail(item: OutboxItem): boolean {
   return item.kind === 'email' && !item.heldBy;
 }
 
+/** One recipient whom the mail server keeps putting off must not keep a correction from the others. */
+function holdsBackCorrections({ named, attempts, delay }: OutboxItem): boolean {
+  return named !== undefined && attempts > 0 && !(delay === 'put_off' && attempts > TRIES_FOR_LAST_RECIPIENTS);
+}
+
 /** Sorts the items that have not failed by when they may go. */
 export function sendingOrder(storage: Pick<OutboxStorage, 'items' | 'awaitsItsLog' | 'goesAhead'>): SendingOrder {
   const order: SendingOrder = { line: [], aside: [], held: [] };
@@ -53,7 +60,7 @@ export function sendingOrder(storage: Pick<OutboxStorage, 'items' | 'awaitsItsLo
     if (place) order[place].push(item);
 
     if (item.kind !== 'email') (place === 'line' ? logsInLine : logsHeldUp).add(item.logId);
-    else if (place && item.named && item.attempts > 0) logsWithLateEmail.add(item.logId);
+    else if (place && holdsBackCorrections(item)) logsWithLateEmail.add(item.logId);
   }
 
   const isAdvance = (item: OutboxItem): boolean => item.kind === 'email' && storage.goesAhead(item);

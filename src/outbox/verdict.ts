@@ -85,6 +85,6 @@ export function judge(item: OutboxItem, thrown: unknown): Verdict {
     outcome: 'back_off',
     retryAfterMs: error.retryAfterMs,
     unexplained: !error.details && error.kind !== 'rate_limited' && setbacks <= item.setbacks,
-    progress: { ...hold, delay: error.kind, setbacks },
+    progress: { ...hold, delay: error.details?.deferred ? 'put_off' : error.kind, setbacks },
   };
 }

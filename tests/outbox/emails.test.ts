@@ -189,6 +189,23 @@ test('once its request has left, an email stays with its revision', async () => 
   expect(mailer.sent[0]?.text).not.toContain('Second Pit');
 });
 
+test('a recipient whom the mail server will not relay to keeps no correction from the others for long', async () => {
+  const { phone, clock, mailer, reconnect } = await startOffline();
+  const outsider = { address: 'inspector@state.example', verdict: 'blocked', answer: '554 Relay access denied' };
+  await phone.run(phone.account.profile.change({ defaultRecipients: [...OFFICE, outsider.address] }));
+  const send = vi.spyOn(mailer, 'send').mockResolvedValue({ refusals: [outsider] });
+  const toOffice = () =>
+    send.mock.calls.filter(([mail]) => mail.deliverTo.includes(OFFICE[0])).map(([mail]) => mail.text);
+  const logId = await phone.file();
+  await reconnect();
+  expect(phone.entries()).toMatchObject([{ reason: 'The mail server has not yet taken it for every recipient.' }]);
+
+  await phone.edit(logId, { site: 'South Pit' });
+  await phone.submit(logId);
+  await clock.advance(MINUTE);
+  expect(toOffice()).toEqual([expect.any(String), expect.stringContaining('South Pit')]);
+});
+
 test('a company name that was set offline heads the first report', async () => {
   const { phone, mailer, reconnect } = await startOffline();
   await phone.run(phone.account.profile.change({ companyName: 'Kestrel Gold' }));

@@ -27,6 +27,33 @@ test('no revision of a deleted log is sent, and none is kept for having been ema
   expect(await server.context.db.selectFrom('mailed_versions').selectAll().execute()).toEqual([]);
 });
 
+test('an email that names a later revision than at its last try is a new message, to everyone', async () => {
+  const { inbox, submit, post } = await openMailRoom();
+  const log = await submit(shiftLog({ revision: 1 }));
+  const email = emailOf(log, { recipients: [OFFICE, MANAGER], revision: 1 });
+  inbox.refuse.recipients = { [MANAGER]: 451 };
+  expect((await post(email)).json().error.deferred).toEqual([MANAGER]);
+  await submit({ ...log, revision: 2, notes: 'Corrected' });
+  inbox.refuse.recipients = {};
+  await post({ ...email, revision: 2 });
+
+  const [first, second] = inbox.messages;
+  expect(second).toMatchObject({ deliveredTo: [OFFICE, MANAGER], text: expect.stringContaining('Corrected') });
+  expect(second.messageId).not.toBe(first.messageId);
+});
+
+test('a greylisted recipient whom another email has reached meanwhile gets no second copy', async () => {
+  const { inbox, submit, post } = await openMailRoom();
+  const log = await submit();
+  const email = emailOf(log, { recipients: [OFFICE, MANAGER], once: true });
+  inbox.refuse.recipients = { [MANAGER]: 451 };
+  await post(email);
+  inbox.refuse.recipients = {};
+  await post(emailOf(log, { recipients: [MANAGER] }));
+  expect((await post(email)).json().rejected).toEqual([]);
+  expect(inbox.messages.map(({ deliveredTo }) => deliveredTo)).toEqual([[OFFICE], [MANAGER]]);
+});
+
 test('each recipient gets a revision once, unless asked for again', async () => {
   const { inbox, submit, post } = await openMailRoom();
   const log = await submit(shiftLog({ revision: 1 }));

@@ -37,6 +37,8 @@ export const errorReplySchema = z.object({
     lineage: z.array(z.string()).optional(),
     /** With `media_missing`. */
     attachmentIds: z.array(idSchema).optional(),
+    /** With `unavailable`, for an email that has begun to go: the recipients who are still to get it. */
+    deferred: z.array(z.string()).optional(),
   }),
 });
 
