@@ -37,7 +37,7 @@ export function movieAt(uri) {
   const descriptor = fs.openSync(pathOf(uri));
   fs.readSync(descriptor, start);
   fs.closeSync(descriptor);
-  return JSON.parse(/{.*?}/.exec(start.toString('latin1'))[0]);
+  return JSON.parse(/{"seconds".*?}/.exec(start.toString('latin1'))[0]);
 }
 
 export const holdsText = (uri, text) => bytesAt(uri).includes(text);
