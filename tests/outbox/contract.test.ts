@@ -154,6 +154,12 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, start) => {
     expect(await email({ draft: log })).toMatchObject({ delivery: 'folder', rejected: [] });
     await put(log);
     expect(await email()).toMatchObject({ delivery: 'folder', rejected: [] });
+
+    const { revision, submittedAt } = log;
+    expect(await email({ revision, submittedAt })).toMatchObject({ delivery: 'folder' });
+    await expect(email({ revision: revision + 1 })).rejects.toMatchObject({
+      details: { code: 'revision_missing', revision },
+    });
   });
 
   test('keeps the later change to the roster, and tells a phone whose history it does not know', async () => {

@@ -31,6 +31,28 @@ test('Submit emails the default recipients unless the switch has been turned off
   expect(mailer.sent).toMatchObject([{ to: OFFICE }]);
 });
 
+test.each([
+  ['kill_before', 1, 0],
+  ['kill_after', 1, 1],
+  ['kill_before', 2, 1],
+  ['kill_after', 2, 1],
+  ['kill_before', 3, 1],
+  ['kill_after', 3, 1],
+])('after a %s at outbox write %i, the log and its email both come %i times', async (fault, write, times) => {
+  const { phone, clock, mailer, received } = await startOffline();
+  const logId = await phone.draft();
+  phone.setOnline(true);
+  let writes = 0;
+  phone.flash.interfere = (name) => (name.includes('/outbox/') && ++writes === write ? fault : undefined);
+  void phone.account.logs.submit(logId);
+  await clock.advance(MINUTE);
+  expect(phone.isRunning()).toBe(false);
+
+  await phone.restart();
+  await clock.advance(HOUR);
+  expect([(await received()).length, mailer.sent.length, phone.entries()]).toEqual([times, times, []]);
+});
+
 test('Submit, Cancel and Submit send one email, and Cancel alone sends none', async () => {
   const { phone, mailer, reconnect, kinds } = await startOffline();
   const logId = await phone.file();

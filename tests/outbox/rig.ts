@@ -34,7 +34,7 @@ export async function startRig() {
     async send(mail: { subject: string; text: string }) {
       if (mailer.isDown) throw new Error('The mail server is down');
       mailer.sent.push(mail);
-      return { rejected: [] };
+      return {};
     },
   };
   const server = await startTestServer({ now: () => clock.now(), mailer });
