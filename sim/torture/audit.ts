@@ -66,12 +66,14 @@ export function wasDeletedLater({ witness }: World, logId: string, notes: string
 
 function isExcused(world: World, submission: Submission, held: HeldRevision[]): boolean {
   const { witness } = world;
-  const { logId, form, told, withdrawn } = submission;
+  const { logId, form, told, withdrawn, followedBy } = submission;
   const deletedAt = witness.deletedAt.get(logId) ?? 0;
   if (!told || withdrawn || (witness.takenAt.get(form.notes) ?? Infinity) < deletedAt) return true;
   // A phone keeps only a log's newest revision, so that is the one that it sends again.
   const isOutgrown = world.losses.versions.has(form.notes) && held.some(({ log }) => grewFrom(log.notes, form.notes));
   if (isOutgrown || wasGivenUpAfterLoss(world, logId, form.notes)) return true;
+  // The next Submit takes the place of one that has not arrived, and answers for it.
+  if (followedBy && !witness.takenAt.has(form.notes)) return true;
 
   return witness.wasRefused(submission) && witness.typedOver.has(form.notes);
 }

@@ -3,6 +3,7 @@ import type { WriteFault } from '../flash';
 import type { NetworkFault } from '../network';
 import type { SimulatedPhone } from '../phone';
 import { errorReply } from '../standIn';
+import { Obstacles } from './obstacles';
 import type { World } from './world';
 
 const YEAR_MS = 365 * 86_400_000;
@@ -46,20 +47,24 @@ export function startFaults(world: World, phone: SimulatedPhone): void {
 
   phone.storageMs = () => random.between(0, 4);
   phone.network.link.speed = random.pick(SPEEDS);
+  const obstacles = new Obstacles(world, phone);
+  world.obstacles.set(phone, obstacles);
   phone.flash.interfere = (name) => {
     const fault = random.chance(writeRate) ? random.pick(WRITE_FAULTS) : undefined;
     return fault && strike(fault, `${fault} at ${name.split('/').slice(2).join('/') || name}`);
   };
   phone.network.interfere = (request) => {
-    const fault = random.chance(requestRate) ? networkFault(world, request) : undefined;
+    const fault =
+      obstacles.faultFor(request) ?? (random.chance(requestRate) ? networkFault(world, request) : undefined);
     const status = fault?.kind === 'answer' ? ` ${fault.reply.status}` : '';
     return fault && strike(fault, `${fault.kind}${status} on ${request.method} ${request.path.slice(0, 14)}`);
   };
 }
 
-export function endFaults(world: World, phone: SimulatedPhone): void {
+/** Only the phone's obstacles remain. */
+export function endPassingFaults(world: World, phone: SimulatedPhone): void {
   phone.flash.interfere = () => undefined;
-  phone.network.interfere = () => undefined;
+  phone.network.interfere = (request) => world.obstacles.get(phone)?.faultFor(request);
   world.mailIsDown = false;
 }
 

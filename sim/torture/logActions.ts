@@ -31,7 +31,7 @@ function type({ random, witness }: World, phone: SimulatedPhone, logId: string):
 async function attach(world: World, phone: SimulatedPhone, logId: string): Promise<void> {
   const { random, witness } = world;
   const { logs, openLogs } = phone.account;
-  const kind = random.weighted<MediaKind>({ photo: 12, audio: 4, video: 1 });
+  const kind = random.weighted<MediaKind>({ photo: 12, audio: 4, video: world.obstacles.get(phone)?.videos ? 5 : 1 });
   const bytes = random.bytes(kind === 'video' ? Math.round(VIDEO_BYTES) : random.between(1_000, 90_000));
   const attachmentIds = (): string[] => openLogs.form(logId)?.issues[0]?.attachments.map(({ id }) => id) ?? [];
 
@@ -59,8 +59,11 @@ async function submit(world: World, phone: SimulatedPhone, logId: string): Promi
 
   const told = value?.some((tap) => tap.status === 'fulfilled' && tap.value.outcome === 'queued') ?? false;
   world.trace(`${world.nameOf(phone)}: submit ${logId} "${form.notes}" ${told ? 'queued' : ended}`);
-  if (!isRetry && (told || ended === 'killed'))
-    world.witness.submissions.push({ ...place, form, told, itemId, withEmail });
+  if (isRetry || !(told || ended === 'killed')) return;
+  const submission = { ...place, form, told, itemId, withEmail };
+  for (const earlier of world.witness.submissions)
+    if (before.includes(earlier.itemId ?? '')) earlier.followedBy = submission;
+  world.witness.submissions.push(submission);
 }
 
 /** Types, changes attachments, perhaps submits, perhaps types on while it goes, and leaves. */

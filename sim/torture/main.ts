@@ -11,10 +11,11 @@ const RUNS_PER_PROCESS = 100;
 async function runHere(firstSeed: number, runs: number, trace: boolean): Promise<Totals> {
   const totals = noTotals();
   for (let seed = firstSeed; seed < firstSeed + runs; seed++) {
-    const { faults, serverLost, findings } = await runOnce(seed, trace ? console.log : undefined);
+    const { faults, serverLost, filesToFollow, findings } = await runOnce(seed, trace ? console.log : undefined);
     totals.runs += 1;
     totals.faults += faults;
     totals.serverLosses += Number(serverLost);
+    totals.filesToFollow += filesToFollow;
     for (const { kind, what } of findings) {
       totals[kind] += 1;
       console.log(`seed ${seed}: ${kind}: ${what}`);

@@ -3,11 +3,13 @@ import type { SimulatedPhone } from '../phone';
 import { auditLogs, auditMail, auditServerFiles, auditTraffic } from './audit';
 import { auditFailures, auditPhone } from './auditPhone';
 import { auditTruth } from './auditTruth';
-import { endFaults, MISHAPS, startFaults } from './faults';
+import { endPassingFaults, MISHAPS, startFaults } from './faults';
+import { auditFilesToFollow } from './filesToFollow';
 import type { Finding, Report } from './findings';
 import { deleteLog, editLog, emailLog, writeNewLog } from './logActions';
 import { planLosses, renameOwners } from './losses';
 import { setDefaultRecipients } from './messages';
+import { auditHoldUps } from './obstacles';
 import {
   accountOf,
   choose,
@@ -36,7 +38,8 @@ const ACTIONS = {
   switchAccount,
   freeSpace: (world: World, phone: SimulatedPhone) => world.attempt(phone, phone.account.files.freeDelivered()),
   sweep: (world: World, phone: SimulatedPhone) => world.attempt(phone, phone.account.files.sweep()),
-  sendNow: (_world: World, phone: SimulatedPhone) => void phone.keeper.wake(),
+  comeBack: (_world: World, phone: SimulatedPhone) => void phone.keeper.wake(),
+  sendNow: (_world: World, phone: SimulatedPhone) => void phone.account.runner.sendNow(),
   reconnect(_world: World, phone: SimulatedPhone) {
     phone.setOnline(true);
     phone.setOnline(true);
@@ -53,7 +56,8 @@ const ACTION_WEIGHTS = {
   switchAccount: 2,
   freeSpace: 1,
   sweep: 1,
-  sendNow: 6,
+  comeBack: 3,
+  sendNow: 3,
   reconnect: 10,
 };
 
@@ -167,10 +171,13 @@ async function settleLosses(world: World, report: Report): Promise<void> {
 async function healAndAudit(world: World, report: Report): Promise<void> {
   world.trace('The network heals');
   for (const phone of world.phones) {
-    endFaults(world, phone);
+    endPassingFaults(world, phone);
     if (world.random.chance(0.5)) phone.setOnline(true);
     else phone.network.setUp(true);
   }
+  for (const phone of world.phones) await auditHoldUps(world, phone, report);
+  world.trace('The obstacles go');
+  world.obstacles.clear();
   await everywhere(world, (phone) => settle(world, phone, report));
   // Delayed repeats are still on their way.
   await world.clock.advance(11 * 60_000);
@@ -192,6 +199,7 @@ async function healAndAudit(world: World, report: Report): Promise<void> {
   await auditPeopleEdits(world, report);
   auditMail(world, report);
   await auditSubmitEmails(world, report);
+  await auditFilesToFollow(world, report);
   auditTraffic(world, report);
   await auditServerFiles(world, report);
 }
@@ -200,7 +208,7 @@ async function healAndAudit(world: World, report: Report): Promise<void> {
 export async function runOnce(
   seed: number,
   trace: (line: string) => void = () => {},
-): Promise<{ faults: number; serverLost: boolean; findings: Finding[] }> {
+): Promise<{ faults: number; serverLost: boolean; filesToFollow: number; findings: Finding[] }> {
   const world = await World.create(seed, trace);
   const { random, clock, phones, accounts } = world;
   const findings: Finding[] = [];
@@ -225,5 +233,6 @@ export async function runOnce(
     for (const phone of phones) phone.kill();
     await world.server.close();
   }
-  return { faults: world.faults, serverLost: world.losses.happened, findings };
+  const { faults, losses, filesToFollow } = world;
+  return { faults, serverLost: losses.happened, filesToFollow, findings };
 }

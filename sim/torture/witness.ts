@@ -1,3 +1,4 @@
+import type { EmailRequest } from '../../src/rules/email/email';
 import type { LogForm } from '../../src/rules/form/logForm';
 import type { ServerReply, ServerRequest } from '../backend';
 import type { SimulatedPhone } from '../phone';
@@ -8,7 +9,8 @@ export type Place = { phone: SimulatedPhone; ownerId: string; logId: string };
 /** `told` is false when the app died before answering, so that either outcome is right. */
 type Accepted = Place & { told: boolean; itemId?: string; withdrawn?: boolean; form: LogForm };
 
-export type Submission = Accepted & { withEmail: boolean };
+/** `followedBy`: the next Submit of the log, made while this one was still in the outbox. */
+export type Submission = Accepted & { withEmail: boolean; followedBy?: Submission };
 export type Email = Accepted & { subject: string };
 export type SavedDraft = Place & { notes: string; withdrawn?: boolean };
 
@@ -58,11 +60,12 @@ export class Witness {
   }
 
   overhear({ method, path, body, upload }: ServerRequest, { status, bytes }: ServerReply): void {
-    const { notes, subject } = JSON.parse(body ?? '{}') as { notes?: string; subject?: string };
+    const { notes, subject, advance } = JSON.parse(body ?? '{}') as Partial<EmailRequest> & { notes?: string };
     const name = upload?.fields.attachmentId ?? notes ?? subject ?? /request=([^&]*)/.exec(path)?.[1] ?? '';
     this.requests += 1;
 
     if ([404, 409, 413, 422].includes(status)) this.refused.add(name);
+    if (status === 409 && advance) this.refused.add(advance.log.notes ?? '');
     if (status === 422) {
       const { error } = JSON.parse(bytes.toString()) as { error: { attachmentIds?: string[] } };
       for (const id of error.attachmentIds ?? []) this.refused.add(id);

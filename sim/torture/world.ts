@@ -6,6 +6,7 @@ import { Random } from '../random';
 import { VirtualClock } from '../virtualClock';
 import { Losses } from './losses';
 import { takeMail } from './messages';
+import type { Obstacles } from './obstacles';
 import type { PeopleEdit } from './people';
 import { Witness } from './witness';
 
@@ -20,11 +21,13 @@ export class World {
   readonly losses = new Losses();
   readonly mail: OutgoingMail[] = [];
   readonly peopleEdits: PeopleEdit[] = [];
+  readonly obstacles = new Map<SimulatedPhone, Obstacles>();
   readonly random: Random;
   server!: TestServer;
   accounts!: TestAccount[];
   phones!: SimulatedPhone[];
   faults = 0;
+  filesToFollow = 0;
   mailIsDown = false;
   clockJumped = false;
   serverAheadMs = 0;

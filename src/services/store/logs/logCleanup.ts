@@ -51,7 +51,8 @@ export class LogCleanup {
       const item = queue.submitOf(copy);
       const heir = later.map((other) => queue.submitOf(other)).find(Boolean);
       if (item && heir && this.givesWayToLaterSubmit(item)) {
-        await queue.update(lock, heir, { terms: heir.terms ?? item.terms, heldBy: heir.heldBy ?? item.heldBy });
+        const inherited = { terms: heir.terms ?? item.terms, heldBy: heir.heldBy ?? item.heldBy };
+        if (item.terms ?? item.heldBy) await queue.update(lock, heir, inherited);
         await this.discard(lock, copy);
       } else if (later.some((other) => !item || (item.failure && other.revision === copy.revision))) {
         await this.discard(lock, copy);

@@ -1,7 +1,7 @@
 import type { OutboxItem } from '../../../outbox/items';
 import type { ItemFile } from '../../../outbox/ports';
 import { mediaFileName } from '../../../rules/log/mediaTypes';
-import { MEDIA_KIND_NAMES } from '../../../rules/log/vocabulary';
+import { labelledFiles } from '../../../rules/report/issues';
 import { tidyName } from '../../../rules/values/names';
 import type { Uploads } from '../logs/uploads';
 import type { WorkingCopies } from '../logs/workingCopies';
@@ -14,10 +14,10 @@ export function filesToSend(
 ): ItemFile[] {
   const repair = item.kind === 'repair' ? item : undefined;
   return ((repair?.log ?? formToSend(copies, item))?.issues ?? []).flatMap(({ title, attachments }) =>
-    attachments.flatMap((attachment, position) => {
+    labelledFiles({ attachments }).flatMap(({ label, ...attachment }) => {
       const { id, omitted } = attachment;
       if (omitted || (repair && (!repair.files.includes(id) || repair.omitted?.includes(id)))) return [];
-      const name = `${MEDIA_KIND_NAMES[attachment.kind]} ${position + 1} of "${tidyName(title).slice(0, 60) || 'Untitled issue'}"`;
+      const name = `${label} of "${tidyName(title).slice(0, 60) || 'Untitled issue'}"`;
       // A lost file still has its old remote key.
       const uploaded = repair ? uploads.has(mediaFileName(attachment)) : uploads.remoteKeyOf(attachment) !== undefined;
       return { attachment, name, uploaded };
