@@ -64,6 +64,7 @@ describe('after a restore from backup', () => {
       'queued',
       [{ item: { kind: 'repair', lost: 'log' }, files: [{ uploaded: false }], choices: [] }],
     ]);
+    expect(phone.account.receipts.state.getState().map(({ kind }) => kind)).toEqual(['email']);
     await phone.restart();
     await clock.advance(MINUTE);
     expect([await onServer(logId), await bytesOnServer()]).toEqual([before, [...phone.files().values()]]);

@@ -15,6 +15,7 @@ import { EarlierAccountNotice } from './EarlierAccountNotice';
 import { EmailAlerts } from './emailAlerts/EmailAlerts';
 import { EntryCard } from './EntryCard';
 import { HeadlineCard } from './HeadlineCard';
+import { LostFilesNotice } from './LostFilesNotice';
 import { outboxHeadline } from './outboxWords';
 import { ReceiptList } from './ReceiptList';
 
@@ -83,6 +84,7 @@ export function OutboxScreen(): ReactElement {
           <>
             <EarlierAccountNotice />
             {(entries.length > 0 || !earlierLogs) && <HeadlineCard {...outboxHeadline(work)} />}
+            <LostFilesNotice />
             <EmailAlerts />
           </>
         }

@@ -27,17 +27,18 @@ type Props = { log: LogSummary; openIssues: number };
 
 export const LogCard = memo(function LogCard({ log, openIssues }: Props): ReactElement {
   const navigation = useNavigation();
-  const { id, date, shift, status, violations, highIssues, lastError } = log;
+  const { id, date, shift, status, violations, highIssues, lastError, lostFiles = [] } = log;
   const mark = SHIFT_MARKS[shift];
   const borderLeftColor = usePalette().tones[mark.tone].ink;
   const toFollow = useToFollowNote(id);
   const violationCount = plural(violations, 'violation');
   const high = highIssues > 0 ? plural(highIssues, 'High issue') : undefined;
   const open = openIssues > 0 ? `${openIssues} still open` : undefined;
+  const lost = lostFiles.length > 0 ? `${plural(lostFiles.length, 'file')} lost` : undefined;
   const name = [formatDay(date), siteName(log), shiftName(log), LOG_STATUS_NAMES[status]];
   return (
     <Card
-      aria-label={[...name, violationCount, high, open, toFollow, lastError].filter(Boolean).join(', ')}
+      aria-label={[...name, violationCount, high, open, lost, toFollow, lastError].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('LogEditor', { logId: id })}
       style={[styles.card, { borderLeftColor }]}
     >
@@ -61,10 +62,11 @@ export const LogCard = memo(function LogCard({ log, openIssues }: Props): ReactE
           </Row>
         </View>
       </Row>
-      {(high ?? open) && (
+      {(high ?? open ?? lost) && (
         <Row wrap gap={6}>
           {high && <Chip tone="danger" icon="flag" label={high} />}
           {open && <Chip tone="warning" icon="alert-circle" label={open} />}
+          {lost && <Chip tone="danger" icon="cloud-offline" label={lost} />}
         </Row>
       )}
       {toFollow && (

@@ -32,9 +32,17 @@ export class Receipts {
 
   async add(lock: WriteLock, receipt: Receipt): Promise<void> {
     const others = this.state.getState().filter(({ itemId }) => itemId !== receipt.itemId);
-    const receipts = [receipt, ...others].filter((kept, position) => position < KEPT || isAlert(kept));
-    await this.needs.records.write(lock, NAME, receipts).catch(this.needs.warn);
-    this.state.setState(receipts, true);
+    await this.show(
+      lock,
+      [receipt, ...others].filter((kept, position) => position < KEPT || isAlert(kept)),
+    );
+  }
+
+  /** Takes back what the server said of a log and no longer stands by. Its emails were sent all the same. */
+  async withdraw(lock: WriteLock, logId: string): Promise<void> {
+    const before = this.state.getState();
+    const receipts = before.filter((kept) => kept.logId !== logId || kept.kind === 'email');
+    if (receipts.length < before.length) await this.show(lock, receipts);
   }
 
   async dismiss(lock: WriteLock, itemId: string): Promise<void> {
@@ -42,6 +50,11 @@ export class Receipts {
       .getState()
       .map((kept) => (kept.itemId === itemId ? { ...kept, dismissed: true } : kept));
     await this.needs.records.write(lock, NAME, receipts);
+    this.state.setState(receipts, true);
+  }
+
+  private async show(lock: WriteLock, receipts: readonly Receipt[]): Promise<void> {
+    await this.needs.records.write(lock, NAME, receipts).catch(this.needs.warn);
     this.state.setState(receipts, true);
   }
 }

@@ -5,11 +5,12 @@ import { mediaFileName } from '../../../rules/log/mediaTypes';
 import type { MediaFolder } from '../../../types/mediaFolder';
 import type { Uploads } from '../logs/uploads';
 import type { OutboxQueue } from '../outbox/outboxQueue';
+import type { Receipts } from '../outbox/receipts';
 import { deletionRecord } from '../storage/formats';
 import type { Records } from '../storage/records';
 import type { WriteLock } from '../storage/writeLock';
 
-type Needs = { records: Records; media: MediaFolder; queue: OutboxQueue; uploads: Uploads };
+type Needs = { records: Records; media: MediaFolder; queue: OutboxQueue; receipts: Receipts; uploads: Uploads };
 
 /** What the server lacks of a log, of all that this phone can give it. */
 export type Repair = Pick<RepairItem, 'log' | 'lost' | 'files'>;
@@ -38,10 +39,11 @@ export class Repairs {
   }
 
   async queue(lock: WriteLock, repair: Repair): Promise<void> {
-    const { queue, uploads } = this.needs;
+    const { queue, receipts, uploads } = this.needs;
     const { log, files } = repair;
     if (queue.repairOf(log.id)) return;
     for (const file of attachmentsOf(log)) if (files.includes(file.id)) await uploads.forget(lock, mediaFileName(file));
+    if (repair.lost === 'log') await receipts.withdraw(lock, log.id);
     await queue.add(lock, { kind: 'repair', logId: log.id, label: log, ...repair });
   }
 
@@ -59,6 +61,7 @@ export class Repairs {
 
   /** The restore may have been made to get this very log back, so it is the user who decides. */
   async askAboutReturn(lock: WriteLock, log: StoredLog): Promise<void> {
+    await this.needs.receipts.withdraw(lock, log.id);
     await this.needs.queue.add(lock, {
       kind: 'delete',
       logId: log.id,
