@@ -7,7 +7,7 @@ import { instantSchema } from '../../src/rules/values/fields';
 import type { ServerContext } from '../context';
 import { bearerToken } from '../http/authentication';
 import { parseInput } from '../http/parseInput';
-import { changePassword } from '../services/signIn';
+import { replacePassword } from '../services/signIn';
 import { countSubmissions } from '../services/usage';
 import { changeUser, readUser } from '../services/users';
 
@@ -18,7 +18,7 @@ export function meRoutes(app: FastifyInstance, context: ServerContext): void {
   app.get('/me', async (request) => readUser(db, request.accountId));
   app.post('/auth/password', async (request) => {
     const session = { accountId: request.accountId, token: bearerToken(request) };
-    await changePassword(context, session, parseInput(passwordChangeSchema, request.body));
+    await replacePassword(context, session, parseInput(passwordChangeSchema, request.body));
     return { ok: true };
   });
   app.get('/usage', async ({ accountId, query }) => {

@@ -48,7 +48,7 @@ export function signIn(context: ServerContext, typedEmail: string, password: str
 }
 
 /** Ends every session but this one. Wrong passwords count as they do at sign-in. */
-export async function changePassword(
+export async function replacePassword(
   context: ServerContext,
   { accountId, token }: { accountId: string; token: string },
   { currentPassword, newPassword }: PasswordChange,

@@ -10,14 +10,14 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { passwordChangeSchema } from '../../rules/account/password';
 import { readWith } from '../../rules/form/formRows';
-import { useChangePassword } from '../../state/password';
+import { useReplacePassword } from '../../state/password';
 import { useOneAtATime } from '../logs/editor/useOneAtATime';
 
 const BLANK = { currentPassword: '', newPassword: '', repeated: '' };
 
 /** Mount it while it is open. */
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const changePassword = useChangePassword();
+  const replacePassword = useReplacePassword();
   const [typed, setTyped] = useState(BLANK);
   const [isShown, setShown] = useState(false);
   const [tried, setTried] = useState(false);
@@ -27,7 +27,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
   const { run, busy, error } = useOneAtATime(async () => {
     setTried(true);
     if (!entry || errors.repeated) return;
-    await changePassword(entry);
+    await replacePassword(entry);
     onClose();
     showToast('Password changed');
   });

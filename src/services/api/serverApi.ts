@@ -55,7 +55,7 @@ export class ServerApi implements OutboxApi {
     readReply(await this.send('POST', '/auth/logout', { body: {} }), wire.okReplySchema);
   }
 
-  async changePassword(change: PasswordChange): Promise<void> {
+  async replacePassword(change: PasswordChange): Promise<void> {
     readReply(await this.send('POST', '/auth/password', { body: change }), wire.okReplySchema);
   }
 
