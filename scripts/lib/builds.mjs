@@ -57,7 +57,7 @@ export function buildCli() {
         target: 'node20',
       });
     await bundle('server/cli.ts', cliFile);
-    // The command looks beside itself for its report threads' code, and they for their template.
+    // The command looks beside itself for its report workers' code, and they for their template.
     await bundle('server/mail/contents.ts', join(root, 'dist', 'reportWorker.cjs'));
     copyFileSync(join(root, 'server', 'reports', 'report.typ'), join(root, 'dist', 'report.typ'));
   });

@@ -11,7 +11,7 @@ import { earlierVersion } from './earlierVersion';
 import { versionDigest } from './mailedVersions';
 import type { OutgoingMail } from './mailer';
 import type { Materials } from './materials';
-import { makeContents } from './reportThreads';
+import { makeContents } from './reportWorkers';
 
 /** One account's request, as one server got it. */
 export type EmailJob = { accountId: string; request: EmailRequest; baseUrl: string; log: FastifyBaseLogger };
@@ -30,6 +30,7 @@ export async function composeMail(
   { db, settings, now }: ServerContext,
   job: EmailJob,
   { source: asFiled, files, links }: Materials & { links: MediaLinks },
+  stopping: AbortSignal,
 ): Promise<Omit<OutgoingMail, 'deliverTo'>> {
   const earlier = asFiled.isDraft
     ? undefined
@@ -39,14 +40,8 @@ export async function composeMail(
   const date = new Date(now());
   const messageId = messageIdOf(job, source.log, settings.mailFrom);
   const { subject, attachFiles } = job.request;
-  const { files: made, ...words } = await makeContents(messageId, {
-    source,
-    subject,
-    attachFiles,
-    links,
-    paths,
-    madeAt: date,
-  });
+  const order = { source, subject, attachFiles, links, paths, madeAt: date };
+  const { files: made, ...words } = await makeContents(messageId, order, stopping);
   for (const [id, why] of Object.entries(made.unreadable)) job.log.warn({ id, why }, 'A photo is only linked');
   return {
     ...words,

@@ -26,7 +26,7 @@ function subjectOf(source: ReportSource, typed: string): string {
   return mark && !subject.toLowerCase().startsWith(`${mark.toLowerCase()}:`) ? `${mark}: ${subject}` : subject;
 }
 
-/** The work of one report thread. The words are written at every try, since each has links of its own. */
+/** The work of one report worker. The words are written at every try, since each has links of its own. */
 export async function contentsOf(order: MailOrder): Promise<MailContents> {
   const { source, paths, madeAt, attachFiles: withWorkbook, lastTry } = order;
   const words = bodyOf(source, reportOf(source), order.links);

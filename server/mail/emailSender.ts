@@ -131,7 +131,7 @@ export class EmailSender {
     const renew = (): Promise<boolean> => renewClaim(this.context, claimed.claim);
     const renewals = setInterval(() => void renew().catch((err: unknown) => job.log.warn({ err })), RENEW_MS).unref();
     try {
-      const mail = await composeMail(this.context, job, claimed);
+      const mail = await composeMail(this.context, job, claimed, this.stopping.signal);
       if (!(await renew())) throw stillSending();
       const sending = { mailer: this.mailer, signal: this.stopping.signal, log: job.log };
       const { source, before } = claimed;

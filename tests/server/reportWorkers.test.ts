@@ -1,10 +1,16 @@
-import { Piscina } from 'piscina';
 import sharp from 'sharp';
+import { Tinypool } from 'tinypool';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { pdfText } from '../support/readReports';
 import { linksIn } from '../support/smtpInbox';
 import { emailOf, openMailRoom, photoBytes } from './mailRoom';
+
+function watchWorkers() {
+  const run = vi.spyOn(Tinypool.prototype, 'run');
+  onTestFinished(() => run.mockRestore());
+  return run;
+}
 
 test('the retries of an outage send the report that was made for the first try', async () => {
   const { inbox, clock, submit, withEvidence, post, follow } = await openMailRoom();
@@ -31,14 +37,27 @@ test('a report is made again when what it shows has changed since the last try',
   expect(await pdfText(inbox.messages[0].attachments[0].content)).toMatch(/^Tarkwa Hills Mining/);
 });
 
-test('many emails at once all go, made on two threads', async () => {
+test('many emails at once all go, made by two workers', async () => {
   const { inbox, submit, post } = await openMailRoom();
   const log = await submit();
-  const run = vi.spyOn(Piscina.prototype, 'run');
-  onTestFinished(() => run.mockRestore());
+  const run = watchWorkers();
   await Promise.all(Array.from({ length: 12 }, () => post(emailOf(log))));
   expect(inbox.messages).toHaveLength(12);
   expect(run.mock.contexts[0].threads).toHaveLength(2);
+});
+
+test('workers that die cost the emails in hand and in line one try, and the server nothing', async () => {
+  const { inbox, submit, post } = await openMailRoom();
+  const log = await submit();
+  const emails = Array.from({ length: 5 }, () => emailOf(log));
+  const run = watchWorkers();
+  const replies = Promise.all(emails.map((email) => post(email)));
+  await vi.waitFor(() => expect(run).toHaveBeenCalledTimes(emails.length), { timeout: 30_000, interval: 1 });
+  for (const { threadId: pid } of run.mock.contexts[0].threads) process.kill(pid, 'SIGKILL');
+  expect((await replies).map(({ statusCode }) => statusCode)).toContain(503);
+
+  for (const email of emails) expect((await post(email)).statusCode).toBe(200);
+  expect(inbox.messages).toHaveLength(emails.length);
 });
 
 test('a picture of very many pixels is only linked', async () => {
