@@ -1,8 +1,8 @@
 import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { OutgoingMail } from '../../server/mail/mailer';
+import { accountFolder } from '../../server/services/mediaFiles';
 import { sweep } from '../../server/services/sweep';
 import type { LogForm } from '../../src/rules/form/logForm';
 import type { DailyLog } from '../../src/rules/log/dailyLog';
@@ -161,8 +161,10 @@ export async function auditServerFiles(world: World, report: Report): Promise<vo
   const named = (await revisionsHeld(world)).flatMap(({ log }) => log.issues.flatMap((issue) => issue.attachments));
   const rows = await context.db.selectFrom('media').selectAll().execute();
   const wanted = rows.filter((row) => named.some(({ id }) => id === row.attachment_id)).map((row) => row.file_name);
+  // The sweep leaves alone the folder of an account that a restored database does not know.
+  const folders = world.accounts.map(({ user }) => accountFolder(settings.dataDir, user.id));
   for (const entry of readdirSync(settings.dataDir, { recursive: true, withFileTypes: true })) {
-    if (entry.isFile() && entry.parentPath.startsWith(join(settings.dataDir, 'media')) && !wanted.includes(entry.name))
+    if (entry.isFile() && folders.includes(entry.parentPath) && !wanted.includes(entry.name))
       report('leaked', `stray file on the server: ${entry.name}`);
   }
 }
