@@ -53,7 +53,7 @@ test('logs are listed newest first, and filtered by status', async ({ newPhone, 
   await eventually(rowNames(page)).toEqual(rows);
 
   await tab(page, 'More').click();
-  await button(page, 'Outbox, 1 item has not gone yet').waitFor();
+  await button(page, 'Outbox, 1 submission has not gone yet').waitFor();
   expect(await accessibilityFaults(page, 'More')).toEqual([]);
 });
 

@@ -38,7 +38,7 @@ test('the web app opens from its own copy, signed in, once the server is gone', 
   server.app.server.closeAllConnections();
 
   const page = await phone.reopen();
-  await button(page, 'Offline — 0 submissions waiting').waitFor();
+  await button(page, 'Offline — nothing waiting').waitFor();
   expect(await page.evaluate(() => [...document.fonts].map((font) => font.status))).toEqual(['loaded', 'loaded']);
   await writeLog(page, { site: 'North Pit' });
   await submitLog(page);
@@ -80,7 +80,7 @@ test('sign-out warns of queued work, which goes at the next sign-in', async ({ p
   await submitLog(page);
   await openFromMore(page, 'Settings');
 
-  const warning = dialog(page, '1 item has not gone yet');
+  const warning = dialog(page, '1 submission has not gone yet');
   await button(page, 'Sign out').click();
   await warning.waitFor();
   expect(await accessibilityFaults(page, 'Sign-out warning')).toEqual([]);

@@ -10,7 +10,6 @@ export type PageName = Exclude<LinkState['state'], 'ready'> | 'incomplete';
 type Wording = { status: number; title: string; advice: string };
 
 const FILE_NOUNS: Record<MediaKind, string> = { photo: 'photo', video: 'video', audio: 'recording' };
-const RELOAD_SECONDS = 60;
 
 function wordingOf(name: PageName, subject: LinkSubject | undefined): Wording {
   const file = subject ? FILE_NOUNS[subject.kind] : 'file';
@@ -57,7 +56,6 @@ export function linkPage(name: PageName, subject?: LinkSubject): { status: numbe
 <html lang="en">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="color-scheme" content="light dark">
-${name === 'to_follow' ? `<meta http-equiv="refresh" content="${RELOAD_SECONDS}">` : ''}
 <title>${title}</title>
 <main style="max-width:32em;margin:15vh auto;padding:0 20px;font:18px/1.5 system-ui,sans-serif;overflow-wrap:anywhere">
 <h1 style="line-height:1.2">${title}</h1>

@@ -21,7 +21,9 @@ function auditCopies(world: World, messages: OutgoingMail[], report: Report): vo
       }
       // Keep mine gives the same words a new revision.
       const isRepeat = isSameVersion && earlier.deliverTo.some((address) => message.deliverTo.includes(address));
-      const isOfForgottenRequest = earlier.messageId === message.messageId && wasForgotten(world, earlier);
+      // An account that is made anew gives the same request another Message-ID.
+      const isSameRequest = earlier.messageId === message.messageId || world.losses.accountWasRemade(message.replyTo);
+      const isOfForgottenRequest = isSameRequest && wasForgotten(world, earlier);
       if (isRepeat && !isOfForgottenRequest && !witness.keptMine.has(submission?.logId ?? ''))
         report('duplicated', `email of "${notes}"`);
     }

@@ -1,7 +1,5 @@
+import type { Pace } from './pace';
 import type { ItemFile } from './ports';
-
-/** How far an upload got, and how long after its start it last moved. */
-export type Pace = { sentShare: number; movedMs: number };
 
 /** An upload that did not finish. Without a `cause`, the file is not on the phone. */
 export class UploadError extends Error {

@@ -1,15 +1,15 @@
 import type { Clock } from '../types/clock';
 import type { OutboxItem } from './items';
 import { LinkBudget } from './linkBudget';
+import { Pace, TIMING_MS } from './pace';
 import type { ItemFile, OutboxApi, OutboxStorage } from './ports';
-import { Postponed, UploadError, type Pace } from './uploadErrors';
+import { Ticker } from './ticker';
+import { Postponed, UploadError } from './uploadErrors';
 
 const SMALL_FILE_BYTES = 2 * 2 ** 20;
 const ITEMS_TO_LOOK_AHEAD = 8;
 /** Clips that take longer than this are not worth keeping an email waiting for. */
 const SLOW_MS = 20_000;
-const FIRST_TIMING_MS = 3_000;
-const TIMING_EVERY_MS = 1_000;
 
 export function isLarge({ attachment }: ItemFile): boolean {
   return attachment.sizeBytes > SMALL_FILE_BYTES;
@@ -120,11 +120,14 @@ export class Uploader {
         if (this.errors.has(id) && !isAhead) return;
         if (this.running.has(id) || this.errors.has(id) || (isAhead && isLarge(file))) continue;
 
-        const underWay = [...this.running.values()].map((upload) => ({ ...upload.file.attachment, ...upload.pace }));
+        const underWay = [...this.running.values()].map((upload) => ({
+          ...upload.file.attachment,
+          sentShare: upload.pace.sentShare,
+        }));
         const goesAlone = !isAhead && underWay.length === 0;
         if (!goesAlone && !this.budget.allows(sizeBytes, underWay)) return;
 
-        const upload = { item, file, pace: { sentShare: 0, movedMs: 0 }, controller: new AbortController() };
+        const upload = { item, file, pace: new Pace(), controller: new AbortController() };
         const ended = this.upload(upload).then(() => {
           this.running.delete(id);
           this.events.onEnded(file);
@@ -138,16 +141,16 @@ export class Uploader {
   private async upload({ item, file, pace, controller: { signal } }: Upload): Promise<void> {
     const { attachment } = file;
     const startedAt = this.clock.elapsed();
+    const runningMs = (): number => this.clock.elapsed() - startedAt;
+    const timing = isClip(file)
+      ? new Ticker(this.clock, TIMING_MS, () => this.reportIfSlow(file, pace.needsMs(runningMs())))
+      : undefined;
     const onProgress = (sentShare: number): void => {
-      Object.assign(pace, { sentShare, movedMs: this.clock.elapsed() - startedAt });
+      pace.moved(sentShare, runningMs());
       this.events.onProgress(file, sentShare);
+      timing?.tickIfDue();
       if (sentShare >= 1) this.startWhatFits();
     };
-    const time = (): void => {
-      stopTiming = this.clock.after(TIMING_EVERY_MS, time);
-      if (pace.sentShare > 0) this.reportIfSlow(file, (this.clock.elapsed() - startedAt) / pace.sentShare);
-    };
-    let stopTiming = isClip(file) ? this.clock.after(FIRST_TIMING_MS, time) : undefined;
 
     try {
       // A request for a missing file looks like a network error on Android, and never ends on iOS.
@@ -164,16 +167,16 @@ export class Uploader {
       this.budget.forget();
       this.errors.set(attachment.id, new UploadError(file, pace, error));
     } finally {
-      stopTiming?.();
+      timing?.stop();
     }
   }
 
   /** Several short clips hold an email back as long as one long one, so all that have yet to go count. */
-  private reportIfSlow(file: ItemFile, needsMs: number): void {
+  private reportIfSlow(file: ItemFile, needsMs: number | undefined): void {
     const [item] = this.line;
     const clips = item ? this.nextFilesOf(item).map(({ attachment }) => attachment) : [];
-    if (!item || !clips.some(({ id }) => id === file.attachment.id)) return;
+    if (!item || !needsMs || !clips.some(({ id }) => id === file.attachment.id)) return;
     const allBytes = clips.reduce((sum, clip) => sum + clip.sizeBytes, 0);
-    if ((needsMs * allBytes) / file.attachment.sizeBytes > SLOW_MS) this.events.onSlow(item, file, Math.round(needsMs));
+    if ((needsMs * allBytes) / file.attachment.sizeBytes > SLOW_MS) this.events.onSlow(item, file, needsMs);
   }
 }

@@ -46,12 +46,15 @@ function setbacksAfter(item: OutboxItem, error: SendError, upload?: UploadError)
 /** A file that was refused holds its item back, and so does a clip that stopped part of the way. */
 function holdOf({ heldBy }: OutboxItem, { kind }: SendError, upload?: UploadError): { heldBy?: HeldBy } {
   if (!upload) return {};
-  const { sentShare, movedMs } = upload.pace;
-  const held = { attachmentId: upload.file.attachment.id, breaksMs: heldBy?.breaksMs ?? [] };
-  if (kind === 'refused') return { heldBy: held };
-  if (!isClip(upload.file) || sentShare === 0) return {};
-  if (kind === 'no_answer') held.breaksMs = [...held.breaksMs, Math.round(movedMs)].slice(-BREAKS_REMEMBERED);
-  return { heldBy: { ...held, needsMs: Math.round(movedMs / sentShare) } };
+  const { file, pace } = upload;
+  const attachmentId = file.attachment.id;
+  const earlierBreaksMs = heldBy?.breaksMs ?? [];
+  if (kind === 'refused') return { heldBy: { attachmentId, breaksMs: earlierBreaksMs } };
+  if (!isClip(file) || pace.sentShare === 0) return {};
+
+  const breaksMs = [...earlierBreaksMs, ...(kind === 'no_answer' ? [Math.round(pace.movedAtMs)] : [])];
+  const needsMs = pace.needsMs() ?? (heldBy?.attachmentId === attachmentId ? heldBy.needsMs : undefined);
+  return { heldBy: { attachmentId, needsMs, breaksMs: breaksMs.slice(-BREAKS_REMEMBERED) } };
 }
 
 export function judge(item: OutboxItem, thrown: unknown): Verdict {
