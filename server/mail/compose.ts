@@ -32,21 +32,18 @@ export async function composeMail(
   { source: asFiled, files, links }: Materials & { links: MediaLinks },
   stopping: AbortSignal,
 ): Promise<Omit<OutgoingMail, 'deliverTo'>> {
-  const earlier = asFiled.isDraft
-    ? undefined
-    : await earlierVersion(db, job.accountId, asFiled.log, job.request.recipients);
+  const earlier = asFiled.isDraft ? undefined : await earlierVersion(db, job.accountId, asFiled.log, job.request);
   const source = { ...asFiled, corrects: earlier && { earlier } };
   const paths = new Map(files.map((file) => [file.attachment_id, mediaPath(settings.dataDir, file)]));
   const date = new Date(now());
-  const messageId = messageIdOf(job, source.log, settings.mailFrom);
   const { subject, attachFiles } = job.request;
   const order = { source, subject, attachFiles, links, paths, madeAt: date };
-  const { files: made, ...words } = await makeContents(messageId, order, stopping);
+  const { files: made, ...words } = await makeContents(`${job.accountId} ${job.request.id}`, order, stopping);
   for (const [id, why] of Object.entries(made.unreadable)) job.log.warn({ id, why }, 'A photo is only linked');
   return {
     ...words,
     attachments: reportAttachments(source, made),
-    messageId,
+    messageId: messageIdOf(job, source.log, settings.mailFrom),
     date,
     to: [...new Map(job.request.recipients.map((address) => [address.toLowerCase(), address])).values()],
     replyTo: source.filedBy,

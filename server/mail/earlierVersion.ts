@@ -1,3 +1,4 @@
+import type { EmailRequest } from '../../src/rules/email/email';
 import type { DraftLog } from '../../src/rules/log/dailyLog';
 import { shiftKey } from '../../src/rules/values/names';
 import type { Database } from '../db/tables';
@@ -5,8 +6,13 @@ import { isSameVersion, mailedVersions } from './mailedVersions';
 
 const logIn = ({ content }: { content: string }): DraftLog => JSON.parse(content) as DraftLog;
 
-/** Logs of this shift that lost their place to another, newest first. Unlike deleted ones, they keep their revisions. */
-async function replacedLogs(db: Database, accountId: string, shifts: readonly DraftLog[]): Promise<DraftLog[]> {
+/** Logs of this shift that lost their place to another, or are about to, newest first. Unlike deleted ones, they keep their revisions. */
+async function replacedLogs(
+  db: Database,
+  accountId: string,
+  shifts: readonly DraftLog[],
+  aboutToLose: string = '',
+): Promise<DraftLog[]> {
   const rows = await db
     .selectFrom('logs')
     .innerJoin('revisions', (join) =>
@@ -17,7 +23,7 @@ async function replacedLogs(db: Database, accountId: string, shifts: readonly Dr
     )
     .select('content')
     .where('logs.account_id', '=', accountId)
-    .where('slot', 'is', null)
+    .where((where) => where('slot', 'is', null).or('logs.id', '=', aboutToLose))
     .orderBy('change_number', 'desc')
     .execute();
   const keys = new Set(shifts.map(shiftKey));
@@ -44,10 +50,10 @@ export async function earlierVersion(
   db: Database,
   accountId: string,
   log: DraftLog,
-  recipients: readonly string[],
+  { recipients, advance }: EmailRequest,
 ): Promise<DraftLog | undefined> {
   const before = await revisionBefore(db, accountId, log);
-  const replaced = (await replacedLogs(db, accountId, before ? [log, before] : [log])).filter(
+  const replaced = (await replacedLogs(db, accountId, before ? [log, before] : [log], advance?.terms.replaces)).filter(
     ({ id }) => id !== log.id,
   );
   const mailed = (await Promise.all([...replaced, log].map(({ id }) => mailedVersions(db, accountId, id))))

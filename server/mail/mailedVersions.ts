@@ -9,8 +9,15 @@ export type MailedVersion = { log: DraftLog; sentAt: number; hasReached(address:
 /** These differ between a log as it was sent, as it is stored, and as it is when submitted again unchanged. */
 const INCIDENTAL_FIELDS = new Set(['submittedAt', 'remoteKey', 'hours']);
 
+// One email asks several times, and the largest log takes 15 ms of the main thread.
+const known = new WeakMap<DraftLog, string>();
+
 export function versionDigest(log: DraftLog): string {
-  return digestOf(JSON.stringify(log, (name, value: unknown) => (INCIDENTAL_FIELDS.has(name) ? undefined : value)));
+  const withoutIncidentals = (name: string, value: unknown): unknown =>
+    INCIDENTAL_FIELDS.has(name) ? undefined : value;
+  const digest = known.get(log) ?? digestOf(JSON.stringify(log, withoutIncidentals));
+  known.set(log, digest);
+  return digest;
 }
 
 const addressDigest = (address: string): string => digestOf(address.toLowerCase());

@@ -39,14 +39,14 @@ const lastTries = new LRUCache<string, MadeFiles>({
 });
 
 /** Makes a message when a worker is free, with the files of its last try if those are at hand and still true. */
-export async function makeContents(messageId: string, order: MailOrder, stopping: AbortSignal): Promise<MailContents> {
+export async function makeContents(emailName: string, order: MailOrder, stopping: AbortSignal): Promise<MailContents> {
   const task = new AbortController();
   unfinished.add(task);
   const timer = setTimeout(() => task.abort(), MOST_MS);
   const signal = AbortSignal.any([stopping, task.signal]);
   try {
-    const contents = (await workers.run({ ...order, lastTry: lastTries.get(messageId) }, { signal })) as MailContents;
-    lastTries.set(messageId, contents.files);
+    const contents = (await workers.run({ ...order, lastTry: lastTries.get(emailName) }, { signal })) as MailContents;
+    lastTries.set(emailName, contents.files);
     return contents;
   } finally {
     clearTimeout(timer);

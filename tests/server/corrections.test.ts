@@ -79,6 +79,19 @@ test("a log that took another's place names it, and lists only the real differen
   expect((await email(await submit(shiftLog({ shift: 'day' })))).subject).toBe(SUBJECT);
 });
 
+test('an advance copy is a correction of the log that it will replace, and can itself be corrected', async () => {
+  const { submit, email } = await openOffice();
+  const theirs = await submit(shiftLog({ notes: 'Theirs' }));
+  await email(theirs);
+  const log = shiftLog({ notes: 'Mine' });
+  const terms = { replaces: theirs.id, replacesRevision: 1 };
+  const ahead = (some) => ({ advance: { log: some, terms, toFollow: [] } });
+  expect((await email(log, ahead(log))).text).toContain('Was: Theirs\n  Now: Mine');
+  expect((await email(log, ahead({ ...log, revision: 2, notes: 'Mended' }))).text).toContain(
+    'Was: Mine\n  Now: Mended',
+  );
+});
+
 test('a draft is never called a correction, nor is the log that follows it', async () => {
   const { submit, email } = await openOffice();
   const log = shiftLog();
