@@ -3,8 +3,8 @@ import { expect } from 'vitest';
 import { issue } from '../../tests/support/reportSamples';
 import { accessibilityFaults } from '../support/accessibility';
 import { eventually, test } from '../support/fixtures';
-import { button, choice, dialog, field, words } from '../support/screens';
-import { filedLog, manyEmployees, seedPhone } from '../support/seed';
+import { button, choice, dialog, field, goBack, logRow, openLog, words } from '../support/screens';
+import { filedLog, manyEmployees, manyLogs, seedPhone } from '../support/seed';
 
 test('offline, logs are found by any of their words, and filtered by site and by issues', async ({
   phone,
@@ -50,4 +50,15 @@ test('offline, logs are found by any of their words, and filtered by site and by
   expect(await accessibilityFaults(page, 'Logs filtered')).toEqual([]);
   await button(page, 'Remove filter: With violations').click();
   await eventually(days).toEqual(['2', '1']);
+});
+
+test('after a log has been opened, the list still scrolls to its oldest', async ({ phone, account }) => {
+  const page = await seedPhone(phone, account.user.id, { logs: manyLogs(40, '2026-12-31', manyEmployees(1)) });
+  await openLog(page, '27 Dec');
+  await goBack(page);
+  await page.mouse.move(200, 500);
+  await eventually(async () => {
+    await page.mouse.wheel(0, 2000);
+    return logRow(page, '12 Dec').count();
+  }).toBe(2);
 });

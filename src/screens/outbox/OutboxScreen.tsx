@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { PAGE_CONTENT } from '../../components/column';
+import { ListCell } from '../../components/ListCell';
 import { Notice } from '../../components/Notice';
 import { hideToast } from '../../components/overlay/toasts';
 import { Page } from '../../components/Page';
@@ -74,6 +75,7 @@ export function OutboxScreen(): ReactElement {
     >
       <FlatList
         data={entries}
+        CellRendererComponent={ListCell}
         keyExtractor={(entry) => entry.item.id}
         renderItem={({ item }) => <EntryCard entry={item} />}
         initialNumToRender={5}

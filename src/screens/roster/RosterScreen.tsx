@@ -9,6 +9,7 @@ import { PAGE_CONTENT } from '../../components/column';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Initials } from '../../components/Initials';
+import { ListCell } from '../../components/ListCell';
 import { ListRow } from '../../components/ListRow';
 import type { Employee } from '../../rules/people/roster';
 import { useEmployees } from '../../state/account';
@@ -57,6 +58,7 @@ export function RosterScreen(): ReactElement {
     >
       <FlatList
         data={activeFirst}
+        CellRendererComponent={ListCell}
         keyExtractor={(employee) => employee.id}
         renderItem={({ item }) => <EmployeeCard employee={item} onPress={() => setEditing({ employee: item })} />}
         contentContainerStyle={[PAGE_CONTENT, styles.list]}

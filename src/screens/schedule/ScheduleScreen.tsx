@@ -4,6 +4,7 @@ import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ListCell } from '../../components/ListCell';
 import { showFailure } from '../../components/overlay/toasts';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
@@ -59,6 +60,7 @@ export function ScheduleScreen(): ReactElement {
           sections={rows && hasCrew ? [{ data: rows }] : []}
           stickySectionHeadersEnabled
           renderSectionHeader={() => <DayLabels days={view?.days ?? []} today={today} />}
+          CellRendererComponent={ListCell}
           keyExtractor={(row) => row.employee.id}
           renderItem={({ item }) => <WeekCard {...item} today={today} onPressDay={setPlanning} />}
           initialNumToRender={8}

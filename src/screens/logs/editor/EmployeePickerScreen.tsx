@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { COLUMN, PAGE_CONTENT } from '../../../components/column';
 import { EmptyState } from '../../../components/EmptyState';
+import { ListCell } from '../../../components/ListCell';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { TextField } from '../../../components/TextField';
@@ -99,6 +100,7 @@ export function EmployeePickerScreen({ navigation, route }: Props): ReactElement
     >
       <FlatList
         data={found}
+        CellRendererComponent={ListCell}
         keyExtractor={(employee) => employee.id}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

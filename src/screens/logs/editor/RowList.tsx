@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { PAGE_CONTENT } from '../../../components/column';
 import { FormScroll } from '../../../components/FormScroll';
+import { ListCell } from '../../../components/ListCell';
 import type { RowSection } from '../../../rules/form/formReview';
 import { SPACE } from '../../../theme';
 import { useEditor, useForm, useView } from './editorContext';
@@ -56,6 +57,7 @@ export function RowList({ section, RowCard, above, empty, below }: Props): React
     <FlatList
       ref={list}
       data={rowIds}
+      CellRendererComponent={ListCell}
       keyExtractor={ownId}
       renderItem={drawRow}
       renderScrollComponent={formScroll}

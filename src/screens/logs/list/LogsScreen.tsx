@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { PlaceholderAdBanner } from '../../../components/AdBanner';
 import { PAGE_CONTENT } from '../../../components/column';
 import { EmptyState } from '../../../components/EmptyState';
+import { ListCell } from '../../../components/ListCell';
 import { Notice } from '../../../components/Notice';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useKeyboardShown } from '../../../components/useKeyboardShown';
@@ -92,6 +93,7 @@ export function LogsScreen(): ReactElement {
             {index === Math.min(LOGS_ABOVE_AD, shown.length) - 1 && ad}
           </View>
         )}
+        CellRendererComponent={ListCell}
         initialNumToRender={8}
         // Each key may swap every row, so few are drawn beyond the screen.
         windowSize={typed === '' ? 5 : 2}
