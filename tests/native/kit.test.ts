@@ -95,7 +95,7 @@ describe.each(['Page', 'Sheet'])('a %s', (name) => {
     const layout = { x: 0, y: 0, width: 390, height: WINDOW };
     await library().act(() => frame().props.onLayout({ persist() {}, nativeEvent: { layout } }));
 
-    for (const _time of ['first', 'second']) {
+    for (let opening = 0; opening < 2; opening += 1) {
       await announce('Show', KEYBOARD);
       expect(room()).toBe(KEYBOARD);
       await announce('Hide', isIos ? 0 : SYSTEM_BARS);
