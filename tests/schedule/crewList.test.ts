@@ -25,6 +25,9 @@ test.each([
     'a Markdown table',
     '```\n| Name | Role | Shift |\n|---|---|---|\n| Lena Moyo | Bolter | Day |\n| Jean-Luc O’Neil | Winder driver | Night |\n```',
   ],
+  ['columns lined up with spaces', 'Name    Role    Shift\nLena Moyo     Bolter    Day\nJean-Luc O’Neil   Winder driver   Night'],
+  ['a payroll’s headings', 'No\tName & Surname\tJob role\tShift\n1\tLena Moyo\tBolter\tDay\n2\tJean-Luc O’Neil\tWinder driver\tNight'],
+  ['Spanish headings', 'Nombre;Apellido;Cargo;Turno\nLena;Moyo;Bolter;Día\nJean-Luc;O’Neil;Winder driver;Noche'],
   ['a numbered message', '1. Lena Moyo - Bolter - day\n2) Jean-Luc O’Neil (Winder driver), night'],
   ['a message with headings', '*Day shift:*\n• Lena Moyo: Bolter\n\nNight crew\n- Jean-Luc O’Neil – Winder driver'],
   [
@@ -42,6 +45,34 @@ test('names alone are read one to a line, or along one line', () => {
     { name: '"Big" Tom Phiri' },
     { name: 'Lena Moyo', role: 'Worker' },
   ]);
+});
+
+test('names run on over several lines, and after the name of their shift', () => {
+  const pasted = 'Day shift: Lena Moyo, Tom Phiri, Sam Banda\nNights: Ana Ruiz, Mei Chen and Kofi Mensah';
+  expect(readCrewList(pasted, []).people).toEqual([
+    ...['Lena Moyo', 'Tom Phiri', 'Sam Banda'].map((name) => ({ name, defaultShift: 'day' })),
+    ...['Ana Ruiz', 'Mei Chen', 'Kofi Mensah'].map((name) => ({ name, defaultShift: 'night' })),
+  ]);
+});
+
+test.each([
+  ['Name\nMoyo, Lena\nMoyo, Tom', ['Moyo, Lena', 'Moyo, Tom']],
+  ['Surname,Initials,Occupation\nMoyo,L,Bolter\nMoyo,T,Bolter', ['L Moyo', 'T Moyo']],
+  ['Nom;Prénom\nMoyo;Lena\nMoyo;Tom', ['Lena Moyo', 'Tom Moyo']],
+])('two people of one surname stay two in %j', (pasted, names) => {
+  expect(readCrewList(pasted, []).people.map(({ name }) => name)).toEqual(names);
+});
+
+test.each([
+  ['Lena Moyo;Bolter;Tom Phiri;Fitter', /which leaves out: Tom Phiri; Fitter\.$/],
+  ['Name,Role\nLena Moyo,Bolter\nPhiri, Tom,Fitter', /^“Phiri, Tom, Fitter” is left out\. It has more commas/],
+  ['Name - Role\nLena Moyo - Bolter', /^“Name, Role” is left out\. It reads as a heading/],
+  ['Name,Role\nLena Moyo,Bolter\nTotal,1', /^“Total, 1” is left out\. It reads as a total/],
+])('the part of %j that is not read as a person is named', (pasted, remark) => {
+  expect(readCrewList(pasted, [])).toMatchObject({
+    people: [{ name: 'Lena Moyo', role: 'Bolter' }],
+    remarks: [expect.stringMatching(remark)],
+  });
 });
 
 test('where a comma could mean three things, the reading is named and can be changed', () => {

@@ -7,12 +7,13 @@ import { searchKey } from '../values/names';
 export type ListedPerson = { name: string; role: string; shift: string };
 
 const HEADINGS = {
-  name: /^((full|employee|employees|worker|staff) )?names?$|^(nombres?|nome|nom)$/,
+  name: /^((full|employee|employees|worker|staff) )?names?( (and|&) surname)?$|^(nombres?|nome|nom)$/,
   /** Holds the name only where no column is called so, since it may as well hold a number. */
   person: /^(employees?|workers?|person|people|staff)$/,
-  first: /^(first|given|fore) ?names?$/,
-  last: /^(last ?name|family name|surname)$/,
-  role: /^(role|job|job title|position|occupation|trade|designation|cargo|puesto|funcao|poste)$/,
+  first: /^((first|given|fore) ?names?|prenom)$/,
+  initials: /^initials?$/,
+  last: /^(last ?name|family name|surname|apellidos?|apelido|sobrenome)$/,
+  role: /^(role|job|job (title|role|description)|position|occupation|trade|designation|cargo|puesto|funcao|poste)$/,
   shift: /^((default|usual) )?shift$|^turno$/,
 };
 
@@ -48,7 +49,8 @@ export function readerUnder(header: readonly string[]): ((cells: readonly string
   const isAlone = person >= 0 && header.filter(Boolean).length === 1;
   if (Math.max(name, first, last) < 0 && others < 2 && !isAlone) return undefined;
 
-  const nameColumns = first >= 0 ? [first, last >= 0 ? last : name] : [name >= 0 || last >= 0 ? name : person, last];
+  const beforeLast = name >= 0 ? name : last >= 0 ? at('initials') : person;
+  const nameColumns = first >= 0 ? [first, last >= 0 ? last : name] : [beforeLast, last];
   return (cells) => ({
     name: nameColumns
       .map((column) => cells[column])
@@ -64,17 +66,16 @@ function isReference(cell: string): boolean {
   return !/\p{L}/u.test(cell) || /^\S*[\d@]\S*$/.test(cell);
 }
 
-/** Without a header: the name comes first, numbers aside, then role and shift in either order. */
-export function readerOfBareRows(rows: readonly (readonly string[])[]): (cells: readonly string[]) => ListedPerson {
+/** Without a header: the name comes first, numbers aside, then role and shift in either order. Other words are `unread`. */
+export function readerOfBareRows(
+  rows: readonly (readonly string[])[],
+): (cells: readonly string[]) => ListedPerson & { unread: string[] } {
   const firstWords = rows.map((cells) => cells.findIndex((cell) => !isReference(cell))).filter((at) => at >= 0);
   const nameColumn = Math.min(...new Set(firstWords));
   return (cells) => {
     const nameAt = cells[nameColumn] ? cells.findIndex((cell) => !isReference(cell)) : nameColumn;
     const rest = cells.slice(nameAt + 1).filter((cell) => !isReference(cell));
-    return {
-      name: cells[nameAt] ?? '',
-      role: rest.find((cell) => !shiftNamed(cell)) ?? '',
-      shift: rest.find(shiftNamed) ?? '',
-    };
+    const [role = '', ...unread] = rest.filter((cell) => !shiftNamed(cell));
+    return { name: cells[nameAt] ?? '', role, shift: rest.find(shiftNamed) ?? '', unread };
   };
 }

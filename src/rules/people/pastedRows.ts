@@ -12,11 +12,19 @@ const FURNITURE = /^\s*(```.*|sep=.|[-|: ]+)$/gim;
 const CHAT_STAMP = /^(\[[^\]\n]*\d[:.]\d\d[^\]\n]*\]|\d[\d/.]+, \d+:\d\d[^-\n]{0,6}-) [^:\n]+: ?/gm;
 const BULLET = /^ *(\d{1,3} ?[.)]|\d{1,3} -|[-–•·▪]|\*(?= )) */gm;
 const CONTROLS = /[^\P{Cc}\t\n]|[\u200e\u200f\ufeff]/gu;
+/** What is left of a tab once it has passed through a chat or a PDF. */
+const COLUMN_GAP = /(\S) {3,}(?=\S)/g;
 
 /** Text from a spreadsheet, a file or a chat, without what copying it has added. */
 export function plainLines(pasted: string): string {
   const lines = pasted.replace(/\r\n?|[\u2028\u2029]/g, '\n').replace(CONTROLS, '');
-  return lines.replace(FURNITURE, '').replace(CHAT_STAMP, '').replace(BULLET, '');
+  return withTabsForGaps(lines.replace(FURNITURE, '').replace(CHAT_STAMP, '').replace(BULLET, ''));
+}
+
+function withTabsForGaps(text: string): string {
+  const lines = text.split('\n').filter((line) => line.trim());
+  const aligned = lines.filter((line) => line.search(COLUMN_GAP) >= 0 && !/[\t;|]|,.*,|, {3}/.test(line));
+  return aligned.length > 1 && aligned.length * 2 > lines.length ? text.replace(COLUMN_GAP, '$1\t') : text;
 }
 
 export function separatorOf(text: string): Separator {
