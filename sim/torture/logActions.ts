@@ -106,9 +106,8 @@ export async function editLog(world: World, phone: SimulatedPhone, logId = anyLo
   if (logId && (await world.attempt(phone, phone.account.logs.open(logId))).value) await workOn(world, phone, logId);
 }
 
-export async function emailLog(world: World, phone: SimulatedPhone): Promise<void> {
+export async function emailLog(world: World, phone: SimulatedPhone, logId = anyLog(world, phone)): Promise<void> {
   const { logs, queue } = phone.account;
-  const logId = anyLog(world, phone);
   const form = logId && (await world.attempt(phone, logs.read(logId))).value;
   if (!logId || !form || !phone.isRunning()) return;
 
@@ -121,8 +120,7 @@ export async function emailLog(world: World, phone: SimulatedPhone): Promise<voi
   if (ended !== 'failed') world.witness.emails.push({ ...place, form, subject, itemId, told: ended === 'done' });
 }
 
-export async function deleteLog(world: World, phone: SimulatedPhone): Promise<void> {
-  const logId = anyLog(world, phone);
+export async function deleteLog(world: World, phone: SimulatedPhone, logId = anyLog(world, phone)): Promise<void> {
   if (!logId) return;
   const place = placeOf(phone, logId);
   world.witness.meantDeleted.add(logId);

@@ -9,8 +9,6 @@ import type { World } from './world';
 
 // What befalls the server, and the record of what each loss took.
 
-const SHARE_OF_RUNS = 0.5;
-
 export class Losses {
   /** The versions, by their notes, that the server held and then lost. */
   readonly versions = new Set<string>();
@@ -82,9 +80,8 @@ const BLOWS = {
   },
 };
 
-async function strike(world: World): Promise<void> {
+export async function suffer(world: World, blow: keyof typeof BLOWS): Promise<void> {
   const { losses, random, witness } = world;
-  const blow = random.weighted({ restore: 6, wipe: 2, loseMedia: 3 });
   world.trace(`server: ${blow}`);
   const accountsBefore = world.accounts;
   const before = await holdings(world);
@@ -99,17 +96,9 @@ async function strike(world: World): Promise<void> {
   if (blow !== 'loseMedia' || random.chance(0.5)) await sweep(world.server.context);
 }
 
-async function backUp(world: World): Promise<void> {
+export async function backUp(world: World): Promise<void> {
   world.trace('server: backup');
   world.losses.backup = { saved: await takeBackup(world.server.context), accounts: world.accounts };
-}
-
-/** For some runs, a backup and up to three later losses. Gives what to do before each step, by its number. */
-export function planLosses({ random }: World, steps: number): Map<number, (world: World) => Promise<void>> {
-  if (!random.chance(SHARE_OF_RUNS)) return new Map();
-  const backupStep = random.between(0, Math.floor(steps / 2));
-  const lossSteps = Array.from({ length: random.pick([1, 1, 2, 3]) }, () => random.between(backupStep + 3, steps - 1));
-  return new Map([[backupStep, backUp], ...lossSteps.map((step) => [step, strike] as const)]);
 }
 
 /** From here on, whatever an earlier account owned counts as belonging to the one that took its place. */

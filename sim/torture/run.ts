@@ -7,7 +7,8 @@ import { endPassingFaults, MISHAPS, startFaults } from './faults';
 import { auditFilesToFollow } from './filesToFollow';
 import type { Finding, Report } from './findings';
 import { deleteLog, editLog, emailLog, writeNewLog } from './logActions';
-import { planLosses, renameOwners } from './losses';
+import { renameOwners } from './losses';
+import { planLosses } from './lossPlan';
 import { setDefaultRecipients } from './messages';
 import { auditHoldUps } from './obstacles';
 import {

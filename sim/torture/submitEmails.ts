@@ -23,7 +23,9 @@ function auditCopies(world: World, messages: OutgoingMail[], report: Report): vo
       const isRepeat = isSameVersion && earlier.deliverTo.some((address) => message.deliverTo.includes(address));
       // An account that is made anew gives the same request another Message-ID.
       const isSameRequest = earlier.messageId === message.messageId || world.losses.accountWasRemade(message.replyTo);
-      const isOfForgottenRequest = isSameRequest && wasForgotten(world, earlier);
+      // The email of another Submit may follow its log to this revision, and the server no longer knows who has that.
+      const hasOtherRequests = witness.submissions.some((tap) => tap !== submission && tap.logId === submission?.logId);
+      const isOfForgottenRequest = (isSameRequest || hasOtherRequests) && wasForgotten(world, earlier);
       if (isRepeat && !isOfForgottenRequest && !witness.keptMine.has(submission?.logId ?? ''))
         report('duplicated', `email of "${notes}"`);
     }
