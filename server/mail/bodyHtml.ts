@@ -57,7 +57,7 @@ function fileHtml({ label, note, url }: FileLink): string {
   if (!url) return words('div', `${label} ${note}`, `margin-top:6px;${FAINT}`);
   const { ink, tint } = TONES.accent;
   const style = `display:block;margin-top:8px;padding:12px;border-radius:8px;text-decoration:none;color:${ink};background:${tint}`;
-  return `<a href="${escapeHtml(url)}" style="${style}">${words('strong', label)} ${words('small', note)}</a>`;
+  return `<a href="${escapeHtml(url)}" style="${style}">${words('strong', label, 'text-decoration:underline')} ${words('small', note)}</a>`;
 }
 
 function chipHtml({ text, tone }: Banner): string {
