@@ -152,6 +152,14 @@ test('a recording stops itself at 10 minutes', async () => {
 });
 
 if (!isIos) {
+  test('a recorder that fails as it stops still leaves what it had written', async () => {
+    await record(90);
+    phone.recorder.hasFailed = true;
+    await tap('Stop');
+    await see('Attached to the issue');
+    expect(await attached()).toMatchObject([{ durationSec: 90 }]);
+  });
+
   test('a stop before any sound attaches nothing, and the next recording works', async () => {
     await record(0);
     await tap('Stop');

@@ -1,5 +1,6 @@
 import { Audio } from 'expo-av';
 
+import { aacSeconds } from './aacFile';
 import type { OpenMicrophone } from './captured';
 import { discardFile } from './localFiles';
 
@@ -24,15 +25,14 @@ export async function openMicrophone(): Promise<OpenMicrophone> {
       return { live: isRecording, seconds: durationMillis / 1000 };
     },
     async close() {
-      try {
-        await recording.stopAndUnloadAsync();
-        return { uri, mimeType: 'audio/aac' };
-      } catch (error) {
-        // Android's answer to a stop that comes before any sound.
-        if ((error as { code?: string }).code !== 'E_AUDIO_NODATA') throw error;
-        await discardFile(uri);
-        return undefined;
-      }
+      // Android fails a stop that comes before any sound, and in the same way one that follows a full disk.
+      const hasSound = await recording.stopAndUnloadAsync().then(
+        () => true,
+        async () => (await aacSeconds(uri)) > 0,
+      );
+      if (hasSound) return { uri, mimeType: 'audio/aac' };
+      await discardFile(uri);
+      return undefined;
     },
   };
 }

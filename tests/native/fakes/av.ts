@@ -49,7 +49,8 @@ const createRecording = nativeCall((options) => {
     if (phone.recorder !== recorder) throw new Error('Cannot unload a Recording that has already been unloaded.');
     phone.recorder = undefined;
     recorder.live = false;
-    if (!isIos && recorder.seconds === 0) throw codedError('E_AUDIO_NODATA');
+    // Android gives this code for any failed stop, also after minutes of sound.
+    if (!isIos && (recorder.seconds === 0 || recorder.hasFailed)) throw codedError('E_AUDIO_NODATA');
     writeFileSync(pathOf(uri), aacFrames(recorder.seconds));
     return status();
   });
