@@ -1,4 +1,6 @@
 import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
 import { blankIssue } from '../rules/form/logForm';
 import { withRow } from '../rules/form/rowEditing';
@@ -10,9 +12,9 @@ import { openPicker } from '../services/media/picker';
 import { preparePhoto } from '../services/media/preparePhoto';
 import { requireAccess } from '../services/media/sensorAccess';
 import type { ScreenAccount } from './account';
-import { videoIntakeOf, type IntakeEntry } from './videos';
+import { useIsShrinking, videoIntakeOf, type IntakeEntry } from './videos';
 
-// Android's picker copies a recording of up to 300 MB, and deletes it even if there was no room for the copy.
+// Android's picker needs room for a copy of a recording of up to 300 MB.
 const VIDEO_ROOM_BYTES = (Platform.OS === 'android' ? 600 : 200) * 2 ** 20;
 const PICKER_STUCK =
   'Android has left the camera and the library stuck. Close this app from the list of recent apps, then open it again. Your log is saved.';
@@ -27,13 +29,20 @@ export type OnHeld = (video: IntakeEntry) => void;
 export type Recovery = { source: CaptureSource; logId?: string; wasKept: boolean };
 
 /** The capture that a screen is waiting for. */
-let underWay: { source: CaptureSource } | undefined;
+const underWay = createStore<{ source: CaptureSource; logId: string } | undefined>(() => undefined);
 let pickerIsStuck = false;
 
 /** The free space, if it is too little to record a video without a warning. */
 export async function scantSpace(): Promise<number | undefined> {
   const free = await freeBytes();
   return free !== undefined && free < VIDEO_ROOM_BYTES ? free : undefined;
+}
+
+/** While this holds, sending the log would leave a photo or a recording behind. */
+export function useAwaitsMedia(logId: string): boolean {
+  // A browser may never say that its file chooser was closed.
+  const isCapturing = useStore(underWay, (capture) => capture?.logId === logId && Platform.OS !== 'web');
+  return useIsShrinking(logId) || isCapturing;
 }
 
 /** Stores the log and where the capture belongs, since the system may end the app meanwhile, and then runs it. */
@@ -45,7 +54,7 @@ export async function whileCapturing<Result>(
 ): Promise<Result> {
   await logs.save(target.logId);
   const pendingCapture = { ...target, source, startedAt: systemClock.now() };
-  underWay = pendingCapture;
+  underWay.setState(pendingCapture, true);
   let isOver = true;
   try {
     await profile.prefer({ pendingCapture });
@@ -55,9 +64,9 @@ export async function whileCapturing<Result>(
     isOver = source !== 'video';
     throw error;
   } finally {
-    if (underWay === pendingCapture) {
+    if (underWay.getState() === pendingCapture) {
       if (isOver) await profile.prefer({ pendingCapture: undefined }).catch(console.warn);
-      underWay = undefined;
+      underWay.setState(undefined, true);
     }
   }
 }
@@ -89,18 +98,20 @@ export async function captureInto(
  * never answers, and calls every later pick cancelled.
  */
 export function abandonCapture(): void {
-  if (underWay && underWay.source !== 'audio') pickerIsStuck = true;
-  underWay = undefined;
+  const capture = underWay.getState();
+  if (capture && capture.source !== 'audio') pickerIsStuck = true;
+  underWay.setState(undefined, true);
 }
 
 /** Attaches what the camera or the recorder had written when the app was ended. Call with the app in front. */
 export async function recoverCapture(account: ScreenAccount, onHeld: OnHeld): Promise<Recovery | undefined> {
   const { logs, logList, profile } = account;
   const pending = profile.preferences().pendingCapture;
-  if (!pending?.source || pending.startedAt === undefined || underWay) return undefined;
+  if (!pending?.source || pending.startedAt === undefined || underWay.getState()) return undefined;
 
   const { source, startedAt, issueId } = pending;
-  const recovering = (underWay = { source });
+  const recovering = { source, logId: pending.logId };
+  underWay.setState(recovering, true);
   try {
     const found = await findLeftover(source, startedAt);
     let logId = logList.summary(pending.logId)?.id;
@@ -109,13 +120,13 @@ export async function recoverCapture(account: ScreenAccount, onHeld: OnHeld): Pr
       logId ??= logs.create();
       await keep(account, { logId, issueId, newIssue: true }, found, onHeld);
     }
-    if (underWay === recovering) await profile.prefer({ pendingCapture: undefined });
+    if (underWay.getState() === recovering) await profile.prefer({ pendingCapture: undefined });
     // A picker that wrote nothing was backed out of.
     return found === 'nothing' && source !== 'audio'
       ? undefined
       : { source, logId, wasKept: typeof found !== 'string' };
   } finally {
-    if (underWay === recovering) underWay = undefined;
+    if (underWay.getState() === recovering) underWay.setState(undefined, true);
   }
 }
 

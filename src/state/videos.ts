@@ -26,7 +26,6 @@ export function useWaitingVideos(): readonly IntakeEntry[] {
   return useStore(videoIntakeOf(useAccount()).state);
 }
 
-/** While this holds, sending the log would leave a video behind. */
 export function useIsShrinking(logId: string): boolean {
   const { state } = videoIntakeOf(useAccount());
   return useStore(state, (videos) => videos.some((video) => video.logId === logId && !video.problem));

@@ -107,6 +107,23 @@ test.each([
   expect(shown.map(({ props }) => props.accessibilityLabel)).toEqual(players);
 });
 
+test('Submit waits for a photo that the camera is still handing over', async () => {
+  await openIssuesOfNewLog('Old Decline');
+  await user.tap('Add issue');
+  await user.type('Title', 'Loose rock');
+  let handOver;
+  phone.picker = () => new Promise((resolve) => (handOver = resolve));
+  await user.tap('Photo');
+  await user.eventually(() => expect(handOver).toBeDefined());
+  await user.tap('Submit');
+  await user.see('Submit this log');
+  const submit = () => user.screen.getAllByRole('button', { name: 'Submit' }).at(-1);
+  expect(submit().props.accessibilityState.disabled).toBe(true);
+
+  handOver(photoAsset());
+  await user.eventually(() => expect(submit().props.accessibilityState.disabled).toBe(false));
+});
+
 test('while a video shrinks the editor works and shows progress, and Submit waits for it', async () => {
   await openIssuesOfNewLog('West Decline');
   await user.tap('Add issue');

@@ -22,7 +22,7 @@ import { tidyName } from '../../../../rules/values/names';
 import { useAccount, usePreferences, useUser } from '../../../../state/account';
 import { useEmailedTo } from '../../../../state/emails';
 import { emailsAsDraft, useLogSummary } from '../../../../state/logs';
-import { useIsShrinking } from '../../../../state/videos';
+import { useAwaitsMedia } from '../../../../state/capture';
 import { WaitingVideos } from '../../media/WaitingVideos';
 import { useEditor, useForm } from '../editorContext';
 import { useOneAtATime } from '../useOneAtATime';
@@ -30,7 +30,7 @@ import { useOneAtATime } from '../useOneAtATime';
 export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { logs, profile } = useAccount();
   const { logId, form } = useEditor();
-  const isShrinking = useIsShrinking(logId);
+  const awaitsMedia = useAwaitsMedia(logId);
   const summary = useLogSummary(logId);
   const revision = summary?.revision ?? 1;
   const isDraft = emailsAsDraft(summary);
@@ -73,7 +73,7 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactElement {
       footer={
         <>
           {error && <Notice tone="danger" title="Not queued" message={error} />}
-          <Button icon="mail" label="Send email" disabled={isBlank || isShrinking} busy={busy} onPress={run} />
+          <Button icon="mail" label="Send email" disabled={isBlank || awaitsMedia} busy={busy} onPress={run} />
         </>
       }
     >

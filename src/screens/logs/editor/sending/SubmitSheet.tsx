@@ -8,7 +8,7 @@ import { useNow } from '../../../../components/useNow';
 import { reviewForm } from '../../../../rules/form/formReview';
 import { placeProblems } from '../../../../rules/form/problemPlaces';
 import { useAccount, useUsage } from '../../../../state/account';
-import { useIsShrinking } from '../../../../state/videos';
+import { useAwaitsMedia } from '../../../../state/capture';
 import { blocksSubmit } from '../../../../state/logs';
 import { dayAndShift, siteName } from '../../logNames';
 import { WaitingVideos } from '../../media/WaitingVideos';
@@ -31,7 +31,7 @@ export function SubmitSheet({ onClose }: { onClose: () => void }): ReactElement 
   const { used, limit, subscribed } = useUsage(useNow(60_000));
   const { submit, busy, error } = useSubmit(onClose);
   const isYetToBegin = useIsYetToBegin();
-  const isShrinking = useIsShrinking(logId);
+  const awaitsMedia = useAwaitsMedia(logId);
   if (!form) return null;
 
   const problems = placeProblems(form, reviewForm(logList.withOpenIssues(logId, form)).problems);
@@ -54,7 +54,7 @@ export function SubmitSheet({ onClose }: { onClose: () => void }): ReactElement 
           <Button
             icon="paper-plane"
             label="Submit"
-            disabled={isBlocked || isYetToBegin || isShrinking}
+            disabled={isBlocked || isYetToBegin || awaitsMedia}
             busy={busy}
             onPress={submit}
           />
