@@ -4,7 +4,7 @@ import { appModule, attachmentsIn, beginLog, launch, serveThisFile } from './app
 import { cacheUri, documentsUri, filesUnder, purgeCache } from './fakes/disk';
 import { videoAsset } from './fakes/imagePicker';
 import { holdsText, movieAt, PLACE } from './fakes/movies';
-import { isIos, phone } from './fakes/phone';
+import { isIos, phone, setAppState } from './fakes/phone';
 import { until } from './until';
 
 const MB = 2 ** 20;
@@ -84,6 +84,64 @@ test('an encoder that stops moving is cancelled, and the original attached', asy
 
   expect([(await theVideo()).codec, phone.cancelledEncodings]).toEqual(['camera', 1]);
 });
+
+test('shrinking that fails while the phone is locked starts again once the app is in front', async () => {
+  phone.encoder = () => {
+    phone.encoder = async () => expect(phone.appState).toBe('active');
+    setAppState('background');
+    return brokenEncoder();
+  };
+  await record();
+  await until(() => expect([phone.appState, phone.keptAwakeBy.size]).toEqual(['background', 0]));
+  setAppState('active');
+  expect((await theVideo()).codec).toBe('h264');
+});
+
+test('time away from the app is no stall', async () => {
+  const running = new Set();
+  jest.spyOn(appModule('services/clock').systemClock, 'after').mockImplementation((delayMs, run) => {
+    if (delayMs === 60_000) running.add(run);
+    return () => running.delete(run);
+  });
+  const finish = await recordAndPause();
+  setAppState('background');
+  running.forEach((run) => run());
+  setAppState('active');
+  finish();
+
+  expect([(await theVideo()).codec, phone.cancelledEncodings]).toEqual(['h264', 0]);
+});
+
+if (!isIos) {
+  test.each([
+    ['before the copy', 8000],
+    ['during the copy', 8000],
+    ['after the copy', 8000],
+    ['before the copy', 100],
+    ['during the copy', 100],
+  ])("back in front %s, with %d MB free, the camera's 245 MB are attached once", async (moment, freeMb) => {
+    Object.assign(phone, { backInFront: moment, freeBytes: freeMb * MB });
+    await record({ seconds: 120, sizeBytes: 245 * MB });
+    expect(await theVideo()).toMatchObject({ codec: 'h264', seconds: 120, durationSec: 120 });
+  });
+
+  test('a recording that the picker has deleted is reported, and the piece of its copy is not attached', async () => {
+    Object.assign(phone, { backInFront: 'after the copy', freeBytes: 100 * MB });
+    await expect(record({ sizeBytes: 245 * MB })).rejects.toThrow('Free some space');
+
+    expect(await appModule('state/capture').recoverCapture(account)).toBeUndefined();
+    expect([await attached(), filesUnder(cacheUri)]).toEqual([[], []]);
+  });
+
+  test('a recording that the user threw away in the camera stays away', async () => {
+    phone.picker = async () => {
+      videoAsset();
+      setAppState('active');
+    };
+    expect(await appModule('state/capture').captureInto(account, target, 'video')).toBe(false);
+    expect([await attached(), filesUnder(cacheUri)]).toEqual([[], []]);
+  });
+}
 
 test('in Expo Go, which has no encoder, the original is attached', async () => {
   phone.inExpoGo = true;

@@ -1,4 +1,6 @@
-import { cacheDirectory, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+import { randomUUID } from 'expo-crypto';
+import { Directory, File } from 'expo-file-system';
+import { cacheDirectory } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import { aacSeconds } from './aacFile';
@@ -17,13 +19,25 @@ const FILE_TIME_STEP_MS = 1000;
 type Leftover = { uri: string; size: number; writtenAt: number };
 
 /** Largest first. */
-async function writtenSince(folder: string, since: number): Promise<Leftover[]> {
-  if (!(await getInfoAsync(folder)).exists) return [];
-  const files = await Promise.all((await readDirectoryAsync(folder)).map((name) => getInfoAsync(folder + name)));
-  return files
-    .flatMap((file) => (file.exists ? { uri: file.uri, size: file.size, writtenAt: file.modificationTime * 1000 } : []))
+function writtenSince(folderUri: string, since: number): Leftover[] {
+  const folder = new Directory(folderUri);
+  return (folder.exists ? folder.list() : [])
+    .filter((entry) => entry instanceof File)
+    .map(({ uri, size, modificationTime }) => ({ uri, size, writtenAt: modificationTime ?? 0 }))
     .filter(({ writtenAt }) => writtenAt > since - FILE_TIME_STEP_MS)
     .sort((one, other) => other.size - one.size);
+}
+
+/**
+ * Renames what the camera has written since then, so that the picker cannot delete it, and gives its new address.
+ * Blocks, since on Android every asynchronous call would queue behind the picker's work.
+ */
+export function setRecordingAside(startedAt: number): string | undefined {
+  const [recording] = writtenSince(PICKER_FOLDER, startedAt);
+  if (!recording?.size) return undefined;
+  const aside = `${PICKER_FOLDER}${randomUUID()}.mp4`;
+  new File(recording.uri).move(new File(aside));
+  return aside;
 }
 
 /** What a capture that began at `startedAt` had written when the app was ended: nothing, or a file that will not open. */
@@ -32,7 +46,7 @@ export async function findLeftover(
   startedAt: number,
 ): Promise<Captured | 'nothing' | 'unusable'> {
   // Any second file is the picker's unfinished copy of the first.
-  const [file, ...copies] = await writtenSince(source === 'audio' ? RECORDER_FOLDER : PICKER_FOLDER, startedAt);
+  const [file, ...copies] = writtenSince(source === 'audio' ? RECORDER_FOLDER : PICKER_FOLDER, startedAt);
   await Promise.all(copies.map(({ uri }) => discardFile(uri)));
   if (!file) return 'nothing';
 

@@ -25,11 +25,13 @@ function boxesIn(file: OpenFile, parent: Span): Box[] {
 }
 
 function indexBoxes(file: OpenFile): Box[] {
-  const index = boxesIn(file, { contentStart: 0, end: file.size ?? 0 }).find(({ type }) => type === 'moov');
-  return index ? boxesIn(file, index) : [];
+  const boxes = boxesIn(file, { contentStart: 0, end: file.size ?? 0 });
+  const index = boxes.find(({ type }) => type === 'moov');
+  // A copy that was cut short may begin with the index of the whole.
+  return index && boxes.some(({ type }) => type === 'mdat') ? boxesIn(file, index) : [];
 }
 
-/** Undefined for a video that was never finished, which no player can open. */
+/** Undefined for a video that was never finished. */
 export function movieSeconds(uri: string): Promise<number | undefined> {
   return withOpenFile(uri, (file) => {
     const box = indexBoxes(file).find(({ type }) => type === 'mvhd');

@@ -6,10 +6,12 @@ import {
   type ImagePickerAsset,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { LIMITS } from '../../rules/values/limits';
 import { systemClock } from '../clock';
-import { AccessDenied, type Captured, type PickSource } from './captured';
+import { AccessDenied, refuseForSpace, type Captured, type PickSource } from './captured';
+import { guardRecording } from './guardRecording';
 import { takenAtFromExif, takenAtOf } from './takenAt';
 
 const LAUNCHERS: Record<PickSource, () => Promise<ImagePickerResult>> = {
@@ -31,8 +33,13 @@ const LAUNCHERS: Record<PickSource, () => Promise<ImagePickerResult>> = {
 };
 
 /** Undefined when the user backs out. */
-export async function openPicker(source: PickSource): Promise<Captured | undefined> {
-  const result = await LAUNCHERS[source]().catch((error: { code?: string }) => {
+export function openPicker(source: PickSource): Promise<Captured | undefined> {
+  return source === 'video' && Platform.OS === 'android' ? guardRecording(() => pick(source)) : pick(source);
+}
+
+async function pick(source: PickSource): Promise<Captured | undefined> {
+  const result = await LAUNCHERS[source]().catch((error: Error & { code?: string }) => {
+    if (error.message.includes('ENOSPC')) refuseForSpace(error);
     // Before Android 10 the camera also asks for storage access, by itself.
     throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? new AccessDenied('camera') : error;
   });

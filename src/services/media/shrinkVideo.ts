@@ -2,6 +2,7 @@ import { isRunningInExpoGo } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { cacheDirectory } from 'expo-file-system/legacy';
+import { AppState } from 'react-native';
 import type { VideoCompressorType } from 'react-native-compressor';
 
 import { systemClock } from '../clock';
@@ -15,6 +16,8 @@ const STALLED_MS = 60_000;
 /** An encoder may drop a few frames at the end. */
 const LOST_SECONDS_ALLOWED = 1;
 
+const isAway = (): boolean => AppState.currentState === 'background';
+
 /**
  * Writes a small H.264 MP4 of the whole video, and gives its address; undefined where there is no encoder.
  * Both files are left without their location.
@@ -23,8 +26,7 @@ export async function shrinkVideo(uri: string, onProgress: (share: number) => vo
   await eraseMovieTags(uri);
   if (isRunningInExpoGo()) return undefined;
 
-  setKeepAwake(true, 'shrinking');
-  const encoded = await encode(uri, onProgress).finally(() => setKeepAwake(false, 'shrinking'));
+  const encoded = await encodeInFront(uri, onProgress);
   // iOS leaves it in a folder from which the legacy functions will neither move nor delete.
   const shrunk = `${cacheDirectory}${randomUUID()}.mp4`;
   new File(encoded).move(new File(shrunk));
@@ -41,22 +43,54 @@ export async function shrinkVideo(uri: string, onProgress: (share: number) => vo
   }
 }
 
+/** A locked iPhone stops the encoder, and Android may hand it to the app in front. Neither is the video's fault. */
+async function encodeInFront(uri: string, onProgress: (share: number) => void): Promise<string> {
+  for (;;) {
+    let wasAway = isAway();
+    let onReturn = (): void => {};
+    const watching = AppState.addEventListener('change', () => (isAway() ? (wasAway = true) : onReturn()));
+    try {
+      return await encode(uri, onProgress);
+    } catch (error) {
+      if (!wasAway) throw error;
+      if (isAway()) await new Promise<void>((resolve) => (onReturn = resolve));
+    } finally {
+      watching.remove();
+    }
+  }
+}
+
 function encode(uri: string, onProgress: (share: number) => void): Promise<string> {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loading it throws in Expo Go.
   const { Video } = require('react-native-compressor') as { Video: VideoCompressorType };
   let jobId = '';
   let cancelTimer = (): void => {};
+  let giveUp: (error: Error) => void = () => {};
 
+  /** Not in the background, where the system may freeze the encoder along with the app. */
+  function watchForStall(): void {
+    cancelTimer();
+    if (isAway()) return;
+    cancelTimer = systemClock.after(STALLED_MS, () => {
+      Video.cancelCompression(jobId);
+      giveUp(new Error('The encoder stalled'));
+    });
+  }
+
+  function moved(share: number): void {
+    watchForStall();
+    onProgress(share);
+  }
+
+  const watching = AppState.addEventListener('change', watchForStall);
+  setKeepAwake(true, 'shrinking');
   return new Promise<string>((resolve, reject) => {
-    function moved(share: number): void {
-      cancelTimer();
-      cancelTimer = systemClock.after(STALLED_MS, () => {
-        Video.cancelCompression(jobId);
-        reject(new Error('The encoder stalled'));
-      });
-      onProgress(share);
-    }
+    giveUp = reject;
     moved(0);
     Video.compress(uri, { ...SETTINGS, getCancellationId: (id) => (jobId = id) }, moved).then(resolve, reject);
-  }).finally(() => cancelTimer());
+  }).finally(() => {
+    cancelTimer();
+    watching.remove();
+    setKeepAwake(false, 'shrinking');
+  });
 }

@@ -5,9 +5,31 @@ import { phone } from './phone';
 
 // Of expo-file-system's newer, synchronous half, the part that the app uses.
 
+export class Directory {
+  constructor(uri) {
+    this.uri = uri;
+  }
+
+  get exists() {
+    return fs.existsSync(pathOf(this.uri));
+  }
+
+  list() {
+    return fs.readdirSync(pathOf(this.uri)).map((name) => new File(this.uri + name));
+  }
+}
+
 export class File {
   constructor(uri) {
     this.uri = uri;
+  }
+
+  get size() {
+    return fs.statSync(pathOf(this.uri)).size;
+  }
+
+  get modificationTime() {
+    return fs.statSync(pathOf(this.uri)).mtimeMs;
   }
 
   /** Throws if the file exists or its folder does not. */

@@ -21,11 +21,12 @@ function index(seconds) {
   return box('moov', box('mvhd', header), box('trak', box('tkhd', 'upright'), place), place, box('meta', PLACE));
 }
 
-/** Cameras write the index last, so a video that was never finished has none. */
-export function writeMovie(folder, extension, { seconds, sizeBytes, finished = true, ...picture }) {
+/** Cameras write the index last, so a video that was never finished has none. Android may put it in front. */
+export function writeMovie(folder, extension, { seconds, sizeBytes, finished = true, cutShort, ...picture }) {
   const [start, end] = [box('ftyp', 'isom'), finished ? index(seconds) : Buffer.alloc(0)];
   const data = box('mdat', JSON.stringify({ seconds, ...picture }));
   data.writeUInt32BE(sizeBytes - start.length - end.length);
+  if (cutShort) return cacheFile(folder, extension, Buffer.concat([start, end, data]));
   const uri = cacheFile(folder, extension, Buffer.concat([start, data]));
   fs.truncateSync(pathOf(uri), sizeBytes - end.length);
   fs.appendFileSync(pathOf(uri), end);

@@ -27,6 +27,8 @@ const newPhone = () => ({
   /** Stands for the video encoder at work. It may report progress, throw, or give how many seconds it got through. */
   encoder: async (_onProgress) => undefined,
   cancelledEncodings: 0,
+  /** When the app hears that it is in front again, while Android's picker copies a recording. */
+  backInFront: 'during the copy',
   inExpoGo: false,
   audioMode: {},
   recorder: undefined,
