@@ -82,7 +82,9 @@ test('a conflict shows what each version holds before the choice', async ({ newP
 
   await button(page, /failed — tap to fix/).click();
   await textOf(group(page, /^Mine/)).toMatch(/Copper ore 412\.5 t[^]*Pump 2 is down/);
-  await textOf(group(page, /^The other/)).toMatch(/Ana Ruiz 06:00–14:30[^]*and 2 more[^]*Copper ore 412\.375 t/);
+  await textOf(group(page, /^The other/)).toMatch(
+    /Ana Ruiz \(Driller\) 06:00–14:30[^]*and 2 more[^]*Copper ore 412\.375 t/,
+  );
   expect(await accessibilityFaults(page, 'Outbox conflict')).toEqual([]);
   await button(page, 'Show every difference').click();
   await textOf(group(page, /^The other/)).toContain('Priya Nair');

@@ -15,6 +15,7 @@ const MOST_BYTES = 8 * 2 ** 20;
 export class LinkBudget {
   private bytes = 0;
   private carriedBytes = 0;
+  private bytesPerMs = Infinity;
 
   constructor(private readonly clock: Clock) {}
 
@@ -30,9 +31,14 @@ export class LinkBudget {
     const carriedBefore = this.carriedBytes;
     return () => {
       this.carriedBytes += sizeBytes;
-      const bytesPerMs = (this.carriedBytes - carriedBefore) / Math.max(1, this.clock.elapsed() - startedAt);
-      this.bytes = Math.min(bytesPerMs * RISKED_MS, MOST_BYTES);
+      this.bytesPerMs = Math.max(1, this.carriedBytes - carriedBefore) / Math.max(1, this.clock.elapsed() - startedAt);
+      this.bytes = Math.min(this.bytesPerMs * RISKED_MS, MOST_BYTES);
     };
+  }
+
+  /** At the speed of the last upload that the server confirmed. 0 before there is one. */
+  expectedMs(sizeBytes: number): number {
+    return sizeBytes / this.bytesPerMs;
   }
 
   forget(): void {

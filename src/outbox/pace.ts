@@ -9,15 +9,21 @@ export class Pace {
   movedAtMs = 0;
   private buffered = { share: 0, atMs: 0 };
 
+  constructor(private readonly expectedMs = 0) {}
+
   moved(sentShare: number, atMs: number): void {
     Object.assign(this, { sentShare, movedAtMs: atMs });
     if (atMs <= BUFFERING_MS) this.buffered = { share: sentShare, atMs };
   }
 
-  /** How long the whole file takes, as it looks at that time. Undefined while it is too early to say. */
+  /**
+   * How long the whole file takes, as it looks at that time. Undefined while it is too early to say. A deep buffer hides
+   * all progress for long, and then `expectedMs`, from earlier uploads, is the best that is known.
+   */
   needsMs(atMs = this.movedAtMs): number | undefined {
     if (atMs < TIMING_MS || this.sentShare === 0) return undefined;
     const shareSince = this.sentShare - this.buffered.share;
-    return Math.round(shareSince > 0 ? (atMs - this.buffered.atMs) / shareSince : atMs / this.sentShare);
+    const timedMs = shareSince > 0 ? (this.movedAtMs - this.buffered.atMs) / shareSince : this.expectedMs;
+    return Math.round(Math.max(timedMs, atMs / this.sentShare));
   }
 }

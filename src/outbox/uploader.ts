@@ -127,7 +127,8 @@ export class Uploader {
         const goesAlone = !isAhead && underWay.length === 0;
         if (!goesAlone && !this.budget.allows(sizeBytes, underWay)) return;
 
-        const upload = { item, file, pace: new Pace(), controller: new AbortController() };
+        const pace = new Pace(this.budget.expectedMs(sizeBytes));
+        const upload = { item, file, pace, controller: new AbortController() };
         const ended = this.upload(upload).then(() => {
           this.running.delete(id);
           this.events.onEnded(file);

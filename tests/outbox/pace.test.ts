@@ -15,3 +15,9 @@ test('a file that is all in the buffer takes at least as long as it has so far',
   pace.moved(1, 50);
   expect(pace.needsMs(21_000)).toBe(21_000);
 });
+
+test('while a deep buffer hides all progress, earlier uploads give the time', () => {
+  const pace = new Pace(360_000);
+  pace.moved(0.45, 50);
+  expect(pace.needsMs(3_000)).toBe(360_000);
+});
