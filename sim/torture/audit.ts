@@ -60,14 +60,14 @@ export function wasGivenUpAfterLoss({ witness, losses }: World, logId: string, n
 
 /** Deleted on purpose after the server had taken it. */
 export function wasDeletedLater({ witness }: World, logId: string, notes: string): boolean {
-  const deletedAt = witness.deletedAt.get(logId) ?? 0;
+  const deletedAt = witness.lastDeletionOf(logId);
   return [...witness.takenAt].some(([taken, at]) => grewFrom(taken, notes) && at < deletedAt);
 }
 
 function isExcused(world: World, submission: Submission, held: HeldRevision[]): boolean {
   const { witness } = world;
   const { logId, form, told, withdrawn, followedBy } = submission;
-  const deletedAt = witness.deletedAt.get(logId) ?? 0;
+  const deletedAt = witness.lastDeletionOf(logId);
   if (!told || withdrawn || (witness.takenAt.get(form.notes) ?? Infinity) < deletedAt) return true;
   // A phone keeps only a log's newest revision, so that is the one that it sends again.
   const isOutgrown = world.losses.versions.has(form.notes) && held.some(({ log }) => grewFrom(log.notes, form.notes));

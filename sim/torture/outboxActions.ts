@@ -24,7 +24,7 @@ export async function choose(
 
   if (choice === 'keepMine' || (choice === 'cancel' && item.kind === 'delete')) witness.keptMine.add(logId);
   if (choice === 'takeOther') witness.gaveWay.add(logId);
-  if (choice === 'keepMine' && failure?.cause === 'duplicate_log') witness.gaveWay.add(failure.current.id);
+  if (choice === 'keepMine' && failure?.cause === 'duplicate_log') witness.replacedBy.set(failure.current.id, logId);
   if (choice === 'sendWithout' && failure?.cause === 'file') witness.sentWithout.add(failure.attachmentId);
   if (choice === 'takeOther') for (const id of itemIdsOf(phone, logId)) witness.refused.add(id);
   if (choice === 'takeOther') witness.withdraw({ phone, logId, ownerId: '' }, itemIdsOf(phone, logId));

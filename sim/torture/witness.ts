@@ -29,8 +29,10 @@ export class Witness {
   /** Logs of which a user cancelled an email, or threw away the version that one waited for. */
   readonly emailGivenUp = new Set<string>();
   readonly keptMine = new Set<string>();
-  /** Logs of which a user gave up a version, in favour of another phone's or of another log of the shift. */
+  /** Logs of which a user gave up a version, in favour of the server's. */
   readonly gaveWay = new Set<string>();
+  /** By the id of a log that lost its shift through Keep mine, the log that took it. */
+  readonly replacedBy = new Map<string, string>();
   readonly lostFromPhone = new Set<string>();
   readonly sentWithout = new Set<string>();
   /** Attachments that were lost from the phone or refused; notes and subjects that were refused. */
@@ -51,7 +53,14 @@ export class Witness {
 
   /** Whether a user's choice may have put an end to some version of the log. */
   wasDecidedOn(logId: string): boolean {
-    return [this.keptMine, this.gaveWay, this.meantDeleted].some((logIds) => logIds.has(logId));
+    return [this.keptMine, this.gaveWay, this.replacedBy, this.meantDeleted].some((logIds) => logIds.has(logId));
+  }
+
+  /** A log that lost its shift is erased together with the one that took it. */
+  lastDeletionOf(logId: string): number {
+    const line = new Set([logId]);
+    for (const id of line) line.add(this.replacedBy.get(id) ?? id);
+    return Math.max(...[...line].map((id) => this.deletedAt.get(id) ?? 0));
   }
 
   wasRefused({ form }: Accepted, name = form.notes): boolean {

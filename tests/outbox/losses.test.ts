@@ -293,6 +293,19 @@ describe('a file that is lost from the media folder', () => {
     expect([phone.summary(logId)?.lostFiles?.length, mailer.sent.length, phone.entries()]).toEqual([1, 1, []]);
   });
 
+  test('is uploaded again by a phone that gave up its own correction for the version that names it', async () => {
+    const { phone, other, server, paths, correct, syncBoth, bytesOnServer } = await start();
+    const logId = await phone.file([PHOTO]);
+    await syncBoth();
+    await correct(other, logId, 'Theirs');
+    await correct(phone, logId, 'Mine');
+    rmSync((await paths())[0]!);
+    await sweep(server.context);
+    await phone.run(phone.account.outbox.takeOther(phone.entries()[0]!.item.id));
+    await phone.sync();
+    expect(await bytesOnServer()).toEqual([...phone.files().values()]);
+  });
+
   test('and then refused is not offered again after "Send without it"', async () => {
     const { phone, server, paths } = await start();
     const logId = await phone.file([PHOTO]);

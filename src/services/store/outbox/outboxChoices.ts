@@ -41,7 +41,8 @@ const TOO_LATE: Record<Receipt['kind'], string> = {
 function conflictNow(conflict: Failure, other: StoredLog | undefined): Failure | undefined {
   if (conflict.cause !== 'revision_conflict' && conflict.cause !== 'duplicate_log') return conflict;
   const hasMoved = conflict.cause === 'duplicate_log' && other && shiftKey(other) !== shiftKey(conflict.current);
-  return other && !hasMoved ? { ...conflict, current: other } : undefined;
+  // Which of its lost files this phone can send again is for the next pull to find.
+  return other && !hasMoved ? { ...conflict, current: { ...other, lostFiles: undefined } } : undefined;
 }
 
 /** What the user can decide about an outbox item. A choice that no longer applies, as on a second tap, does nothing. */
