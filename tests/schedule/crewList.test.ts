@@ -25,8 +25,14 @@ test.each([
     'a Markdown table',
     '```\n| Name | Role | Shift |\n|---|---|---|\n| Lena Moyo | Bolter | Day |\n| Jean-Luc O’Neil | Winder driver | Night |\n```',
   ],
-  ['columns lined up with spaces', 'Name    Role    Shift\nLena Moyo     Bolter    Day\nJean-Luc O’Neil   Winder driver   Night'],
-  ['a payroll’s headings', 'No\tName & Surname\tJob role\tShift\n1\tLena Moyo\tBolter\tDay\n2\tJean-Luc O’Neil\tWinder driver\tNight'],
+  [
+    'columns lined up with spaces',
+    'Name    Role    Shift\nLena Moyo     Bolter    Day\nJean-Luc O’Neil   Winder driver   Night',
+  ],
+  [
+    'a payroll’s headings',
+    'No\tName & Surname\tJob role\tShift\n1\tLena Moyo\tBolter\tDay\n2\tJean-Luc O’Neil\tWinder driver\tNight',
+  ],
   ['Spanish headings', 'Nombre;Apellido;Cargo;Turno\nLena;Moyo;Bolter;Día\nJean-Luc;O’Neil;Winder driver;Noche'],
   ['a numbered message', '1. Lena Moyo - Bolter - day\n2) Jean-Luc O’Neil (Winder driver), night'],
   ['a message with headings', '*Day shift:*\n• Lena Moyo: Bolter\n\nNight crew\n- Jean-Luc O’Neil – Winder driver'],

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
+import { removeAccount } from '../../server/services/accounts';
 import type { ServerRequest } from '../../sim/backend';
 import { errorReply } from '../../sim/standIn';
 import { daysAfter } from '../../src/rules/values/calendar';
@@ -210,6 +211,62 @@ test('someone is on a log from the first draft that names them', async () => {
   await phone.submit(logId);
   await phone.sync();
   expect(await isOnALog()).toBe(true);
+});
+
+test('a new phone does not take someone to be on no log until it has every log', async () => {
+  const { phone, owner, server, addPhone } = await startRig();
+  await phone.file();
+  await phone.sync();
+  const fresh = await addPhone(await server.addAccount());
+  fresh.strike(({ path }) => path.startsWith('/logs'), { kind: 'lose_request' }, Infinity);
+  await fresh.run(fresh.signIn(owner));
+  await expect(fresh.run(fresh.account.roster.isOnALog(WORKER_1))).rejects.toThrow('still fetching your logs');
+});
+
+test('an account made anew gets the roster and schedule of the earlier one from both of its phones', async () => {
+  const { first, second, id, server, owner, addPhone, clock } = await startApart();
+  await removeAccount(server.context, owner.user.id);
+  await save(second, { id, name: 'Ana Ruiz-Vega', active: false });
+  await plan(first, id);
+  await clock.advance(HOUR);
+  const remade = await server.addAccount(owner.email);
+  for (const phone of [first, second]) {
+    phone.setOnline(true);
+    await phone.run(phone.signIn(remade));
+    await phone.sync();
+    await phone.run(phone.keeper.takeOverEarlier());
+    await phone.sync();
+  }
+
+  const fresh = await addPhone(remade);
+  expect([roster(fresh), await shifts(fresh)]).toMatchObject([
+    [{ name: 'Ana Ruiz-Vega', active: false }],
+    [{ start: '06:00' }],
+  ]);
+});
+
+test('of two edits made before a takeover the later wins, whichever phone is first', async () => {
+  for (const laterIsFirst of [true, false]) {
+    const { first, second, id, server, owner, clock } = await startApart();
+    await removeAccount(server.context, owner.user.id);
+    for (const [phone, name] of [
+      [first, 'Earlier'],
+      [second, 'Later'],
+    ] as const) {
+      await save(phone, { id, name });
+      await clock.advance(HOUR);
+    }
+    const remade = await server.addAccount(owner.email);
+    for (const phone of laterIsFirst ? [second, first] : [first, second]) {
+      phone.setOnline(true);
+      await phone.run(phone.signIn(remade));
+      await phone.sync();
+      await phone.run(phone.keeper.takeOverEarlier());
+      await phone.sync();
+    }
+    await syncAll(first, second);
+    expect([names(first), names(second)]).toEqual([['Later'], ['Later']]);
+  }
 });
 
 test('a phone of the released format uploads its roster and schedule, and its edits outrank rebuilt records', async () => {

@@ -110,7 +110,9 @@ async function assemble(storage: KeyValue, user: User, environment: StoreEnviron
     pullNotes: keeper.expose(serverChanges.notes, { free: ['state', 'changeElsewhere'] }),
     roster: {
       state: roster.state,
-      ...keeper.expose(new RosterActions(parts), { locked: ['save', 'addAll', 'isOnALog', 'remove'] }),
+      ...keeper.expose(new RosterActions({ ...parts, pullNotes: serverChanges.notes }), {
+        locked: ['save', 'addAll', 'isOnALog', 'remove'],
+      }),
     },
     people: {
       state: peopleRecords.state,
