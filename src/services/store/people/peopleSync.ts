@@ -22,6 +22,12 @@ export type PeopleExchange = { query: PeopleQuery; changes: PeopleChange[]; name
 /** A smaller change in the clock's error is not worth a write. */
 const CLOCK_SLACK_MS = 60_000;
 
+/** An edit that fell between those contacts, by the server's clock. Any other entry stays as it is. */
+function dated({ editedAt, ...entry }: PeopleEntry, before: Contact | undefined, after: Contact): PeopleEntry {
+  if (editedAt === undefined) return entry;
+  return { ...entry, changedAt: Math.max(entry.changedAt, serverTimeOf(editedAt, before, after)) };
+}
+
 /** The phone's side of keeping roster and schedule on the server: what to ask and send, and what to make of the reply. */
 export class PeopleSync {
   private caughtUp = false;
@@ -73,8 +79,11 @@ export class PeopleSync {
 
   /** Adds the roster and schedule that an earlier account of this email left on the phone. */
   async takeOver(lock: WriteLock, earlier: Records): Promise<void> {
-    const stored = await earlier.readMany(peopleRecordNames(earlier), peopleRecord);
-    await this.needs.peopleRecords.offer(lock, [...stored.values()].flat());
+    const { peopleRecords } = this.needs;
+    const entries = [...(await earlier.readMany(peopleRecordNames(earlier), peopleRecord)).values()].flat();
+    // Its unsent edits are older than this account's contacts, and must be ranked by when they were made.
+    const contact = this.lastContact ?? peopleRecords.progress().contact;
+    await peopleRecords.offer(lock, contact ? entries.map((entry) => dated(entry, undefined, contact)) : entries);
   }
 
   /** Dates this phone's edits and stores what the server holds. Tells, of each record that it read, if more must go. */
@@ -88,13 +97,9 @@ export class PeopleSync {
     const { round, contact: storedContact } = peopleRecords.progress();
     const stored = await peopleRecords.read([...peopleRecords.undated, ...searched, ...held.map(recordNameOf)]);
 
-    const dated = [...stored.values()].flat().flatMap(({ editedAt, ...entry }): PeopleEntry[] => {
-      if (editedAt === undefined) return [];
-      const time = serverTimeOf(editedAt, this.lastContact ?? storedContact, contact);
-      return [{ ...entry, changedAt: Math.max(entry.changedAt, time) }];
-    });
+    const edits = [...stored.values()].flat().filter(({ editedAt }) => editedAt !== undefined);
     const changed = new Set([
-      ...merge(stored, dated, (entry) => entry),
+      ...merge(stored, edits, (edit) => dated(edit, this.lastContact ?? storedContact, contact)),
       ...merge(stored, held, (change, own) => (own && outranks(own, change) ? own : { ...change, heldIn: round })),
     ]);
     await peopleRecords.write(lock, new Map([...stored].filter(([name]) => changed.has(name))));
