@@ -34,7 +34,7 @@ export async function checkFilesOf(context: ServerContext, accountId: string, lo
   context.warn('Files of a log are missing or cut short. A phone that has them will upload them again', {
     accountId,
     logId,
-    attachmentIds: JSON.parse(corrected.lost_files),
+    attachmentIds: JSON.parse(corrected.lost_files) as string[],
   });
 }
 
