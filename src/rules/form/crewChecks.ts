@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { commonest } from '../../utils/tally';
 import type { CrewEntry, LogContent } from '../log/dailyLog';
-import { minutesBetween, totalHours } from '../log/hours';
+import { minutesBetween, workedHours } from '../log/hours';
 import { noonOn } from '../values/calendar';
 import { minuteOfDay } from '../values/clockTime';
 import { LIMITS } from '../values/limits';
@@ -34,11 +34,14 @@ function stintsOf<Log extends CrewLog>(log: Log, firstDay: string): Stint<Log>[]
   });
 }
 
-/** The most hours in any 24 that take in one of the log's own rows. */
+/** The most hours in any 24 that take in one of the log's own rows. A row that runs on past them counts in part. */
 function mostHoursInADay<Log>(stints: readonly Stint<Log>[], log: Log): number {
   const totals = stints.map((first) => {
-    const within = stints.filter(({ from, to }) => from >= first.from && to <= first.from + minutesInDay);
-    return within.some((stint) => stint.log === log) ? totalHours(within) : 0;
+    const dayEnd = first.from + minutesInDay;
+    const begun = stints.filter(({ from }) => from >= first.from && from < dayEnd);
+    const shareOf = ({ from, to }: Stint<Log>): number => (Math.min(to, dayEnd) - from) / (to - from);
+    const hours = begun.reduce((total, stint) => total + workedHours(stint) * shareOf(stint), 0);
+    return begun.some((stint) => stint.log === log) ? Math.round(hours * 4) / 4 : 0;
   });
   return Math.max(...totals);
 }
