@@ -2,9 +2,9 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACE, TARGET, themed, TYPE, usePalette } from '../theme';
-import { countsAsTap } from './doubleTaps';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
+import { useFieldTaps } from './useFieldTaps';
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -28,6 +28,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { label, spokenLabel, labelHidden, error, hint, large, compact, leading, trailing, style, ...input } = props;
   const styles = useStyles();
   const palette = usePalette();
+  const taps = useFieldTaps();
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.field, style]}>
@@ -45,8 +46,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           maxFontSizeMultiplier={2}
           placeholderTextColor={palette.faint}
           {...(compact && Platform.OS === 'web' && { rows: 1 })}
-          // The keyboard that this tap opens lifts the footer's buttons under the finger.
-          onPress={countsAsTap}
+          {...taps}
           {...input}
           onFocus={(event) => {
             setFocused(true);

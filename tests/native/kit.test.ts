@@ -70,6 +70,30 @@ describe('a double tap', () => {
     await lift(named('Submit'), 5250);
     expect(onPress).not.toHaveBeenCalled();
   });
+
+  test('leaves the cursor where its first tap put it, unless both taps were on that field', async () => {
+    const { TextInput } = jest.requireActual('react-native');
+    const mineral = { focus: jest.fn() };
+    const { State } = TextInput;
+    TextInput.State = { ...State, currentlyFocusedInput: () => mineral };
+    app = show(undefined, () => [
+      part('Button', { key: 1, label: 'Add mineral', onPress() {} }),
+      part('TextField', { key: 2, label: 'Quantity' }),
+    ]);
+    async function tapQuantity(time) {
+      library().fireEvent(app.screen.getByLabelText('Quantity'), 'pressIn');
+      await lift(app.screen.getByLabelText('Quantity'), time);
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+
+    await lift(named('Add mineral'), 20_000);
+    await tapQuantity(20_200);
+    expect(mineral.focus).toHaveBeenCalledTimes(1);
+    await tapQuantity(22_000);
+    await tapQuantity(22_200);
+    expect(mineral.focus).toHaveBeenCalledTimes(1);
+    TextInput.State = State;
+  });
 });
 
 describe.each(['Page', 'Sheet'])('a %s', (name) => {
