@@ -5,30 +5,49 @@ import { accessibilityFaults } from '../support/accessibility';
 import { fingerOn } from '../support/finger';
 import { eventually, test, textOf } from '../support/fixtures';
 import {
-  addCrew, addMineral, button, choice, field, goBack, group, logRow, newLog, openLog, openSubmitSheet, standing, tab, words, writeLog,
+  addCrew,
+  addMineral,
+  button,
+  choice,
+  dialog,
+  field,
+  goBack,
+  group,
+  logRow,
+  newLog,
+  openLog,
+  openSubmitSheet,
+  pickCrew,
+  standing,
+  tab,
+  words,
+  writeLog,
 } from '../support/screens';
 import { filedLog, manyEmployees, seedPhone } from '../support/seed';
-import { deliveredLogs } from './steps';
+import { deliveredLogs, focusedField } from './steps';
 
 const AFTERNOON = '2027-01-06T15:00Z';
 const DAY_SHIFT = { start: '6', end: '1430', breakMinutes: '30' };
 
-test.for([120, 250])('a double tap %i ms long removes one person, adds one mineral, and steps twice', async (gap, { newPhone, account }) => {
-  const page = await seedPhone(await newPhone({ hasTouch: true }), account.user.id, { employees: manyEmployees(4) });
-  const { doubleTap } = await fingerOn(page);
-  await newLog(page, { site: 'East Pit' });
-  await addCrew(page, 'all', DAY_SHIFT);
-  await doubleTap(button(page, 'Remove Kofi Mensah'), gap, words(page, 'Removed Kofi'));
-  await button(page, /^Ana Ruiz/).click();
-  await doubleTap(button(page, 'Start 15 minutes later, Ana Ruiz'), gap);
-  await eventually(() => field(page, 'Start, Ana Ruiz').inputValue()).toBe('06:30');
-  expect(await button(page, /^Remove /).count()).toBe(3);
+test.for([120, 250])(
+  'a double tap %i ms long removes one person, adds one mineral, and steps twice',
+  async (gap, { newPhone, account }) => {
+    const page = await seedPhone(await newPhone({ hasTouch: true }), account.user.id, { employees: manyEmployees(4) });
+    const { doubleTap } = await fingerOn(page);
+    await newLog(page, { site: 'East Pit' });
+    await addCrew(page, 'all', DAY_SHIFT);
+    await doubleTap(button(page, 'Remove Kofi Mensah'), gap, words(page, 'Removed Kofi'));
+    await button(page, /^Ana Ruiz/).click();
+    await doubleTap(button(page, 'Start 15 minutes later, Ana Ruiz'), gap);
+    await eventually(() => field(page, 'Start, Ana Ruiz').inputValue()).toBe('06:30');
+    expect(await button(page, /^Remove /).count()).toBe(3);
 
-  await tab(page, 'Minerals').click();
-  await doubleTap(button(page, 'Add mineral'), gap, group(page, 'Mineral 1'));
-  await field(page, 'Mineral').fill('Coal');
-  expect(await choice(page, 't').isChecked()).toBe(true);
-});
+    await tab(page, 'Minerals').click();
+    await doubleTap(button(page, 'Add mineral'), gap, group(page, 'Mineral 1'));
+    await field(page, 'Mineral').fill('Coal');
+    expect(await choice(page, 't').isChecked()).toBe(true);
+  },
+);
 
 test('a toast takes room of its own, and covers no row', async ({ phone, account }) => {
   const page = await seedPhone(phone, account.user.id, { employees: manyEmployees(12) });
@@ -79,7 +98,10 @@ test('an accidental change to a submitted log can be discarded from any tab', as
   await group(page, 'Mei Chen').waitFor();
 });
 
-test("yesterday's one-offs and an abandoned draft are not copied, and today's stand out", async ({ newPhone, account }) => {
+test("yesterday's one-offs and an abandoned draft are not copied, and today's stand out", async ({
+  newPhone,
+  account,
+}) => {
   const employees = manyEmployees(6);
   const [usual, extra] = [employees.slice(0, 5), employees[5]];
   const odd = filedLog('2027-01-04', [...usual.slice(1), extra]);
@@ -113,6 +135,50 @@ test("yesterday's one-offs and an abandoned draft are not copied, and today's st
   });
 });
 
+test('an extra hand and an absence are named against the usual crew, and a plain shift has no notice', async ({
+  newPhone,
+  account,
+}) => {
+  const employees = manyEmployees(5);
+  const logs = ['2027-01-05', '2027-01-04', '2027-01-03'].map((date) => filedLog(date, employees.slice(0, 4)));
+  employees[3].active = false;
+  const page = await seedPhone(await newPhone({ time: AFTERNOON }), account.user.id, { employees, logs });
+  await newLog(page);
+  await button(page, 'Start from last shift').click();
+  await group(page, 'People: 3').waitFor();
+  const sheet = await openSubmitSheet(page);
+  expect(await accessibilityFaults(page, 'A plain shift')).toEqual([]);
+  expect(await sheet.innerText()).not.toContain('Different');
+  await button(sheet, 'Close').click();
+
+  await tab(page, 'Crew').click();
+  await button(page, 'Remove Kofi Mensah').click();
+  await pickCrew(page, ['Priya Nair']);
+  await textOf(group(page, 'Priya Nair')).toContain('extra');
+  expect(await accessibilityFaults(page, 'An extra hand')).toEqual([]);
+  await openSubmitSheet(page);
+  await textOf(sheet).toMatch(/Different from the usual crew\s+Extra: Priya Nair\nNot on this log: Kofi Mensah\n/);
+  expect(await accessibilityFaults(page, 'Not the usual crew')).toEqual([]);
+});
+
+test('the second half of a double tap puts the cursor in no field, and a later tap does', async ({ newPhone }) => {
+  const { page } = await newPhone({ hasTouch: true });
+  const { touch } = await fingerOn(page);
+  await writeLog(page, { site: 'East Pit' });
+  await goBack(page);
+  await logRow(page, 'East Pit').click({ trial: true });
+  const search = await field(page, 'Search logs').boundingBox();
+  const [onField, onFunnel] = [-4, 14].map((past) => ({ x: search.x + search.width + past, y: search.y + 24 }));
+  const first = await touch(onFunnel, Date.now() + 1000);
+  await button(page, 'Close').press('Enter');
+  await dialog(page, 'Filter logs').waitFor({ state: 'hidden' });
+
+  await touch(onField, first + 200);
+  expect(await focusedField(page)).not.toBe('Search logs');
+  await touch(onField, first + 1000);
+  await eventually(() => focusedField(page)).toBe('Search logs');
+});
+
 test('a shift that has not begun is asked about before it is filed', async ({ newPhone, account }) => {
   const { page } = await newPhone({ time: '2027-01-06T12:30Z' });
   await writeLog(page, { site: 'East Pit', shift: 'Night' });
@@ -136,7 +202,10 @@ test('a shift that has not begun is asked about before it is filed', async ({ ne
   await deliveredLogs(account, 2);
 });
 
-test('someone on two logs at once, or for over 16 hours, is named on the Submit sheet', async ({ newPhone, account }) => {
+test('someone on two logs at once, or for over 16 hours, is named on the Submit sheet', async ({
+  newPhone,
+  account,
+}) => {
   const employees = manyEmployees(3);
   const night = filedLog('2027-01-05', [employees[1]], { shift: 'night' });
   Object.assign(night.crew[0], { start: '18:00', end: '06:00', breakMinutes: 0 });

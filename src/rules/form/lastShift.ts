@@ -60,6 +60,12 @@ export function findPrecedent<Log extends Slot>(
   return { source, recent: history.filter((log) => log.shift === source.shift).slice(0, RECENT_LOGS), shift };
 }
 
+/** The last few logs of this log's own site and shift, from filed logs that are given latest first. */
+export function logsBefore<Log extends Slot>(logs: readonly Log[], slot: Slot): Log[] {
+  const { source, recent = [] } = findPrecedent(logs, slot, true) ?? {};
+  return source?.shift === slot.shift && nameKey(source.site) === nameKey(slot.site) ? recent : [];
+}
+
 type Surroundings = {
   shift: Shift;
   roster: readonly Employee[];

@@ -6,6 +6,7 @@ import { timesKey, usualTimes, type CrewTimes } from './crewEditing';
 export type UsualMember = { employeeId: string; spans: CrewTimes[] };
 
 type Attendance = Map<string, CrewTimes[]>;
+type People = Pick<ReadonlySet<string>, 'has' | 'size'> & { keys(): Iterable<string> };
 
 function attendanceOf(crew: readonly CrewEntry[]): Attendance {
   const attendance: Attendance = new Map();
@@ -19,7 +20,7 @@ function attendanceOf(crew: readonly CrewEntry[]): Attendance {
 const spansKey = (spans: readonly CrewTimes[]): string => spans.map(timesKey).join();
 
 /** A log that has under a third of the last one's people is another crew's, as after a rotation. */
-function isSameCrew(last: Attendance, other: Attendance): boolean {
+function isSameCrew(last: People, other: People): boolean {
   return [...last.keys()].filter((employeeId) => other.has(employeeId)).length * 3 >= last.size;
 }
 
@@ -45,4 +46,17 @@ export function usualCrew(crews: readonly (readonly CrewEntry[])[]): UsualMember
     const ranked = [...days.filter(isCrewTimes), ...days.filter((spans) => !isCrewTimes(spans))];
     return { employeeId, spans: commonest(ranked, spansKey) ?? [] };
   });
+}
+
+/** Both hold employee ids. */
+export type CrewChanges = { extra: ReadonlySet<string>; absent: readonly string[] };
+
+/** Who is on a log beyond the usual crew, and who of that crew is not. Nobody, if the log is another crew's. */
+export function crewChanges(employeeIds: readonly string[], usualIds: ReadonlySet<string>): CrewChanges {
+  const present = new Set(employeeIds);
+  if (!isSameCrew(present, usualIds)) return { extra: new Set(), absent: [] };
+  return {
+    extra: new Set([...present].filter((employeeId) => !usualIds.has(employeeId))),
+    absent: [...usualIds].filter((employeeId) => !present.has(employeeId)),
+  };
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../../../components/Card';
@@ -20,6 +20,11 @@ import { useRowActions } from '../useRowActions';
 import { describeTimes } from './describeTimes';
 import { TimesFields } from './TimesFields';
 
+const MARKS = { extra: { icon: 'person-add', word: 'extra' }, differs: { icon: 'time', word: 'differs' } } as const;
+
+/** The ids of the employees on this log who are not of its usual crew. */
+export const ExtraPeople = createContext<ReadonlySet<string>>(new Set());
+
 /** One line a person, so that a whole crew can be checked at a glance. A tap opens the times. */
 export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElement | null {
   const styles = useStyles();
@@ -31,6 +36,7 @@ export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElemen
   const isOdd = useForm((form) => crewFigures(form.crew).oddIds.has(rowId));
   const nameOnLog = useForm((form) => crewNames(form.crew).get(rowId)) ?? '';
   const listedName = useListedName();
+  const extraPeople = useContext(ExtraPeople);
   const { entry, errors } = row ? crewReading(row) : { entry: undefined, errors: {} };
   const { shown, settle } = usePatientErrors(row, overlaps ? { hours: OVERLAP_MESSAGE } : errors);
   if (!row) return null;
@@ -39,8 +45,9 @@ export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElemen
   const name = nameOnLog === row.name ? listedName({ ...row, id: row.employeeId }) : nameOnLog;
   const times = entry ? describeTimes(entry) : row.start || row.end ? 'Check the times' : 'No times yet';
   const hours = entry && formatHours(workedHours(entry));
+  const mark = extraPeople.has(row.employeeId) ? MARKS.extra : isOdd ? MARKS.differs : undefined;
   return (
-    <Card role="group" aria-label={name} style={[styles.card, isOdd && styles.odd, isOpen && styles.open]}>
+    <Card role="group" aria-label={name} style={[styles.card, mark && styles.odd, isOpen && styles.open]}>
       <Row gap={0}>
         <Tappable
           aria-expanded={isOpen}
@@ -63,9 +70,9 @@ export const CrewCard = memo(function CrewCard({ rowId }: RowProps): ReactElemen
                   {hours}
                 </Text>
                 <Row gap={2}>
-                  {isOdd && <Icon name="time" size={14} ink="text" />}
-                  <Text variant="caption" ink={isOdd ? 'text' : 'faint'}>
-                    {isOdd ? 'differs' : 'hours'}
+                  {mark && <Icon name={mark.icon} size={14} ink="text" />}
+                  <Text variant="caption" ink={mark ? 'text' : 'faint'}>
+                    {mark?.word ?? 'hours'}
                   </Text>
                 </Row>
               </View>

@@ -6,23 +6,30 @@ import { ButtonRow } from '../../../../components/ButtonRow';
 import { EmptyState } from '../../../../components/EmptyState';
 import type { CrewRow, LogForm } from '../../../../rules/form/logForm';
 import { useEditor, useForm } from '../editorContext';
+import { useCrewChanges } from '../precedents';
 import { RowList } from '../RowList';
 import { withdrawUndo } from '../undo';
-import { CrewCard } from './CrewCard';
+import { CrewCard, ExtraPeople } from './CrewCard';
 import { SetTimesSheet } from './SetTimesSheet';
 
 const untimedRows = (form: LogForm): CrewRow[] => form.crew.filter((row) => row.start === '' && row.end === '');
 
 export function CrewSection(): ReactElement {
   return (
-    <RowList
-      section="crew"
-      RowCard={CrewCard}
-      above={<CrewButtons />}
-      empty={
-        <EmptyState icon="people-outline" title="No crew yet" hint="Add who worked this shift, then set their times." />
-      }
-    />
+    <ExtraPeople.Provider value={useCrewChanges().extra}>
+      <RowList
+        section="crew"
+        RowCard={CrewCard}
+        above={<CrewButtons />}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title="No crew yet"
+            hint="Add who worked this shift, then set their times."
+          />
+        }
+      />
+    </ExtraPeople.Provider>
   );
 }
 

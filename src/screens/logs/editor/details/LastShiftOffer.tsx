@@ -10,6 +10,7 @@ import { useAccount } from '../../../../state/account';
 import { isFirstDraft, useLogSummaries, useLogSummary, type LogSummary } from '../../../../state/logs';
 import { dayAndShift, shiftName, siteName } from '../../logNames';
 import { useEditor, useForm, useView } from '../editorContext';
+import { worthCopying } from '../precedents';
 import { offerUndo } from '../undo';
 
 /** On a new log with no crew or minerals yet, and an earlier one to copy them from. */
@@ -29,11 +30,6 @@ export function LastShiftOffer({ otherwise }: { otherwise: ReactElement }): Reac
     [logs, slot, isNew, shiftWasChosen],
   );
   return precedent ? <Offer {...precedent} changesShift={precedent.shift !== slot?.shift} /> : otherwise;
-}
-
-/** Never a draft, which may have been abandoned. Beneath a correction's draft lies a filed log, though. */
-function worthCopying(logs: readonly LogSummary[]): LogSummary[] {
-  return logs.filter((log) => log.status !== 'failed' && !isFirstDraft(log) && log.crewCount + log.minerals.length > 0);
 }
 
 function Offer({

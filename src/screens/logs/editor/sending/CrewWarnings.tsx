@@ -8,10 +8,13 @@ import type { LogForm } from '../../../../rules/form/logForm';
 import type { CrewEntry } from '../../../../rules/log/dailyLog';
 import { formatHours } from '../../../../rules/log/hours';
 import { LIMITS } from '../../../../rules/values/limits';
+import { useEmployees } from '../../../../state/account';
 import { useLogsAround } from '../../../../state/logsAround';
+import { useListedName } from '../../../../state/people';
 import { dayAndShift, siteName } from '../../logNames';
 import { describeTimes } from '../crew/describeTimes';
 import { useEditor } from '../editorContext';
+import { useCrewChanges } from '../precedents';
 
 const MOST_LISTED = 8;
 
@@ -51,6 +54,7 @@ export function CrewWarnings({ form }: { form: LogForm }): ReactElement {
           )}
         />
       )}
+      <NotTheUsualCrew form={form} />
       {usual && odd.length > 0 && (
         <Notice
           tone="accent"
@@ -64,4 +68,21 @@ export function CrewWarnings({ form }: { form: LogForm }): ReactElement {
       )}
     </>
   );
+}
+
+function NotTheUsualCrew({ form }: { form: LogForm }): ReactElement | null {
+  const { extra, absent } = useCrewChanges();
+  const roster = useEmployees();
+  const listedName = useListedName();
+  const added = form.crew.filter(({ employeeId }) => extra.has(employeeId));
+  const names = {
+    Extra: [...new Set(added.map((row) => listedName({ ...row, id: row.employeeId })))],
+    // Someone who has been deactivated is not expected.
+    'Not on this log': roster.filter(({ id, active }) => active && absent.includes(id)).map(listedName),
+  };
+  const lines = Object.entries(names).flatMap(([label, people]) =>
+    people.length > 0 ? [`${label}: ${listed(people, ', ')}`] : [],
+  );
+  if (lines.length === 0) return null;
+  return <Notice tone="accent" icon="people" title="Different from the usual crew" message={lines.join('\n')} />;
 }
