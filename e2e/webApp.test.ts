@@ -63,6 +63,18 @@ test.for([
   },
 );
 
+test('an upgrade replaces a copy that has lost its script', async ({ newPhone, serverEnv }) => {
+  const phone = await newPhone({ serviceWorkers: 'allow' });
+  await phone.page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+    await (await caches.open('app')).delete(document.querySelector('script[src]')!.src, { ignoreVary: true });
+  });
+  await (await phone.context.newCDPSession(phone.page)).send('Network.clearBrowserCache');
+  upgrade(serverEnv.WEB_DIR);
+
+  await eventually(async () => (await phone.reopen()).evaluate(() => window.isUpgraded === true)).toBe(true);
+});
+
 test('while the browser may clear its storage, the app asks to be installed, and can be', async ({ newPhone }) => {
   const { page, context } = await newPhone({ evictable: true });
   await words(page, 'This browser may clear logs').waitFor();

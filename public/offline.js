@@ -45,8 +45,9 @@ async function update(signal) {
   const [html, keptHtml] = [await page.clone().text(), await (await kept('/'))?.text()];
   if (html === keptHtml) return cache.put('/', page);
 
-  // The version before stays too: a page that was opened from it may still be loading.
-  const files = [...(keptHtml ? await keepFilesOf(cache, keptHtml) : []), ...(await keepFilesOf(cache, html))];
+  // The version before stays too: a page that was opened from it may still be loading. A broken one must not bar the new.
+  const before = await keepFilesOf(cache, keptHtml ?? '').catch(() => []);
+  const files = [...before, ...(await keepFilesOf(cache, html))];
   await cache.put('/', page);
   await dropAllBut(cache, files);
 }
