@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import { openMediaFolder } from '../services/media/mediaFolder';
 import { VideoIntake, type IntakeEntry } from '../services/media/videoIntake';
+import { videosOwnerOf } from '../services/media/waitingVideo';
 import { useAccount, type ScreenAccount } from './account';
 
 export { isTooLong, type IntakeEntry } from '../services/media/videoIntake';
@@ -11,7 +12,7 @@ const intakes = new WeakMap<ScreenAccount, VideoIntake>();
 
 /** Call as an account opens. Carries on with the videos that its last run left. */
 export function openVideoIntake(account: ScreenAccount, isSignedIn: () => boolean): Promise<void> {
-  const folder = openMediaFolder(`${account.profile.user().id}-videos`);
+  const folder = openMediaFolder(videosOwnerOf(account.profile.user().id));
   const intake = new VideoIntake({ folder, logs: account.logs, isSignedIn });
   intakes.set(account, intake);
   return intake.resume();

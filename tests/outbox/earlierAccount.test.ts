@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { removeAccount } from '../../server/services/accounts';
+import { videosOwnerOf } from '../../src/services/media/waitingVideo';
 import { MINUTE, PHOTO, startRig, TO_OFFICE } from './rig';
 
 /** A phone with a submitted log, a queued one and a draft, signed in to the account that took the place of theirs. */
@@ -47,6 +48,16 @@ test('a photo that was taken over can be freed, opened again and emailed', async
   await phone.run(phone.account.logs.email(submitted, TO_OFFICE));
   await clock.advance(MINUTE);
   expect(mailer.sent.length).toBe(1);
+});
+
+test('a video that was waiting to be attached comes along', async () => {
+  const { phone, owner, remade } = await startRemade();
+  const [from, to] = [owner, remade].map(({ user }) => phone.filesOf(videosOwnerOf(user.id)));
+  const [recording] = phone.filesOf(owner.user.id).values();
+  from!.set('waiting.mp4', recording!);
+
+  await phone.run(phone.keeper.takeOverEarlier());
+  expect([from!.size, to!.get('waiting.mp4')]).toEqual([0, recording]);
 });
 
 test('a kill at any write of the move loses nothing', async () => {

@@ -1,4 +1,5 @@
 import { NoRoomError } from '../../utils/noRoomError';
+import { videosOwnerOf } from '../media/waitingVideo';
 import { profileRecord, type SessionRecord } from '../store/storage/formats';
 import {
   accountPrefix,
@@ -70,6 +71,11 @@ export class EarlierAccounts {
   }
 
   private placeOf(userId: string): AccountPlace {
-    return { userId, media: this.device.openMediaFolder(userId) };
+    const { device } = this;
+    return {
+      userId,
+      media: device.openMediaFolder(userId),
+      waitingVideos: device.openMediaFolder(videosOwnerOf(userId)),
+    };
   }
 }

@@ -9,6 +9,9 @@ export type WaitingVideo = {
   durationSec?: number;
 };
 
+/** Whose media folder holds an account's waiting videos. Its own would not do: clean-up removes what no log names. */
+export const videosOwnerOf = (userId: string): string => `${userId}-videos`;
+
 // The file's name is its whole record, so one move makes it safe, also on a phone too full to write anything.
 
 export function fileNameOf({ logId, issueId, takenAtMs, durationSec = 0, mimeType }: WaitingVideo): string {

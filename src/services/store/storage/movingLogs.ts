@@ -9,7 +9,7 @@ import { accountPrefix } from './formerAccounts';
 // Moves logs from one account's part of the phone to another's, while neither is open. Records go as the text that
 // they are, so a damaged one is kept too. After a kill, the same call again finishes the job.
 
-export type AccountPlace = { userId: string; media: MediaFolder };
+export type AccountPlace = { userId: string; media: MediaFolder; waitingVideos: MediaFolder };
 
 type Folder = 'filed' | 'copy' | 'outbox' | 'deleted';
 type LogRecord = { key: string; name: string; folder: Folder; logId: string };
@@ -84,6 +84,7 @@ export async function moveLogs(
     await storage.setItem(accountPrefix(to.userId) + name, text);
     await storage.removeItem(key);
   }
+  for (const { name } of await from.waitingVideos.list()) await moveFile(name, from.waitingVideos, to.waitingVideos);
 }
 
 /** Removes what is left of an account whose logs have all been moved, but for outbox items that could not be read. */
