@@ -3,7 +3,7 @@ import { expect, test } from '@jest/globals';
 import { Random } from '../../sim/random';
 import { sampleForm } from '../../sim/sampleForms';
 import { appModule, attachmentsIn, beginLog, launch, serveThisFile, untilStatus } from './app';
-import { bytesAt, cacheUri, filesUnder, moveDocuments, purgeCache } from './fakes/disk';
+import { bytesAt, cacheFile, cacheUri, filesUnder, moveDocuments, purgeCache } from './fakes/disk';
 import { photoAsset, videoAsset } from './fakes/imagePicker';
 import { killApp, letTimePass, phone, resetPhone, setAppState, setNetwork } from './fakes/phone';
 import { until } from './until';
@@ -66,6 +66,20 @@ test('a log filed underground arrives with its media, after a restart and a reco
   ]);
   expect(Buffer.concat(await serverBytes(logId)).equals(Buffer.concat(bytes))).toBe(true);
   expect([filesUnder(cacheUri), phone.strayRequests]).toEqual([[], []]);
+});
+
+test('an .m4a clip, as the first release recorded, arrives whole and opens from the server', async () => {
+  const account = await server.signIn();
+  const { logId, issueId } = await beginLog(account);
+  const uri = cacheFile('Audio', '.m4a', 'speech');
+  const clip = await account.logs.attach(logId, issueId, { uri, kind: 'audio', mimeType: 'audio/mp4' });
+  await account.logs.submit(logId);
+  await untilStatus(account, logId, 'submitted');
+  await account.logs.close(logId);
+  expect((await account.files.freeDelivered()).freedBytes).toBe(clip.sizeBytes);
+
+  const fetched = await account.fetchMedia((await attachmentsIn(account, logId))[0]);
+  expect([fetched.endsWith(`${clip.id}.m4a`), bytesAt(fetched).toString()]).toEqual([true, 'speech']);
 });
 
 test('queued media uploads after the cache is cleared and the documents folder has moved', async () => {
