@@ -24,7 +24,7 @@ const december = (logs, more = {}) =>
     madeOn: '2027-01-06',
     logs,
     leftOut: [],
-    laterLogs: [],
+    otherLogs: [],
     mayLackLogs: false,
     ...more,
   });

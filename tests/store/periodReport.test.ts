@@ -72,3 +72,31 @@ test('a period says what became of each issue, also of those raised before it or
   ]);
   expect(periodReport(period).banners).toEqual([{ text: '1 issue still open', tone: 'warning' }]);
 });
+
+test('an issue from before the period is as the logs now have it, though the period’s own listed it as open', async () => {
+  const { phone } = await startRig();
+  const [closed, withdrawn, fixed] = ['Closed', 'Withdrawn', 'Fixed'].map((title) => ({
+    ...blankIssue(crypto.randomUUID(), 0),
+    title,
+    open: true,
+  }));
+  const raising = await phone.file([], { date: '2026-11-20', issues: [closed, withdrawn, fixed] });
+  await phone.file([], { date: '2026-12-10', issues: [] });
+  await phone.sync();
+  expect(periodReport((await december(phone)).period).banners[0].text).toBe('3 issues still open');
+
+  await phone.edit(raising, { issues: [{ ...closed, open: false }, fixed] });
+  await phone.submit(raising);
+  const filedLate = await phone.draft([], { date: '2026-11-25', issues: [] });
+  const form = await phone.form(filedLate);
+  const [open] = phone.account.logList.openIssues().before(filedLate, form);
+  await phone.edit(filedLate, withFix(form, open, { time: '0930', actionTaken: 'Refitted' }));
+  await phone.submit(filedLate);
+
+  const { period, Issues } = await december(phone);
+  expect(Issues.map((row) => [row[4], row[9], row[10]].filter(Boolean).join(', ')).sort()).toEqual([
+    'Closed, Fixed',
+    'Fixed, Fixed, 2026-11-25',
+  ]);
+  expect(periodReport(period).banners).toEqual([]);
+});

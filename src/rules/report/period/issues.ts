@@ -10,14 +10,18 @@ export type PeriodIssue = Omit<Issue, 'createdAt' | 'attachments'> &
 /** `carriedIn` were raised before the period, and its logs list them as open or fixed. */
 export type PeriodIssues = { raised: PeriodIssue[]; carriedIn: PeriodIssue[] };
 
-/** `logs` are the period's own, and `fixers` all that may record a fix. Both come oldest first. */
+function raisedIn({ issues, site, date, shift }: CountedLog): PeriodIssue[] {
+  return issues.map((issue) => ({ ...issue, site, date, shift }));
+}
+
+/** `logs` are the period's own, and `known` all that may have raised or fixed an issue. Both come oldest first. */
 export function periodIssues(
   firstDay: string,
   logs: readonly CountedLog[],
-  fixers: readonly CountedLog[],
+  known: readonly CountedLog[],
 ): PeriodIssues {
   const fixes = new Map<string, PeriodIssue['laterFix']>();
-  for (const { earlierIssues = [], date, shift } of fixers) {
+  for (const { earlierIssues = [], date, shift } of known) {
     for (const { id, fix } of earlierIssues) if (fix && !fixes.has(id)) fixes.set(id, { ...fix, date, shift });
   }
   const followedUp = (issue: PeriodIssue): PeriodIssue => {
@@ -25,13 +29,17 @@ export function periodIssues(
     return laterFix ? { ...issue, open: false, laterFix } : issue;
   };
 
-  const raised = logs.flatMap(({ issues, site, date, shift }) =>
-    issues.map((issue) => ({ ...issue, site, date, shift })),
-  );
+  const raised = logs.flatMap(raisedIn);
   const raisedIds = new Set(raised.map(({ id }) => id));
   const listed = logs
     .flatMap((log) => log.earlierIssues ?? [])
     .filter(({ id, date }) => date < firstDay && !raisedIds.has(id));
-  const carriedIn = new Map(listed.map((issue) => [issue.id, { ...issue, open: true }]));
-  return { raised: raised.map(followedUp), carriedIn: [...carriedIn.values()].map(followedUp) };
+
+  // A log lists an issue as it was then. The log that raised it may have been corrected since.
+  const knownById = new Map(known.map((log) => [log.id, log]));
+  const carriedIn = [...new Map(listed.map((issue) => [issue.id, issue])).values()].flatMap((issue): PeriodIssue[] => {
+    const origin = knownById.get(issue.logId);
+    return origin ? raisedIn(origin).filter(({ id }) => id === issue.id) : [{ ...issue, open: true }];
+  });
+  return { raised: raised.map(followedUp), carriedIn: carriedIn.map(followedUp) };
 }

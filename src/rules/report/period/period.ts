@@ -63,7 +63,7 @@ export function periodOf(source: PeriodSource): Period {
   const logs = oldestFirst(source.logs.filter(isAtSite));
   const leftOut = oldestFirst(source.leftOut.filter(isAtSite)).map((log) => ({ ...log, reason: reasonFor(log, logs) }));
   const hours = hoursGrid(logs);
-  const issues = periodIssues(firstDay, logs, oldestFirst([...source.logs, ...source.laterLogs]));
+  const issues = periodIssues(firstDay, logs, oldestFirst([...source.logs, ...source.otherLogs]));
   const siteName = site === undefined ? 'All sites' : oneLine(site);
   return {
     firstDay,

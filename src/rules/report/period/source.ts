@@ -21,8 +21,8 @@ export type PeriodSource = PeriodChoice & {
   /** Each log's newest Queued or Submitted revision. */
   logs: readonly CountedLog[];
   leftOut: readonly LogStanding[];
-  /** Logs after the period that record the fix of one of its issues. */
-  laterLogs: readonly CountedLog[];
+  /** Logs outside the period that raised one of the issues that it lists, or record the fix of one. */
+  otherLogs: readonly CountedLog[];
   /** The server may have logs that this phone has not fetched, or cannot read. */
   mayLackLogs: boolean;
 };
