@@ -42,3 +42,11 @@ test.each(['jose gold', '20 march', '12', 'rockfall', '.*', '('])('a log is not 
 test('spaces alone are no search', () => {
   expect(wordsMatcher(' , ')).toBeUndefined();
 });
+
+test.each(['guard. ', '"guard"', '“Guard missing”', '(guard)', 'guard?'])(
+  '%s finds the word without its punctuation',
+  (typed) => {
+    expect(wordsMatcher(typed)('guard missing')).toBe(true);
+    expect(wordsMatcher(typed)('belt torn')).toBe(false);
+  },
+);

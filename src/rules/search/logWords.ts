@@ -7,7 +7,14 @@ import { SHIFT_NAMES } from '../log/vocabulary';
 import { noonOn } from '../values/calendar';
 import { searchKey } from '../values/names';
 
-const wordsIn = (text: string): string[] => searchKey(text).split(/[ ,]+/).filter(Boolean);
+/** Punctuation around a word is no part of it. A keyboard adds a full stop after two spaces. */
+const AROUND_A_WORD = /^[.;:!?"“”«»()]+|[.;:!?"“”«»()]+$/g;
+
+const wordsIn = (text: string): string[] =>
+  searchKey(text)
+    .split(/[ ,]+/)
+    .map((word) => word.replace(AROUND_A_WORD, '') || word)
+    .filter(Boolean);
 
 /** Each word by which the log can be found, once, without its case or accents. */
 export function logWords(log: LogForm | LogContent): string {
