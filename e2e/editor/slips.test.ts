@@ -179,6 +179,22 @@ test('the second half of a double tap puts the cursor in no field, and a later t
   await eventually(() => focusedField(page)).toBe('Search logs');
 });
 
+test('+1 load stays under the finger when the first load is counted', async ({ newPhone, account }) => {
+  const minerals = [{ id: crypto.randomUUID(), mineral: 'Waste rock', quantity: 14, unit: 'loads' }];
+  const logs = [filedLog('2027-01-05', [], { minerals })];
+  const page = await seedPhone(await newPhone({ time: AFTERNOON }), account.user.id, { logs });
+  await newLog(page);
+  await button(page, 'Start from last shift').click();
+  await tab(page, 'Minerals').click();
+  expect(await accessibilityFaults(page, 'Loads to count')).toEqual([]);
+  const more = button(page, '+1 load, Waste rock');
+  await more.click({ trial: true });
+  const before = await more.boundingBox();
+  await more.click();
+  await words(page, 'From the last shift').waitFor({ state: 'hidden' });
+  expect(await more.boundingBox()).toEqual(before);
+});
+
 test('a shift that has not begun is asked about before it is filed', async ({ newPhone, account }) => {
   const { page } = await newPhone({ time: '2027-01-06T12:30Z' });
   await writeLog(page, { site: 'East Pit', shift: 'Night' });

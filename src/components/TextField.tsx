@@ -20,12 +20,15 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   /** Drawn inside the field's outline, before and after the text. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Drawn above the error and the hint, so that it stays put as those come and go. */
+  beneath?: ReactNode;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 };
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, spokenLabel, labelHidden, error, hint, large, compact, leading, trailing, style, ...input } = props;
+  const { label, spokenLabel, labelHidden, error, hint, large, compact, leading, trailing, beneath, style, ...input } =
+    props;
   const styles = useStyles();
   const palette = usePalette();
   const taps = useFieldTaps();
@@ -60,6 +63,7 @@ export function TextField(props: TextFieldProps): ReactElement {
         />
         {trailing}
       </View>
+      {beneath}
       <FieldError message={error} />
       {hint && !error ? (
         <Text variant="caption" ink="faint">

@@ -73,8 +73,8 @@ export const MineralCard = memo(function MineralCard({ rowId, number }: RowProps
             {UNIT_NAMES[row.unit]}
           </Text>
         }
+        beneath={row.unit === 'loads' && <LoadCounter rowId={rowId} name={name} />}
       />
-      {row.unit === 'loads' && <LoadCounter rowId={rowId} name={name} />}
       <Row spread gap={0}>
         <View style={styles.units}>
           <Pills
