@@ -43,6 +43,8 @@ export async function auditSubmitEmails(world: World, report: Report): Promise<v
   for (const { logId, form, withEmail } of witness.submissions) {
     const isOwed = withEmail && held.has(form.notes) && live.some(({ id }) => id === logId);
     if (!isOwed || witness.emailGivenUp.has(logId) || witness.meantDeleted.has(logId)) continue;
+    // Editing a log that was shown as refused drops its email, even where an earlier try had arrived.
+    if (witness.refused.has(form.notes) && witness.typedOver.has(form.notes)) continue;
     const versions = witness.submissions.filter((other) => other.logId === logId).map((other) => other.form.notes);
     const enough = versions.filter((notes) => witness.keptMine.has(logId) || grewFrom(notes, form.notes));
     for (const address of DEFAULT_RECIPIENTS) {

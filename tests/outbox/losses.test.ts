@@ -71,6 +71,24 @@ describe('after a restore from backup', () => {
     expect([phone.status(logId), phone.counted(), mailer.sent.length]).toEqual(['submitted', 1, 1]);
   });
 
+  test('a log taken in just before a kill, with the cursor not yet moved, is sent again too', async () => {
+    const { phone, other, clock, backUp, onServer } = await start();
+    const backup = await backUp();
+    other.setOnline(false);
+    const logId = await phone.file([], { notes: 'Only here' });
+    await phone.sync();
+    phone.kill();
+
+    other.flash.interfere = (name) => (name.includes('/filed/') ? 'kill_after' : undefined);
+    other.setOnline(true);
+    await clock.advance(MINUTE);
+    other.flash.interfere = () => undefined;
+    await backup.restore();
+    await other.restart();
+    await other.sync();
+    expect((await onServer(logId)).notes).toBe('Only here');
+  });
+
   test('a write that the phone never saw in a pull is found, though its cursor is older than the backup', async () => {
     const { phone, other, backUp, onServer } = await start();
     await other.file();

@@ -49,9 +49,9 @@ export class PullPosition {
     return this.position.behind;
   }
 
-  /** The next pull must show this log, or it is asked for. */
-  awaitConfirmation(lock: WriteLock, logId: string): Promise<void> {
-    return this.advance(lock, { reachedEnd: false, heard: [logId], behind: [], unconfirmed: [logId] });
+  /** The next pull must show these logs, or they are asked for. */
+  awaitConfirmation(lock: WriteLock, ...logIds: string[]): Promise<void> {
+    return this.advance(lock, { reachedEnd: false, heard: logIds, behind: [], unconfirmed: logIds });
   }
 
   async advance(lock: WriteLock, progress: Progress): Promise<void> {

@@ -98,10 +98,12 @@ export class ServerChanges {
       responses.push(await respondTo(word, mine.get(word.logId), this.workOn(word.logId), repairs));
     }
     await roster.rebuildFrom(lock, changes.logs);
-    await this.carryOut(lock, responses);
-
     const idsOf = (wanted: (response: Response) => unknown): string[] =>
       responses.filter(wanted).map(({ logId }) => logId);
+    // Until the cursor has moved it vouches for none of these changes, should the server lose them.
+    await position.awaitConfirmation(lock, ...idsOf(({ store, remove }) => store ?? remove));
+    await this.carryOut(lock, responses);
+
     const reachedEnd = changes.more === false;
     await this.notes.update(lock, {
       settled: idsOf(() => true),
