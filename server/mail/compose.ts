@@ -7,7 +7,7 @@ import { mediaPath } from '../services/mediaFiles';
 import { digestOf } from '../services/secrets';
 import { reportAttachments } from './attachments';
 import type { MediaLinks } from './body';
-import { earlierVersion } from './earlierVersion';
+import { correctedVersions } from './earlierVersion';
 import { versionDigest } from './mailedVersions';
 import type { OutgoingMail } from './mailer';
 import type { Materials } from './materials';
@@ -32,8 +32,8 @@ export async function composeMail(
   { source: asFiled, files, links }: Materials & { links: MediaLinks },
   stopping: AbortSignal,
 ): Promise<Omit<OutgoingMail, 'deliverTo'>> {
-  const earlier = asFiled.isDraft ? undefined : await earlierVersion(db, job.accountId, asFiled.log, job.request);
-  const source = { ...asFiled, corrects: earlier && { earlier } };
+  const corrects = asFiled.isDraft ? undefined : await correctedVersions(db, job.accountId, asFiled.log, job.request);
+  const source = { ...asFiled, corrects };
   const paths = new Map(files.map((file) => [file.attachment_id, mediaPath(settings.dataDir, file)]));
   const date = new Date(now());
   const { subject, attachFiles } = job.request;

@@ -1,8 +1,9 @@
 import type { EmailRequest } from '../../src/rules/email/email';
 import type { DraftLog } from '../../src/rules/log/dailyLog';
+import { correcting, type Corrected } from '../../src/rules/report/source';
 import { shiftKey } from '../../src/rules/values/names';
 import type { Database } from '../db/tables';
-import { isSameVersion, mailedVersions } from './mailedVersions';
+import { isSameVersion, mailedVersions, type MailedVersion } from './mailedVersions';
 
 const logIn = ({ content }: { content: string }): DraftLog => JSON.parse(content) as DraftLog;
 
@@ -42,16 +43,19 @@ async function revisionBefore(db: Database, accountId: string, log: DraftLog): P
   return row && logIn(row);
 }
 
-/**
- * The version that this one corrects: the one that its recipients were last sent, and where they differ the oldest,
- * so that nobody misses a change. A version that was never emailed counts too, since it may have been exported.
- */
-export async function earlierVersion(
+/** The one that these recipients were last sent, and where they differ the oldest, so that nobody misses a change. */
+function lastSent(versions: readonly MailedVersion[], recipients: readonly string[]): DraftLog | undefined {
+  const lasts = new Set(recipients.map((address) => versions.findLast((version) => version.hasReached(address))));
+  return (versions.find((version) => lasts.has(version)) ?? versions.at(-1))?.log;
+}
+
+/** What this version corrects. One that was never emailed counts too, since it may have been exported. */
+export async function correctedVersions(
   db: Database,
   accountId: string,
   log: DraftLog,
   { recipients, advance }: EmailRequest,
-): Promise<DraftLog | undefined> {
+): Promise<Corrected | undefined> {
   const before = await revisionBefore(db, accountId, log);
   const replaced = (await replacedLogs(db, accountId, before ? [log, before] : [log], advance?.terms.replaces)).filter(
     ({ id }) => id !== log.id,
@@ -64,6 +68,13 @@ export async function earlierVersion(
   // Sent again, or to more people, a version corrects what it corrected the first time.
   const firstSent = mailed.findIndex((version) => isSameVersion(version.log, log));
   const earlier = firstSent < 0 ? mailed : mailed.slice(0, firstSent);
-  const lastSent = new Set(recipients.map((address) => earlier.findLast((version) => version.hasReached(address))));
-  return (earlier.find((version) => lastSent.has(version)) ?? earlier.at(-1))?.log ?? before ?? replaced[0];
+
+  // A log that has moved onto another's shift leaves the office two reports to set aside.
+  const ownMailed = earlier.filter((version) => version.log.id === log.id);
+  const own = earlier.length > 0 ? lastSent(ownMailed, recipients) : before;
+  const displaced = replaced.find((other) => shiftKey(other) === shiftKey(log));
+  if (own && displaced && shiftKey(own) !== shiftKey(log)) return correcting(own, displaced);
+
+  const version = lastSent(earlier, recipients) ?? before ?? displaced;
+  return version && { earlier: version };
 }

@@ -1,7 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { changesOf, reportOf } from '../../src/rules/report/content';
-import { HOUR, startRig, TO_OFFICE } from './rig';
+import { HOUR, MINUTE, startRig, TO_OFFICE } from './rig';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -62,6 +62,36 @@ test("each phone has its own name, and exports another's log and correction as t
     for (const { label, value } of facts) expect(mailer.sent[0].text).toContain(`${label}: ${value}`);
   }
   expect(mailer.sent[0].text).toContain('Filed by: Ana Ruiz');
+});
+
+test('a log that took the place of another is exported as the correction that its email is', async () => {
+  const { phone, addPhone, mailer, clock } = await startRig();
+  const other = await addPhone();
+  const shift = { site: 'West Portal', date: '2027-01-05', shift: 'night' };
+  other.setOnline(false);
+  await phone.file([], { ...shift, notes: 'Their thoughts' });
+  const logId = await other.file([], { ...shift, notes: 'My thoughts' });
+  await other.run(other.account.logs.email(logId, TO_OFFICE));
+  await clock.advance(HOUR);
+  other.setOnline(true);
+  await clock.advance(MINUTE);
+
+  other.setOnline(false);
+  await other.run(other.account.outbox.keepMine(other.entries()[0].item.id));
+  const whileQueued = await exportSource(other, logId);
+  other.setOnline(true);
+  await clock.advance(HOUR);
+  await other.restart();
+
+  for (const source of [whileQueued, await exportSource(other, logId)]) {
+    const { name, banners } = reportOf(source);
+    expect(name).toMatch(/_Correction_rev1$/);
+    expect(changesOf(source)[0]).toMatchObject({ was: 'Their thoughts', now: 'My thoughts' });
+    for (const { text } of banners) expect(mailer.sent[0].text).toContain(text);
+  }
+  await other.run(other.account.logs.remove(logId));
+  await clock.advance(HOUR);
+  expect([...other.flash.values.values()].join()).not.toContain('thoughts');
 });
 
 test('a phone that never had the earlier revision still exports a correction as one', async () => {

@@ -79,6 +79,23 @@ test("a log that took another's place names it, and lists only the real differen
   expect((await email(await submit(shiftLog({ shift: 'day' })))).subject).toBe(SUBJECT);
 });
 
+test.each(['mine', 'theirs'])(
+  "a log that moved onto another's shift says that it replaces both, when %s was emailed last",
+  async (last) => {
+    const { sam, submit, email, revise } = await openOffice();
+    const mine = await submit(shiftLog({ site: 'East Portal' }));
+    const theirs = await submit(shiftLog({ filedBy: 'Ana Ruiz' }));
+    for (const log of last === 'mine' ? [theirs, mine] : [mine, theirs]) await email(log);
+    const moved = { ...mine, revision: 2, site: 'West Portal' };
+    expect((await sam.put(moved, `replaces=${theirs.id}&replacesRevision=1`)).statusCode).toBe(200);
+
+    const { text } = await email(moved);
+    expect(text).toMatch(/replaces revision 1, .* Changed: site\. It also replaces another log .* by Ana Ruiz\./);
+    expect(text).toContain('Site\n  Was: East Portal\n  Now: West Portal');
+    expect((await email(await revise(moved, { notes: 'Later' }))).text).not.toContain('another log');
+  },
+);
+
 test('an advance copy is a correction of the log that it will replace, and can itself be corrected', async () => {
   const { submit, email } = await openOffice();
   const theirs = await submit(shiftLog({ notes: 'Theirs' }));

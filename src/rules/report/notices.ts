@@ -3,7 +3,7 @@ import type { DraftLog } from '../log/dailyLog';
 import type { Change } from './changes';
 import type { Banner } from './ink';
 import { formatMoment } from './mineClock';
-import { CORRECTION_MARK, DRAFT_MARK, type ReportSource } from './source';
+import { CORRECTION_MARK, DRAFT_MARK, type Corrected, type ReportSource } from './source';
 import { oneLine } from './text';
 
 export function leftOutWarning(unfinishedRows: number): string {
@@ -25,18 +25,19 @@ function versionName(earlier: DraftLog, log: DraftLog): string {
   return submittedAt ? `${name}, submitted ${formatMoment(submittedAt, utcOffsetMinutes)}${by}` : name;
 }
 
-function correctionNotice(log: DraftLog, earlier: DraftLog | undefined, changes: readonly Change[]): string {
+function correctionNotice(log: DraftLog, { earlier, alsoReplaces }: Corrected, changes: readonly Change[]): string {
   if (!earlier) return `${CORRECTION_MARK}: this replaces any earlier revision of the log.`;
   const topics = [...new Set(changes.map(({ topic }) => topic.toLowerCase()))].join(', ');
   const summary = topics ? `Changed: ${topics}.` : 'Its entries are the same.';
-  return `${CORRECTION_MARK}: this replaces ${versionName(earlier, log)}. ${summary}`;
+  const also = alsoReplaces ? ` It also replaces ${versionName(alsoReplaces, log)}.` : '';
+  return `${CORRECTION_MARK}: this replaces ${versionName(earlier, log)}. ${summary}${also}`;
 }
 
 /** What a reader must know before trusting the figures. */
 export function noticesOf(source: ReportSource, changes: readonly Change[]): Banner[] {
   const { log, isDraft, corrects, toFollow = [] } = source;
   const notices = warningsOf(source).map((text): Banner => ({ text, tone: 'warning' }));
-  if (corrects && !isDraft) notices.push({ text: correctionNotice(log, corrects.earlier, changes), tone: 'info' });
+  if (corrects && !isDraft) notices.push({ text: correctionNotice(log, corrects, changes), tone: 'info' });
   if (toFollow.length > 0) {
     notices.push({
       text: `To follow: ${plural(toFollow.length, 'file')} still on the way from the phone.`,

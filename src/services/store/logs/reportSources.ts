@@ -2,7 +2,7 @@ import { draftLogOf } from '../../../rules/form/formReview';
 import type { LogForm } from '../../../rules/form/logForm';
 import type { DraftLog } from '../../../rules/log/dailyLog';
 import { ancestorsOf } from '../../../rules/log/lineage';
-import { countsAsDraft, type ReportSource } from '../../../rules/report/source';
+import { correcting, countsAsDraft, type ReportSource } from '../../../rules/report/source';
 import type { Clock } from '../../../types/clock';
 import type { OutboxQueue } from '../outbox/outboxQueue';
 import { submitDelivery } from '../outbox/submitDelivery';
@@ -43,13 +43,13 @@ export class ReportSources {
     const { queue, serverCopies } = this.needs;
     const [onServer] = await serverCopies.read([logId]);
     const item = queue.submitsOf(logId).at(-1);
-    const queued = item && (await submitDelivery(this.needs, item))?.log;
-    if (queued) return { log: queued, corrects: onServer && { earlier: onServer } };
+    const queued = item && (await submitDelivery(this.needs, item));
+    if (queued) {
+      const [replaced] = queued.terms.replaces ? await serverCopies.read([queued.terms.replaces]) : [];
+      return { log: queued.log, corrects: correcting(onServer, replaced) };
+    }
     if (!onServer) return undefined;
-    const isCorrection = ancestorsOf(onServer).length > 0;
-    return {
-      log: onServer,
-      corrects: isCorrection ? { earlier: await serverCopies.correctedBy(onServer) } : undefined,
-    };
+    const known = correcting(await serverCopies.correctedBy(onServer), await serverCopies.replacedBy(onServer));
+    return { log: onServer, corrects: known ?? (ancestorsOf(onServer).length > 0 ? {} : undefined) };
   }
 }

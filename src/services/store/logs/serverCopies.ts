@@ -9,6 +9,7 @@ import { outlineOf } from './outline';
 import { wordsPartOf } from './searchIndex';
 
 type Needs = { records: Records; warn: Warn };
+type Version = Pick<StoredLog, 'id' | 'revision'>;
 
 const FOLDER = 'filed/';
 const LOGS_PER_READ = 200;
@@ -18,6 +19,7 @@ const nameOf = (logId: string, number: number): string => `${FOLDER}${logId}/${n
 
 const nameInIndex = ({ id, revision, recordNumber = revision }: LogOutline): string => nameOf(id, recordNumber);
 const correctedNameOf = (logId: string): string => `corrected/${logId}`;
+const replacedFolderOf = (logId: string): string => `replaced/${logId}/`;
 
 // Sixteen parts by the id's first digit each fit one value, even with years of logs.
 const indexPartOf = (logId: string): string => `index/${logId.charAt(0).toLowerCase()}`;
@@ -89,12 +91,23 @@ export class ServerCopies {
     return earlier && earlier.revision < revision ? earlier : undefined;
   }
 
+  /** Keeps the log whose place this revision took, which the next pull removes, for the report to name it. */
+  async keepAsReplaced(lock: WriteLock, { id, revision }: Version, replacedId: string): Promise<void> {
+    const [replaced] = await this.read([replacedId]);
+    if (replaced) await this.needs.records.write(lock, replacedFolderOf(id) + String(revision), replaced);
+  }
+
+  replacedBy({ id, revision }: Version): Promise<StoredLog | undefined> {
+    return this.readIfWhole(replacedFolderOf(id) + String(revision));
+  }
+
   async remove(lock: WriteLock, logId: string): Promise<void> {
     const { records } = this.needs;
     this.unreadable.delete(logId);
     if (!this.index.has(logId)) return;
     await records.remove(lock, wordsPartOf(logId));
     await records.remove(lock, correctedNameOf(logId));
+    for (const name of records.names(replacedFolderOf(logId))) await records.remove(lock, name);
     for (const name of records.names(`${FOLDER}${logId}/`)) await records.remove(lock, name);
     this.index.delete(logId);
     this.numbers.delete(logId);

@@ -172,7 +172,7 @@ export class RunnerStorage {
 
   /** Until the item goes, a kill leads to the same request again, and so to the same reply. */
   private async file(lock: WriteLock, item: SubmitItem, { log, terms }: LogWrite): Promise<void> {
-    const { queue, copies, serverCopies, uploads, logCleanup } = this.needs;
+    const { queue, copies, serverCopies, uploads, logCleanup, warn } = this.needs;
     const issues = (formToSend(this.needs.copies, item)?.issues ?? []).flatMap((row) => {
       const issue = log.issues.find(({ id }) => id === row.id);
       const attachments = row.attachments.map((file) =>
@@ -183,6 +183,7 @@ export class RunnerStorage {
 
     await queue.update(lock, item, { terms });
     await serverCopies.put(lock, [{ ...log, issues, ancestors: [...lineageFrom(terms.known)] }]);
+    if (terms.replaces) await serverCopies.keepAsReplaced(lock, log, terms.replaces).catch(warn);
     const delivered = copies.of(item.logId).findIndex((copy) => copy.id === item.copyId);
     for (const copy of copies.of(item.logId).slice(0, delivered + 1)) await logCleanup.discard(lock, copy);
   }
