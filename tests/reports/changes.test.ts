@@ -49,6 +49,12 @@ test('hours moved from one namesake to another are a change', () => {
   ]);
 });
 
+test('a change says which namesake it is about, when the other has been removed', () => {
+  const [driller, fitter] = [person('John Banda'), person('John Banda', { role: 'Fitter' })];
+  const lines = linesOf(shiftLog({ crew: [driller, fitter] }), { crew: [{ ...driller, end: '04:30' }] });
+  expect(lines.map(([what]) => what)).toEqual(['John Banda (Driller): hours', 'John Banda (Fitter)', 'Total hours']);
+});
+
 test('one word changed in a long text is shown with the words around it', () => {
   const notes = (word) => `${'before '.repeat(500)}${word}${' after'.repeat(500)}`;
   const [[, was, now]] = linesOf(shiftLog({ notes: notes('left') }), { notes: notes('RIGHT') });

@@ -15,6 +15,8 @@ export type Change = { topic: string; what: string; was: string; now: string };
 type Row = {
   id: string;
   name: string;
+  /** Whether `name` says which of two namesakes this is. */
+  isNamesake?: boolean;
   summary: string;
   absence?: string;
   fields: Record<string, string | undefined>;
@@ -68,7 +70,7 @@ const ROWS: Record<string, (log: DraftLog) => Row[]> = {
     return crew.map((entry) => {
       const { id, name, role, start, end, breakMinutes } = entry;
       const hours = `${start}–${end}, ${breakMinutes} min break, ${formatHours(workedHours(entry))} h`;
-      return { id, name: nameOf(entry), summary: hours, fields: { name, role, hours } };
+      return { id, name: nameOf(entry), isNamesake: nameOf(entry) !== name, summary: hours, fields: { name, role, hours } };
     });
   },
   Minerals: ({ minerals }) =>
@@ -142,11 +144,13 @@ function rowChanges(topic: string, before: readonly Row[], after: readonly Row[]
     ...after.flatMap((row) => {
       const old = pairs.get(row);
       if (!old) return { topic, what: nameOf(row), was: row.absence ?? 'Not listed', now: row.summary };
+      // The office still has both namesakes when a correction has removed one.
+      const name = nameOf(old.isNamesake && !row.isNamesake ? old : row);
       return [
         ...Object.entries(row.fields).flatMap(([field, value]) =>
-          changed(topic, `${nameOf(row)}: ${field}`, old.fields[field], value),
+          changed(topic, `${name}: ${field}`, old.fields[field], value),
         ),
-        ...fileChanges(topic, `${nameOf(row)}: files`, old, row),
+        ...fileChanges(topic, `${name}: files`, old, row),
       ];
     }),
     ...before.flatMap((row) =>
