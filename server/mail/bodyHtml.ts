@@ -22,12 +22,12 @@ function box(style: string, ...parts: string[]): string {
 }
 
 /** Each paragraph runs in the direction of its own script. */
-function prose(text: string): string {
+function prose(text: string, style?: string): string {
   return (
     text &&
     text
       .split('\n')
-      .map((line) => words('div', line) || '<br>')
+      .map((line) => words('div', line, style) || '<br>')
       .join('')
   );
 }
@@ -39,7 +39,7 @@ function table(rows: string[]): string {
 
 function labelledRows(facts: readonly Fact[], labelWidth: number): string {
   const labelStyle = `width:${labelWidth}px;padding:2px 0;vertical-align:top;${FAINT}`;
-  return table(facts.map(({ label, value }) => `${words('td', label, labelStyle)}<td>${words('span', value)}</td>`));
+  return table(facts.map(({ label, value }) => `${words('td', label, labelStyle)}<td>${prose(value, 'text-align:left')}</td>`));
 }
 
 function bannerHtml({ text, tone }: Banner, place: number): string {

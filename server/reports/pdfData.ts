@@ -4,7 +4,7 @@ import type { ReportIssue } from '../../src/rules/report/issues';
 import { evidenceOf, type ReportPhotos } from '../../src/rules/report/photos';
 import { changeTable, type ReportTable } from '../../src/rules/report/tables';
 import { breakable, TOO_LONG, type Words } from './longWords';
-import { proseSetter, type ProseSetter } from './prose';
+import { paragraphOf, proseSetter, type Paragraph, type ProseSetter } from './prose';
 
 /** `photos` are the names of the pictures' files. */
 type Makings = { photos: ReportPhotos; prose: ProseSetter };
@@ -25,8 +25,14 @@ function issueData(issue: ReportIssue, { photos, prose }: Makings): object {
   };
 }
 
+/** Most of a table's many cells are bare strings, which the template sets fastest. */
+function cellData(text: string): Words | Paragraph {
+  const paragraph = paragraphOf(text, TOO_LONG.cell);
+  return paragraph.rtl ? paragraph : paragraph.words;
+}
+
 function tableData({ columns, rows, totals }: ReportTable): object {
-  const cellsOf = (some: string[][]): Words[] => some.flat().map((cell) => breakable(cell, TOO_LONG.cell));
+  const cellsOf = (some: string[][]): (Words | Paragraph)[] => some.flat().map(cellData);
   return { columns, cells: cellsOf(rows), totals: cellsOf(totals) };
 }
 
@@ -48,7 +54,7 @@ export function pdfData(report: Report, photos: ReportPhotos, textRoom: number):
     company: breakable(report.company),
     caption: breakable(report.caption),
     banners: report.banners.map(({ text, tone }) => ({ words: breakable(text), tone })),
-    facts: report.facts.map(({ label, value }) => ({ label, value: breakable(value, TOO_LONG.fact) })),
+    facts: report.facts.map(({ label, value }) => ({ label, value: paragraphOf(value, TOO_LONG.fact) })),
     figures: report.figures,
     sections: report.sections.map((section) => ({ heading: section.heading, ...sectionData(section, makings) })),
   };

@@ -1,5 +1,5 @@
 import { shortened } from '../../src/rules/report/text';
-import { breakable, type Words } from './longWords';
+import { breakable, type TooLong, type Words } from './longWords';
 
 export type Paragraph = { words: Words; rtl: boolean };
 export type ProseSetter = (text: string) => Paragraph[];
@@ -10,6 +10,11 @@ const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\p{sc=Arabic}\p{sc=Hebrew}]/u;
 const PARAGRAPH_COST = 100;
 const ROOM_FOR_ANY_PASSAGE = 1000;
 const CUT_NOTE = '[Cut short here. The supervisor has the whole text in the app.]';
+
+/** The text in the direction of its first letter. */
+export function paragraphOf(text: string, tooLong?: TooLong): Paragraph {
+  return { words: breakable(text, tooLong), rtl: STARTS_RIGHT_TO_LEFT.test(text) };
+}
 
 /** Sets one document's long texts, whole until they have taken `room` characters. */
 export function proseSetter(room: number): ProseSetter {
@@ -24,6 +29,6 @@ export function proseSetter(room: number): ProseSetter {
       left -= line.length + PARAGRAPH_COST;
       if (!fits) break;
     }
-    return kept.map((line) => ({ words: breakable(line), rtl: STARTS_RIGHT_TO_LEFT.test(line) }));
+    return kept.map((line) => paragraphOf(line));
   };
 }

@@ -7,7 +7,9 @@
 #let faint = text.with(fill: ink("faint"))
 #let bold = text.with(weight: "bold")
 // A line may break at any space, but one of no width at all is dropped.
-#let words(value) = if type(value) == str { value } else { value.map(text).join(h(0.001pt)) }
+#let words(value) = if type(value) == str { value } else if type(value) == array { value.map(text).join(h(0.001pt)) } else {
+  text(dir: if value.rtl { rtl } else { ltr }, words(value.words))
+}
 #let prose(paragraphs) = for paragraph in paragraphs {
   set text(dir: if paragraph.rtl { rtl } else { ltr })
   if paragraph.words == "" { v(0.8em) } else { par(words(paragraph.words)) }
@@ -76,6 +78,7 @@
   gutter: 12pt,
   grid(
     columns: (58pt, 1fr),
+    align: left,
     row-gutter: 0.45em,
     ..report.facts.map(fact => (faint(fact.label), bold(words(fact.value)))).flatten(),
   ),

@@ -164,6 +164,16 @@ test('a paragraph in Arabic or Hebrew starts at the right margin and runs left',
   for (const word of ['Beta', 'Gamma']) expect(leftOf(word)).toBeGreaterThan(400);
 });
 
+test("a correction's cells run in their own direction, and keep long words to their column", async () => {
+  const earlier = shiftLog({ notes: 'نفق Alpha نفق Beta', conditions: 'Dry' });
+  const log = { ...earlier, notes: undefined, conditions: 'ก'.repeat(400) };
+  const pdf = pdfOfLog(log, { corrects: { earlier } });
+  const runs = await runsOf(pdf);
+  const leftOf = (word) => runs.find(({ str }) => str.includes(word)).left;
+  expect(leftOf('Beta')).toBeLessThan(leftOf('Alpha'));
+  expect(await rightmostInk(pdf)).toBeLessThan(560);
+});
+
 test("one report's accented letters do not spoil the text of the next", async () => {
   pdfOfLog(shiftLog({ notes: 'Ž Ẍ Ĵ Ё Ќ Ά ĳ' }));
   expect(await pdfText(pdfOfLog(shiftLog({ notes: 'Z X J Е К Α j' })))).toContain('Z X J Е К Α j');

@@ -31,6 +31,7 @@ h4 { margin: 5pt 0 0; color: ${INK.faint}; break-after: avoid }
 table { width: 100%; border-collapse: collapse }
 tr, figure { break-inside: avoid }
 th, td { padding: 3pt 4pt; border-bottom: 0.5pt solid ${INK.rule}; text-align: left; vertical-align: top; white-space: pre-line }
+td { unicode-bidi: plaintext }
 th { background: ${INK.tint} }
 .sheet { font-size: 7pt }
 .sheet th, .sheet td { min-width: 4em; padding: 2pt }
