@@ -39,7 +39,9 @@ function table(rows: string[]): string {
 
 function labelledRows(facts: readonly Fact[], labelWidth: number): string {
   const labelStyle = `width:${labelWidth}px;padding:2px 0;vertical-align:top;${FAINT}`;
-  return table(facts.map(({ label, value }) => `${words('td', label, labelStyle)}<td>${prose(value, 'text-align:left')}</td>`));
+  return table(
+    facts.map(({ label, value }) => `${words('td', label, labelStyle)}<td>${prose(value, 'text-align:left')}</td>`),
+  );
 }
 
 function bannerHtml({ text, tone }: Banner, place: number): string {

@@ -70,7 +70,13 @@ const ROWS: Record<string, (log: DraftLog) => Row[]> = {
     return crew.map((entry) => {
       const { id, name, role, start, end, breakMinutes } = entry;
       const hours = `${start}–${end}, ${breakMinutes} min break, ${formatHours(workedHours(entry))} h`;
-      return { id, name: nameOf(entry), isNamesake: nameOf(entry) !== name, summary: hours, fields: { name, role, hours } };
+      return {
+        id,
+        name: nameOf(entry),
+        isNamesake: nameOf(entry) !== name,
+        summary: hours,
+        fields: { name, role, hours },
+      };
     });
   },
   Minerals: ({ minerals }) =>
