@@ -154,6 +154,24 @@ test('a mended address gets the submitted revision, not the draft begun since', 
   expect(mailer.sent).toMatchObject([{ subject: TO_OFFICE.subject, text: expect.stringContaining('First Pit') }]);
 });
 
+test('the prefilled subject of a mended email follows a site that has been corrected since', async () => {
+  const { phone, clock, mailer } = await startRig();
+  const firstLabel = { site: 'First Pit', date: '2027-01-05', shift: 'day' };
+  const logId = await phone.file([], firstLabel);
+  await clock.advance(SECOND);
+  await phone.edit(logId, { site: 'Second Pit' });
+  await phone.submit(logId);
+  await clock.advance(SECOND);
+  for (const subject of ['Daily log – First Pit – 2027-01-05', 'As typed']) {
+    await phone.run(phone.account.logs.email(logId, { ...TO_OFFICE, subject }, { asSubmitted: true, firstLabel }));
+    await clock.advance(SECOND);
+  }
+  expect(mailer.sent.map(({ subject }) => subject)).toEqual([
+    'Correction: Daily log – Second Pit – 2027-01-05',
+    'Correction: As typed',
+  ]);
+});
+
 test.each([
   ['the only recipient', []],
   ['one of two', OFFICE],

@@ -52,7 +52,7 @@ export function ResendSheet({ email, onQueued, onClose }: Props): ReactElement {
   const { run, busy, error } = useOneAtATime(async () => {
     setTried(true);
     if (recipients.length === 0) return;
-    await logs.email(logId, { ...options, recipients }, { asSubmitted: !wasDraft });
+    await logs.email(logId, { ...options, recipients }, { asSubmitted: !wasDraft, firstLabel: label });
     onClose();
     showToast('Email queued. It sends when there is a connection.');
     await tidyUp().catch(showFailure);

@@ -1,4 +1,4 @@
-import type { SubmitItem } from '../../../outbox/items';
+import type { LogLabel, SubmitItem } from '../../../outbox/items';
 import { maySubmit } from '../../../rules/account/entitlement';
 import { BLANK_LOG_MESSAGE, isBlankLog } from '../../../rules/email/blankLog';
 import { emailOptionsSchema, type EmailOptions } from '../../../rules/email/email';
@@ -10,7 +10,7 @@ import { checked } from '../../../rules/values/fields';
 import type { Clock } from '../../../types/clock';
 import type { NewEmail, OutboxQueue } from '../outbox/outboxQueue';
 import { knownVersions } from '../outbox/submitDelivery';
-import { automaticEmail } from '../outbox/waitingEmails';
+import { automaticEmail, subjectFor } from '../outbox/waitingEmails';
 import { filerNow } from '../people/filer';
 import type { Profile } from '../people/profile';
 import type { Warn } from '../storage/environment';
@@ -48,6 +48,9 @@ export type SubmitResult =
   | { outcome: 'invalid'; problems: FormProblem[] }
   | { outcome: 'duplicate'; existing: LogSummary }
   | { outcome: 'over_limit' };
+
+/** For an email that is sent again. `firstLabel` is the log's when its subject was prefilled. */
+type Resending = { asSubmitted?: boolean; firstLabel?: LogLabel };
 
 /** What the user does with logs. */
 export class LogActions {
@@ -91,7 +94,12 @@ export class LogActions {
    * Queues an email of the log as it stands. One that is neither submitted nor queued goes marked as a draft, unless
    * `asSubmitted` asks for its newest Submit.
    */
-  email(lock: WriteLock, logId: string, wanted: EmailOptions, { asSubmitted = false } = {}): Promise<void> {
+  email(
+    lock: WriteLock,
+    logId: string,
+    wanted: EmailOptions,
+    { asSubmitted, firstLabel }: Resending = {},
+  ): Promise<void> {
     const { openLogs, logList, copies, queue, serverCopies, logCleanup, warn } = this.needs;
     return this.changing(lock, logId, async () => {
       const options = checked(emailOptionsSchema, wanted);
@@ -113,7 +121,7 @@ export class LogActions {
         kind: 'email',
         logId,
         label,
-        options,
+        options: { ...options, subject: subjectFor({ options, label: firstLabel ?? label }, label) },
         revision: filed?.revision ?? revision,
         draft,
         filer,

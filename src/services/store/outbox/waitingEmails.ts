@@ -72,7 +72,7 @@ export function goesOnce({ automatic, named, revision }: EmailItem): boolean {
 }
 
 /** A prefilled subject follows a corrected site or date. One that the user typed stays. */
-export function subjectFor({ options, label }: EmailItem, log: LogLabel): string {
+export function subjectFor({ options, label }: Pick<EmailItem, 'options' | 'label'>, log: LogLabel): string {
   return options.subject === defaultSubject(label) ? defaultSubject(log) : options.subject;
 }
 
