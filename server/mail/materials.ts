@@ -35,7 +35,8 @@ export async function gatherMaterials(
   const { rows: files, missingIds } = await surveyMedia(context, accountId, attachmentsOf(log));
   const neededIds = missingIds.filter((id) => !canLack(id));
   if (neededIds.length > 0) throw missingMediaRefusal(neededIds);
-  if (missingIds.some((id) => request.resendable?.includes(id))) {
+  // What an advance copy lacks is to follow, and its Submit sends it again.
+  if (!request.advance && missingIds.some((id) => request.resendable?.includes(id))) {
     throw new Refusal('revision_missing', 'The server has lost a file of this version.', { revision: log.revision });
   }
 

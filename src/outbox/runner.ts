@@ -6,7 +6,7 @@ import { ItemSender } from './itemSender';
 import type { CallOptions, ItemFile, OutboxApi, OutboxStorage, RefreshStep } from './ports';
 import { isOffline, type RunnerStatus } from './runnerStatus';
 import { SendError } from './sendError';
-import { candidatesOf, hasSteppedAside, isQuickEmail, sendingOrder, type SendingOrder } from './sendingOrder';
+import { candidatesOf, hasSteppedAside, passersOf, sendingOrder, type SendingOrder } from './sendingOrder';
 import { SlowClips } from './slowClips';
 import { underlying } from './uploadErrors';
 import { judge } from './verdict';
@@ -201,13 +201,11 @@ export class OutboxRunner {
       await storage.recordProgress(item.id, { setbacks: item.setbacks + 1 });
   }
 
-  /** A slow clip gives way to any email that is due, and stops if this connection is unlikely to last it out. */
+  /** A slow clip gives way to what is more urgent, and stops if this connection is unlikely to last it out. */
   private weighSlowClip(item: OutboxItem, clip: ItemFile, needsMs: number): void {
     const hopelessMs = this.slowClips.hopelessForMs(this.slowClips.note(item, clip, needsMs));
-    const { line, aside } = this.order();
-    const emails = [...line, ...aside].filter((other) => isQuickEmail(other) && other.id !== item.id);
-    if (hopelessMs > 0 || emails.some(({ id }) => this.waits.remainingMs(id) === 0))
-      this.sender.uploader.postpone(hopelessMs);
+    const givesWay = passersOf(item, this.order()).some(({ id }) => this.waits.remainingMs(id) === 0);
+    if (givesWay || hopelessMs > 0) this.sender.uploader.postpone(hopelessMs);
   }
 
   private async tryRefresh(call: (options: CallOptions) => Promise<void>): Promise<boolean> {

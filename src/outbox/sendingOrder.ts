@@ -4,6 +4,8 @@ import type { OutboxStorage } from './ports';
 const SETBACKS_TO_STEP_ASIDE = 3;
 /** Tries over some 40 minutes, which greylisting does not outlast. */
 const TRIES_FOR_LAST_RECIPIENTS = 4;
+/** The tries of the first few minutes. Later ones would keep a long upload from ever finishing. */
+const TRIES_THAT_STOP_A_CLIP = 3;
 
 export type SendingOrder = {
   /** Sent in this order. While one waits, those behind it wait too, unless it is an email. */
@@ -29,7 +31,7 @@ export function isBlocked(item: OutboxItem): boolean {
 }
 
 /** An email that would be gone in a moment, since no slow file of its own holds it. */
-export function isQuickEmail(item: OutboxItem): boolean {
+function isQuickEmail(item: OutboxItem): boolean {
   return item.kind === 'email' && !item.heldBy;
 }
 
@@ -70,6 +72,14 @@ export function sendingOrder(storage: Pick<OutboxStorage, 'items' | 'awaitsItsLo
     (a, b) => Number(isQuickEmail(b)) - Number(isQuickEmail(a)) || a.setbacks - b.setbacks || a.order - b.order,
   );
   return order;
+}
+
+/** The items for which this one's slow clip stops when they are due: emails, and anything if it is a draft's. */
+export function passersOf(item: OutboxItem, { line, aside }: SendingOrder): OutboxItem[] {
+  return [
+    ...line.filter((other) => isQuickEmail(other) || item.kind === 'email'),
+    ...aside.filter((other) => isQuickEmail(other) && other.attempts < TRIES_THAT_STOP_A_CLIP),
+  ].filter(({ id }) => id !== item.id);
 }
 
 /** The items that may be tried now or once their wait is over, first choice first. */

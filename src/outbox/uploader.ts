@@ -9,7 +9,7 @@ import { Postponed, UploadError } from './uploadErrors';
 const SMALL_FILE_BYTES = 2 * 2 ** 20;
 const ITEMS_TO_LOOK_AHEAD = 8;
 /** Clips that take longer than this are not worth keeping an email waiting for. */
-const SLOW_MS = 20_000;
+export const SLOW_MS = 20_000;
 
 export function isLarge({ attachment }: ItemFile): boolean {
   return attachment.sizeBytes > SMALL_FILE_BYTES;

@@ -1,7 +1,7 @@
 import { termsOver, type Failure, type HeldBy, type ItemProgress, type OutboxItem } from './items';
 import { SendError } from './sendError';
 import { hasSteppedAside, steppedAside } from './sendingOrder';
-import { isClip, isLarge } from './uploader';
+import { isClip, isLarge, SLOW_MS } from './uploader';
 import { Postponed, underlying, UploadError } from './uploadErrors';
 
 /** What becomes of an item after a try that did not deliver it. `progress` is what to store of that. */
@@ -33,13 +33,17 @@ function refusalOf(item: OutboxItem, { message, details }: SendError): Failure {
   return { cause: 'refused', message };
 }
 
+/** One window spent on a video is evidence enough; a photo may just have met the end of one. */
+function takesWholeWindows({ file, pace }: UploadError): boolean {
+  return isLarge(file) || (isClip(file) && (pace.needsMs() ?? 0) > SLOW_MS);
+}
+
 function setbacksAfter(item: OutboxItem, error: SendError, upload?: UploadError): number {
   // Mail being down or rationed is no reason to keep other logs from the server.
   if (item.kind === 'email' && !upload && error.details) return steppedAside(item);
   if (error.kind === 'server_error') return item.setbacks + 1;
-  // One window spent on a video is evidence enough; a photo may just have met the end of one.
   if (error.kind === 'no_answer' && upload?.pace.sentShare)
-    return isLarge(upload.file) ? steppedAside(item) : item.setbacks + 1;
+    return takesWholeWindows(upload) ? steppedAside(item) : item.setbacks + 1;
   return hasSteppedAside(item) ? item.setbacks : 0;
 }
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { pageReply } from '../../sim/backend';
+import { questionBefore } from '../../src/screens/outbox/choiceQuestions';
 import { linksIn } from '../support/smtpInbox';
 import { HOUR, isUpload, isWrite, MINUTE, PHOTO, SECOND, startRig, TO_OFFICE, WEAK_LINK } from './rig';
 
@@ -222,6 +223,78 @@ test('with mail down the video still goes, and the email follows as an ordinary 
   mailer.isDown = false;
   await clock.advance(30 * MINUTE);
   expect(mailer.sent.map(({ text }) => text.includes('to follow'))).toEqual([false]);
+});
+
+test('with mail down, a correction without the video replaces the revision whose email was tried', async () => {
+  const { phone, clock, logId, mailer, received, window, removeVideo } = await heldLog();
+  mailer.isDown = true;
+  await window();
+  await removeVideo();
+  await phone.edit(logId, { notes: 'Second' });
+  await phone.submit(logId);
+  await window();
+  expect(await received()).toMatchObject([{ revision: 2 }]);
+
+  mailer.isDown = false;
+  phone.setOnline(true);
+  await clock.advance(HOUR);
+  expect([mailer.sent.map(({ text }) => text.includes('Second')), phone.entries()]).toEqual([[true], []]);
+});
+
+test('with mail down, the retries of an email do not keep restarting a video', async () => {
+  const { phone, clock, logId, mailer } = await heldLog({ sizes: [LONG_VIDEO] });
+  mailer.isDown = true;
+  phone.network.link.speed = { ...WEAK_LINK, bitsPerSecond: 36_000 };
+  phone.setOnline(true);
+  await clock.advance(20 * MINUTE);
+  void phone.account.runner.wake();
+  await clock.advance(20 * MINUTE);
+  expect(phone.status(logId)).toBe('submitted');
+});
+
+test("a draft's slow video gives way to a Submit", async () => {
+  const { phone, clock } = await startRig();
+  phone.setOnline(false);
+  phone.network.link.speed = WEAK_LINK;
+  await phone.run(phone.account.logs.email(await phone.draft([LONG_VIDEO]), TO_OFFICE));
+  const logId = await phone.file();
+  phone.setOnline(true);
+  await clock.advance(10 * SECOND);
+  expect(phone.status(logId)).toBe('submitted');
+});
+
+test('a small clip that is slow and broke off lets other logs pass', async () => {
+  const { phone, clock, logId, window } = await heldLog({ sizes: [], emailed: false });
+  phone.network.link.speed = { ...WEAK_LINK, bitsPerSecond: 50_000 };
+  await phone.run(phone.account.logs.open(logId));
+  const recording = phone.capture('audio', new Uint8Array(1_500_000));
+  await phone.run(phone.account.logs.attach(logId, (await phone.form(logId)).issues[0]!.id, recording));
+  await phone.submit(logId);
+  const behind = await phone.file();
+  await window();
+  phone.setOnline(true);
+  await clock.advance(5 * SECOND);
+  expect([phone.status(logId), phone.status(behind)]).toEqual(['queued', 'submitted']);
+});
+
+test('Cancel still warns of the emailed link once a correction has replaced that revision', async () => {
+  const { phone, logId, window, submission } = await heldLog();
+  await window();
+  await phone.edit(logId, { notes: 'Second' });
+  await phone.submit(logId);
+  expect(questionBefore('cancel', submission().item).message).toContain('still to follow');
+});
+
+test("a correction's email goes ahead of a video that the server has lost", async () => {
+  const { phone, logId, server, mailer, window, goodLink } = await heldLog();
+  await goodLink();
+  phone.setOnline(false);
+  phone.network.link.speed = WEAK_LINK;
+  await server.context.db.deleteFrom('media').execute();
+  await phone.edit(logId, { notes: 'Second' });
+  await phone.submit(logId);
+  await window();
+  expect(mailer.sent.map(({ text }) => text.includes('to follow'))).toEqual([false, true]);
 });
 
 test('after a restore to before the email, its links work once the log is in, and nobody is mailed twice', async () => {

@@ -22,7 +22,10 @@ export function HeldLog({ entry: { item, toFollow, slowFile, offersEmail } }: { 
         />
       )}
       {offersEmail && canEmail && (
-        <Notice tone="warning" message="The office has not been emailed. An email can go now, with the file to follow.">
+        <Notice
+          tone="warning"
+          message="The office has not been emailed this version. An email can go now, with the file to follow."
+        >
           <Button
             label="Email the office now"
             icon="mail"

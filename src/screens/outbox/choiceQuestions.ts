@@ -11,15 +11,21 @@ function withLosses(sentence: string, topics: readonly Topic[] = []): string {
   return losses.length > 0 ? `${sentence} This goes:\n\n${losses.join('\n')}` : sentence;
 }
 
-const OFFICE_HAS_IT = ' The office has already been emailed it, and will not get a file that is still to follow.';
+/** The seed of the links is there from an advance copy's first request, and passes to a revision that replaces it. */
+function emailedWarning({ emailedAhead, terms }: OutboxItem): string {
+  if (!terms?.linkSeed) return '';
+  const has = emailedAhead === 'smtp' ? 'has already been emailed it' : 'may already have an email of this log';
+  return ` The office ${has}, and will not get a file that is still to follow.`;
+}
 
-function cancelWarning({ kind, failure, dispatched, emailedAhead }: OutboxItem): string {
+function cancelWarning(item: OutboxItem): string {
+  const { kind, failure, dispatched } = item;
   const mayHaveArrived = dispatched && !failure ? ' An earlier try may have reached the server all the same.' : '';
   if (kind === 'email') return 'The log itself is not changed. An email that was already on its way may still arrive.';
   if (kind === 'delete')
     return `The server keeps its copy of this log, and it comes back to this phone.${mayHaveArrived}`;
   const counts = failure ? '' : ' It still counts as one of this month’s submissions.';
-  return `The log becomes a draft again.${counts}${mayHaveArrived}${emailedAhead ? OFFICE_HAS_IT : ''}`;
+  return `The log becomes a draft again.${counts}${mayHaveArrived}${emailedWarning(item)}`;
 }
 
 /** What to ask first, where a slip of the thumb would cost something. */
@@ -41,7 +47,7 @@ export function questionBefore(choice: OutboxChoice, item: OutboxItem, stakes?: 
       item.kind === 'repair'
         ? 'This phone’s version, which may be the last copy,'
         : 'All that this phone has not sent of this log';
-    const sentence = `${mine} is lost, later edits and files included. ${instead}${item.emailedAhead ? OFFICE_HAS_IT : ''}`;
+    const sentence = `${mine} is lost, later edits and files included. ${instead}${emailedWarning(item)}`;
     return asking('Discard your version?', withLosses(sentence, stakes?.mineAlone), 'Discard mine');
   }
   if (choice === 'keepMine' && !wasDeleted) {

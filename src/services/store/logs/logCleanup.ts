@@ -1,5 +1,5 @@
 import { isConflict, type OutboxItem, type RepairItem, type SubmitItem } from '../../../outbox/items';
-import { isBlocked } from '../../../outbox/sendingOrder';
+import { hasSteppedAside, isBlocked } from '../../../outbox/sendingOrder';
 import { hasCarried } from '../outbox/advanceCopies';
 import type { OutboxQueue } from '../outbox/outboxQueue';
 import { isSpentEmail } from '../outbox/waitingEmails';
@@ -64,10 +64,10 @@ export class LogCleanup {
   /** One that has not left the phone does, and so does one that cannot get through as it is. A conflict never does. */
   private givesWayToLaterSubmit(item: SubmitItem): boolean {
     if (item.failure) return !isConflict(item.failure);
-    // Its email must go on saying the same until the server has answered.
+    // Its email must go on saying the same until the server has answered, unless that email is itself in trouble.
     const isBeingEmailed = this.needs.queue
       .of(item.logId)
-      .some((other) => other.kind === 'email' && !other.failure && hasCarried(other, item));
+      .some((other) => other.kind === 'email' && !other.failure && !hasSteppedAside(other) && hasCarried(other, item));
     return (!item.dispatched || isBlocked(item)) && !isBeingEmailed;
   }
 
