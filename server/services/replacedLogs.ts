@@ -9,7 +9,7 @@ export async function logsReplacedBy(db: Database, accountId: string, logId: str
     .innerJoin('revisions', (join) =>
       join.onRef('revisions.account_id', '=', 'logs.account_id').onRef('revisions.log_id', '=', 'logs.id'),
     )
-    .select(['id', 'slot', 'content'])
+    .select(['id', 'slot', 'content', 'received_at'])
     .where('logs.account_id', '=', accountId)
     .where((row) =>
       row.or([
@@ -20,7 +20,11 @@ export async function logsReplacedBy(db: Database, accountId: string, logId: str
     .execute();
   // One that was itself replaced takes no others with it: they go with the log that holds the shift.
   if (!rows.some(({ slot }) => slot !== null)) return [];
-  const shifts = rows.map(({ id, content }) => ({ id, shift: shiftKey(JSON.parse(content) as DailyLog) }));
-  const held = new Set(shifts.filter(({ id }) => id === logId).map(({ shift }) => shift));
-  return shifts.filter(({ id, shift }) => id !== logId && held.has(shift)).map(({ id }) => id);
+  const filings = rows.map((row) => ({ ...row, shift: shiftKey(JSON.parse(row.content) as DailyLog) }));
+  const own = filings.filter(({ id }) => id === logId);
+  // A log that was filed only after this one had left the shift lost it to another.
+  return filings
+    .filter(({ id }) => id !== logId)
+    .filter((loser) => own.some(({ shift, received_at }) => shift === loser.shift && received_at >= loser.received_at))
+    .map(({ id }) => id);
 }
