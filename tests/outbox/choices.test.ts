@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { jsonReply } from '../../sim/backend';
+import { takeBackup } from '../../sim/serverBackup';
 import { questionBefore } from '../../src/screens/outbox/choiceQuestions';
 import { stakesOf } from '../../src/screens/outbox/conflictStakes';
 import { HOUR, isWrite, MINUTE, PHOTO, SECOND, startRig, TO_OFFICE } from './rig';
@@ -77,6 +78,42 @@ test.each(Object.keys(CONFLICTS))('"Use the other" over %s keeps mine once the o
   expect([other.status(mine), await other.form(mine), other.files().size]).toEqual(['failed', before, 1]);
 });
 
+test('"Use the other" keeps mine once a restore has lost the version that was shown', async () => {
+  const { server, phone, other, logId } = await sharedLog();
+  const backup = await takeBackup(server.context);
+  await other.edit(logId, { notes: 'Mine' });
+  await phone.edit(logId, { notes: 'Theirs' });
+  for (const each of [phone, other]) {
+    await each.submit(logId);
+    await each.sync();
+  }
+  phone.kill();
+  await backup.restore();
+
+  await expect(choose(other, 'takeOther')).rejects.toThrow('yours is kept');
+  await choose(other, 'retry');
+  await other.sync();
+  expect([other.status(logId), (await other.form(logId)).notes]).toEqual(['submitted', 'Mine']);
+});
+
+const TAKING_AWAY = {
+  deleting: (phone, logId) => phone.run(phone.account.logs.remove(logId)),
+  moving: (phone, logId) => phone.edit(logId, { date: '2027-01-04' }).then(() => phone.submit(logId)),
+};
+
+test.each(Object.keys(TAKING_AWAY))('"Use the other" keeps mine while this phone is %s the other', async (way) => {
+  const { clock, other, mine, theirs } = await CONFLICTS['one shift']();
+  other.strike(({ method }) => method !== 'GET', { kind: 'lose_request' });
+  await TAKING_AWAY[way](other, theirs);
+  await other.sync();
+
+  await expect(choose(other, 'takeOther')).rejects.toThrow('yours is kept');
+  await clock.advance(MINUTE);
+  await choose(other, 'retry');
+  await other.sync();
+  expect([other.status(mine), other.entries()]).toEqual(['submitted', []]);
+});
+
 test('"Use the other" discards nothing without signal, and then takes the newest version', async () => {
   const { phone, other, mine } = await CONFLICTS['one log']();
   other.setOnline(false);
@@ -101,6 +138,26 @@ test('deleting the log that won a shift erases the photos and links of the one t
   await other.run(other.account.logs.remove(mine));
   await other.sync();
   expect([await mediaRows(), await received(), (await server.app.inject(link)).statusCode]).toEqual([[], [], 410]);
+});
+
+test('deleting a log that once had a shift spares the one that later lost that shift to another', async () => {
+  const { clock, phone, addPhone, mediaRows } = await startRig();
+  const misdated = await phone.file([], SHIFT);
+  await phone.sync();
+  await TAKING_AWAY.moving(phone, misdated);
+  await clock.advance(MINUTE);
+  const other = await addPhone();
+  const winner = await other.draft([], SHIFT);
+  await phone.file([PHOTO], SHIFT);
+  await phone.sync();
+  await other.submit(winner);
+  await other.sync();
+  await choose(other, 'keepMine');
+  await other.sync();
+
+  await TAKING_AWAY.deleting(phone, misdated);
+  await phone.sync();
+  expect([phone.entries(), other.status(winner), (await mediaRows()).length]).toEqual([[], 'submitted', 1]);
 });
 
 test('a refused deletion shows what it would erase, and Cancel brings the log back at once, offline too', async () => {

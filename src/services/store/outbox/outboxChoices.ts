@@ -1,7 +1,8 @@
 import { isCancellable } from '../../../outbox/choices';
-import { isConflict, termsOver, type Failure, type OutboxItem } from '../../../outbox/items';
+import { isConflict, termsOver, writesLog, type Failure, type OutboxItem } from '../../../outbox/items';
 import type { LogForm } from '../../../rules/form/logForm';
 import type { StoredLog } from '../../../rules/log/dailyLog';
+import { isAmong, lineageOf } from '../../../rules/log/lineage';
 import { shiftKey } from '../../../rules/values/names';
 import type { LogCleanup } from '../logs/logCleanup';
 import type { OpenLogs } from '../logs/openLogs';
@@ -29,7 +30,7 @@ type Needs = {
 };
 
 const EMAIL_OUTLIVED_ITS_LOG = 'You discarded the version that this email was for. Retry sends the one on the server.';
-const OTHER_IS_GONE = 'The other version has since been deleted or moved, so yours is kept. Retry sends it.';
+const OTHER_IS_GONE = 'The other version has since been deleted, moved or lost, so yours is kept. Retry sends it.';
 const TOO_LATE: Record<Receipt['kind'], string> = {
   submit: 'Too late: the log has reached the server. You can still correct or delete it.',
   email: 'Too late: the email has been sent.',
@@ -37,12 +38,21 @@ const TOO_LATE: Record<Receipt['kind'], string> = {
   delete: 'Too late: the log has been deleted from the server.',
 };
 
-/** The conflict with the other version as it now is, if there still is one. */
-function conflictNow(conflict: Failure, other: StoredLog | undefined): Failure | undefined {
+/** Whether a log is leaving this shift, on the server or by one of its items here that is still on its way. */
+function leavesShift(shift: string, log: StoredLog, items: readonly OutboxItem[]): boolean {
+  const takesItAway = (item: OutboxItem): boolean =>
+    item.kind === 'delete' || (writesLog(item) && shiftKey(item.label) !== shift);
+  return shiftKey(log) !== shift || items.some((item) => !item.failure && takesItAway(item));
+}
+
+/** The conflict with the other version as it now is, if that is the one that was shown or has grown from it. */
+function conflictNow(conflict: Failure, other: StoredLog | undefined, queue: OutboxQueue): Failure | undefined {
   if (conflict.cause !== 'revision_conflict' && conflict.cause !== 'duplicate_log') return conflict;
-  const hasMoved = conflict.cause === 'duplicate_log' && other && shiftKey(other) !== shiftKey(conflict.current);
+  const { cause, current: shown } = conflict;
+  if (!other || !isAmong(lineageOf(other), shown)) return undefined;
+  if (cause === 'duplicate_log' && leavesShift(shiftKey(shown), other, queue.of(other.id))) return undefined;
   // Which of its lost files this phone can send again is for the next pull to find.
-  return other && !hasMoved ? { ...conflict, current: { ...other, lostFiles: undefined } } : undefined;
+  return { ...conflict, current: { ...other, lostFiles: undefined } };
 }
 
 /** What the user can decide about an outbox item. A choice that no longer applies, as on a second tap, does nothing. */
@@ -110,7 +120,7 @@ export class OutboxChoices {
     const { queue, openLogs, serverChanges } = this.needs;
     await this.deciding(lock, itemId, async (item) => {
       if (!item.failure || !isConflict(item.failure)) return;
-      const conflict = conflictNow(item.failure, other);
+      const conflict = conflictNow(item.failure, other, queue);
       if (!conflict) {
         await queue.update(lock, item, { failure: { cause: 'refused', message: OTHER_IS_GONE } });
         throw new Error(OTHER_IS_GONE);
