@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { removeAccount } from '../../server/services/accounts';
 import { videosOwnerOf } from '../../src/services/media/waitingVideo';
-import { MINUTE, PHOTO, startRig, TO_OFFICE } from './rig';
+import { isWrite, MINUTE, PHOTO, SECOND, startRig, TO_OFFICE } from './rig';
 
 /** A phone with a submitted log, a queued one and a draft, signed in to the account that took the place of theirs. */
 async function startRemade() {
@@ -96,6 +96,31 @@ test('a log with unsent changes in both accounts stays behind until those of the
     'Submitted',
     undefined,
   ]);
+});
+
+test('a Submit whose reply was lost does not overwrite a correction made in the new account', async () => {
+  const { phone, clock, server, owner, addPhone } = await startRig();
+  phone.strike(isWrite, { kind: 'lose_reply' });
+  const logId = await phone.file([], { notes: 'First' });
+  await clock.advance(SECOND);
+  phone.setOnline(false);
+  expect(phone.entries()).toMatchObject([{ item: { dispatched: true } }]);
+  const other = await addPhone();
+  await removeAccount(server.context, owner.user.id);
+  const remade = await server.addAccount(owner.email);
+  await other.run(other.signIn(remade));
+  await other.run(other.keeper.takeOverEarlier());
+  await other.edit(logId, { notes: 'Corrected' });
+  await other.submit(logId);
+  await other.sync();
+
+  phone.setOnline(true);
+  await phone.run(phone.signIn(remade));
+  await phone.sync();
+  await phone.run(phone.keeper.takeOverEarlier());
+  await clock.advance(10 * MINUTE);
+  expect((await remade.call('GET', `/logs/${logId}`)).json().notes).toBe('Corrected');
+  expect([phone.status(logId), (await phone.form(logId)).notes]).toEqual(['submitted', 'Corrected']);
 });
 
 test('an account with another email is offered nothing', async () => {

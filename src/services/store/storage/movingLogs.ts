@@ -26,7 +26,7 @@ async function namesOf(storage: KeyValue, userId: string): Promise<string[]> {
   return (await storage.getAllKeys()).flatMap((key) => (key.startsWith(prefix) ? key.slice(prefix.length) : []));
 }
 
-/** Each log's later server's copy comes after its earlier one. */
+/** The server's copies come last, and each log's later one after its earlier one. */
 async function logRecordsOf(storage: KeyValue, userId: string): Promise<LogRecord[]> {
   const found: LogRecord[] = [];
   for (const name of await namesOf(storage, userId)) {
@@ -36,7 +36,8 @@ async function logRecordsOf(storage: KeyValue, userId: string): Promise<LogRecor
     const logId = folder === 'outbox' ? item && item.logId : id;
     if (logId) found.push({ key, name, folder: folder as Folder, logId });
   }
-  return found.sort((a, b) => a.name.length - b.name.length || (a.name < b.name ? -1 : 1));
+  const rank = ({ folder }: LogRecord): number => Number(folder === 'filed');
+  return found.sort((a, b) => rank(a) - rank(b) || a.name.length - b.name.length || (a.name < b.name ? -1 : 1));
 }
 
 function idsIn(records: readonly LogRecord[], folders: readonly Folder[]): Set<string> {
@@ -59,7 +60,11 @@ async function moveFile(name: string, from: MediaFolder, to: MediaFolder): Promi
   await from.remove(name);
 }
 
-/** A server's copy that both accounts have is taken from the old one. The next pull brings the other, if it is newer. */
+/**
+ * The new account's server's copy gives way to any version in the old one, since unsent work counts as grown from the
+ * copy beside it. The next pull brings it back, if it is newer. The old account's own copies move last, so that a second
+ * call after a kill does not take them for the new one's.
+ */
 export async function moveLogs(
   storage: KeyValue,
   from: AccountPlace,
@@ -79,7 +84,7 @@ export async function moveLogs(
       const fileName = files.get(id);
       if (fileName) await moveFile(fileName, from.media, to.media);
     }
-    for (const rival of folder === 'filed' ? rivals : [])
+    for (const rival of folder === 'filed' || folder === 'copy' ? rivals : [])
       if (rival.logId === logId) await storage.removeItem(rival.key);
     await storage.setItem(accountPrefix(to.userId) + name, text);
     await storage.removeItem(key);
