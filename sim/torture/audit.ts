@@ -110,8 +110,11 @@ export async function auditLogs(world: World, report: Report): Promise<void> {
     }
   }
 
+  const live = await world.server.context.db.selectFrom('logs').select('id').where('slot', 'is not', null).execute();
   for (const { logId } of witness.toldDeleted) {
-    const isHeld = held.some(({ log }) => log.id === logId);
+    // Once its deletion has been lost, a log may be written again and then replaced, which keeps its revisions.
+    const wasReplacedSince = world.losses.happened && !live.some(({ id }) => id === logId);
+    const isHeld = held.some(({ log }) => log.id === logId) && !wasReplacedSince;
     if (isHeld && !witness.keptMine.has(logId)) report('stuck', `deleted log ${logId} is still on the server`);
   }
 }

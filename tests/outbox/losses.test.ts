@@ -337,3 +337,18 @@ describe('a file that is lost from the media folder', () => {
     expect([phone.entries(), phone.summary(logId)?.lostFiles?.length, phone.files().size]).toEqual([[], 1, 1]);
   });
 });
+
+test('an email for a lost revision waits for the conflict over its log, and does not blame the server', async () => {
+  const { phone, other, logId, correct, clock, mailer } = await startWithLostCorrection();
+  await correct(other, logId, 'Rival');
+  await phone.run(phone.account.logs.email(logId, TO_OFFICE));
+  phone.setOnline(true);
+  await clock.advance(MINUTE);
+  await correct(phone, logId, 'Later');
+  const tries = () => phone.sent(({ path }) => path === '/email').length;
+  const before = tries();
+
+  await clock.advance(60 * MINUTE);
+  const email = phone.entries().find(({ item }) => item.kind === 'email');
+  expect([tries(), mailer.sent, email.reason]).toEqual([before, [], expect.stringContaining('Goes once')]);
+});

@@ -25,7 +25,9 @@ function lacksItsRevision({ copies, serverCopies }: Needs, { logId, revision }: 
 export function awaitsItsLog(needs: Needs, item: EmailItem): boolean {
   if (item.named) return false;
   if (needs.queue.repairOf(item.logId)) return true;
-  return lacksItsRevision(needs, item) || needs.queue.submitsOf(item.logId).some((submit) => !submit.failure);
+  // It gave up the revision that it had named, which the server has lost. Only a Submit can now supply one.
+  const metLoss = item.attempts > 0 && item.delay === 'server_error';
+  return lacksItsRevision(needs, item) || needs.queue.submitsOf(item.logId).some(({ failure }) => !failure || metLoss);
 }
 
 /** The email that goes with a Submit while the switch is on. It takes over from any earlier one that still waits. */
