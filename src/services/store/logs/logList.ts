@@ -152,9 +152,8 @@ export class LogList {
     const revision = numbersOf(this.needs, copy).revision;
     const status = !submit ? 'draft' : lastError === undefined ? 'queued' : 'failed';
     const outline = outlineOf(copy.form, { id, revision, updatedAt: copy.updatedAt });
-    return {
-      ...outline,
-      ...(status !== 'queued' && this.unfiledHandover(outline)),
+    // Filled in rather than copied, which would cost a launch with a long outbox a tenth of its time.
+    return Object.assign(outline, status === 'queued' ? undefined : this.unfiledHandover(outline), {
       status,
       lastError: lastError ?? repair?.failure?.message,
       lostFiles: serverCopies.outline(id)?.lostFiles,
@@ -162,7 +161,7 @@ export class LogList {
       heldByRefusedFile:
         submit?.failure?.cause === 'file' && submit.failure.attachmentId === submit.heldBy?.attachmentId,
       revisionBeneath: submit ? undefined : this.newestSubmitted(id),
-    };
+    } as const);
   }
 
   private newestSubmitted(logId: string): number | undefined {

@@ -18,18 +18,20 @@ function someOrNone<Item>(items: Item[]): Item[] | undefined {
 /** As much of a log as lists, suggestions, later logs and the media sweep need. */
 export function outlineOf(
   log: LogForm | StoredLog,
-  identity: Pick<LogOutline, 'id' | 'revision' | 'updatedAt'>,
+  { id, revision, updatedAt }: Pick<LogOutline, 'id' | 'revision' | 'updatedAt'>,
 ): LogOutline {
   const begunIssues = log.issues.filter((issue) => !isBlankIssue(issue));
   return {
-    ...identity,
+    id,
+    revision,
+    updatedAt,
     site: log.site,
     date: log.date,
     shift: log.shift,
     crewCount: log.crew.length,
     violations: countViolations({ issues: begunIssues }),
     highIssues: begunIssues.filter((issue) => issue.severity === 'high').length,
-    openIssues: someOrNone(issuesLeftOpen(identity.id, log)),
+    openIssues: someOrNone(issuesLeftOpen(id, log)),
     fixedIssues: someOrNone(fixedEarlierIssues(log).map((issue) => issue.id)),
     minerals: log.minerals.slice(0, MINERALS_TO_SUGGEST).map((entry) => entry.mineral),
     files: fileNamesOf(log),
