@@ -1,4 +1,5 @@
 import type { OutgoingMail } from '../../server/mail/mailer';
+import { attachmentsOf } from '../../src/rules/log/dailyLog';
 import { revisionsHeld } from './audit';
 import type { Report } from './findings';
 import { cameWithSubmit, DEFAULT_RECIPIENTS, notesIn, wasForgotten } from './messages';
@@ -26,7 +27,12 @@ function auditCopies(world: World, messages: OutgoingMail[], report: Report): vo
       // The email of another Submit may follow its log to this revision, and the server no longer knows who has that.
       const hasOtherRequests = witness.submissions.some((tap) => tap !== submission && tap.logId === submission?.logId);
       const isOfForgottenRequest = (isSameRequest || hasOtherRequests) && wasForgotten(world, earlier);
-      if (isRepeat && !isOfForgottenRequest && !witness.keptMine.has(submission?.logId ?? ''))
+      // A file that was to follow has since been given up, so the two say different things.
+      const gaveUpFile =
+        /to follow/i.test(earlier.text) &&
+        !/to follow/i.test(message.text) &&
+        attachmentsOf(submission?.form ?? { issues: [] }).some(({ id }) => witness.sentWithout.has(id));
+      if (isRepeat && !isOfForgottenRequest && !gaveUpFile && !witness.keptMine.has(submission?.logId ?? ''))
         report('duplicated', `email of "${notes}"`);
     }
   }

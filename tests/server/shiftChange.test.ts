@@ -85,7 +85,7 @@ test('at shift change 200 phones drain while the server is killed again and agai
     site.url = running.url;
     site.acknowledge = (reply) => {
       if (reply.remoteKey) acknowledged.files.add(reply.remoteKey);
-      else acknowledged.logs.set(reply.id, Date.parse(reply.receivedAt));
+      if (reply.receivedAt) acknowledged.logs.set(reply.id, Date.parse(reply.receivedAt));
       if (countAcknowledged() >= killAt) void running.stop('SIGKILL');
     };
     // "Send now" stands in for the 30 s of backoff.
