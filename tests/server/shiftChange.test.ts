@@ -106,7 +106,9 @@ test('at shift change 200 phones drain while the server is killed again and agai
 
   expect([waiting(), site.warnings]).toEqual([[], []]);
   expect(await db.selectFrom('changes').select('number').execute()).toHaveLength(LOGS);
-  clock.time += 2 * DAY;
+  // What the kills left behind goes 30 days after a sweep has found it.
+  await sweep(server.context);
+  clock.time += 31 * DAY;
   await sweep(server.context);
   for (const { account, owner, photos } of phones) {
     const { logs } = await pullAll(owner);

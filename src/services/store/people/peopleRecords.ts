@@ -112,7 +112,7 @@ export class PeopleRecords {
 
   async note(lock: WriteLock, changes: Partial<PeopleProgress>): Promise<void> {
     const progress = { ...this.current, ...changes };
-    if (JSON.stringify(progress) === JSON.stringify(this.current)) return;
+    if (JSON.stringify(progress) === JSON.stringify(this.current) && !this.needs.records.isInDoubt(PROGRESS)) return;
     await this.needs.records.write(lock, PROGRESS, progress);
     this.current = progress;
     this.state.setState({ unsent: progress.unsent.length > 0 });

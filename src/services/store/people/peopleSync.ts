@@ -93,7 +93,7 @@ export class PeopleSync {
     searched: readonly string[],
     contact: Contact,
   ): Promise<Map<string, boolean>> {
-    const { peopleRecords } = this.needs;
+    const { peopleRecords, records } = this.needs;
     const { round, contact: storedContact } = peopleRecords.progress();
     const stored = await peopleRecords.read([...peopleRecords.undated, ...searched, ...held.map(recordNameOf)]);
 
@@ -102,7 +102,10 @@ export class PeopleSync {
       ...merge(stored, edits, (edit) => dated(edit, this.lastContact ?? storedContact, contact)),
       ...merge(stored, held, (change, own) => (own && outranks(own, change) ? own : { ...change, heldIn: round })),
     ]);
-    await peopleRecords.write(lock, new Map([...stored].filter(([name]) => changed.has(name))));
+    await peopleRecords.write(
+      lock,
+      new Map([...stored].filter(([name]) => changed.has(name) || records.isInDoubt(name))),
+    );
     peopleRecords.undated.clear();
     return new Map([...stored].map(([name, entries]) => [name, entries.some(({ heldIn }) => heldIn !== round)]));
   }

@@ -68,7 +68,7 @@ export class Profile {
   private async store(lock: WriteLock, base: User, unsent: UserChanges): Promise<void> {
     const { preferences: _preferences, ...before } = this.state.getState();
     const profile = { user: withUserChanges(base, unsent), unsent };
-    if (JSON.stringify(profile) === JSON.stringify(before)) return;
+    if (JSON.stringify(profile) === JSON.stringify(before) && !this.records.isInDoubt('profile')) return;
     await this.forgetRecipients(lock, without(before.user.defaultRecipients, profile.user.defaultRecipients));
     await this.records.write(lock, 'profile', profile);
     this.state.setState(profile);

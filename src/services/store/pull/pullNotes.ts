@@ -54,7 +54,7 @@ export class PullNotes {
         ),
       ]),
     };
-    if (records.has(NAME) && JSON.stringify(notes) === JSON.stringify(before)) return;
+    if (records.has(NAME) && !records.isInDoubt(NAME) && JSON.stringify(notes) === JSON.stringify(before)) return;
     await records.write(lock, NAME, notes);
     this.state.setState(notes, true);
   }

@@ -65,7 +65,7 @@ export class PullPosition {
       behind: unique(unheard(this.position.behind), progress.behind, reachedEnd ? awaited : []),
       unconfirmed: unique(reachedEnd ? [] : awaited, progress.unconfirmed),
     };
-    if (JSON.stringify(position) === JSON.stringify(this.position)) return;
+    if (JSON.stringify(position) === JSON.stringify(this.position) && !this.needs.records.isInDoubt(NAME)) return;
     await this.needs.records.write(lock, NAME, position);
     this.position = position;
   }

@@ -15,6 +15,7 @@ export class Records {
   readonly damaged = createStore<readonly string[]>(() => []);
   private readonly keyByName = new Map<string, string>();
   private readonly damagedKeys = new Set<string>();
+  private readonly failedNames = new Set<string>();
 
   private constructor(
     private readonly storage: KeyValue,
@@ -38,6 +39,11 @@ export class Records {
 
   has(name: string): boolean {
     return this.keyByName.has(name);
+  }
+
+  /** Its last write failed, and iOS may yet store that. It must be written again, even with no change. */
+  isInDoubt(name: string): boolean {
+    return this.has(name) && this.failedNames.has(name);
   }
 
   isDamaged(name: string): boolean {
@@ -74,10 +80,12 @@ export class Records {
     try {
       await this.storage.setItem(key, JSON.stringify(value));
     } catch (error) {
+      this.failedNames.add(name);
       // iOS keeps a failed write in memory, and would store it along with the next one that succeeds.
       if (!this.has(name)) await Promise.allSettled([this.storage.removeItem(key)]);
       throw new NoRoomError(error);
     }
+    this.failedNames.delete(name);
     this.keyByName.set(name, key);
   }
 
@@ -88,12 +96,16 @@ export class Records {
     try {
       await this.storage.multiSet(pairs);
     } catch (error) {
+      for (const [name] of entries) this.failedNames.add(name);
       await Promise.allSettled(
         entries.map(([name]) => this.has(name) || this.storage.removeItem(this.keyToWrite(name))),
       );
       throw new NoRoomError(error);
     }
-    for (const [name] of entries) this.keyByName.set(name, this.keyToWrite(name));
+    for (const [name] of entries) {
+      this.failedNames.delete(name);
+      this.keyByName.set(name, this.keyToWrite(name));
+    }
   }
 
   async remove(_lock: WriteLock, name: string): Promise<void> {
