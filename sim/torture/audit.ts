@@ -83,6 +83,10 @@ export async function auditLogs(world: World, report: Report): Promise<void> {
   const held = await revisionsHeld(world);
   await auditMedia(world, held, report);
 
+  // Once its deletion has been lost, a log may come back and then be replaced, which keeps its revisions.
+  const live = await world.server.context.db.selectFrom('logs').select('id').where('slot', 'is not', null).execute();
+  const wasReplacedSince = (logId: string): boolean => world.losses.happened && !live.some(({ id }) => id === logId);
+
   for (const submission of witness.submissions) {
     const { notes } = submission.form;
     const copies = held.filter(({ log }) => log.notes === notes);
@@ -100,7 +104,8 @@ export async function auditLogs(world: World, report: Report): Promise<void> {
       report('lost', `"${log.notes}" is not what was on screen at any Submit`);
     }
     if (witness.ownerOfLog.get(log.id) !== ownerId) report('leaked', `"${log.notes}" is in another account`);
-    if ((witness.takenAt.get(log.notes) ?? 0) < (witness.deletedAt.get(log.id) ?? 0) && !witness.keptMine.has(log.id)) {
+    const wasDeleted = (witness.takenAt.get(log.notes) ?? 0) < (witness.deletedAt.get(log.id) ?? 0);
+    if (wasDeleted && !witness.keptMine.has(log.id) && !wasReplacedSince(log.id)) {
       report('leaked', `"${log.notes}" outlived its deletion`);
     }
 
@@ -110,11 +115,8 @@ export async function auditLogs(world: World, report: Report): Promise<void> {
     }
   }
 
-  const live = await world.server.context.db.selectFrom('logs').select('id').where('slot', 'is not', null).execute();
   for (const { logId } of witness.toldDeleted) {
-    // Once its deletion has been lost, a log may be written again and then replaced, which keeps its revisions.
-    const wasReplacedSince = world.losses.happened && !live.some(({ id }) => id === logId);
-    const isHeld = held.some(({ log }) => log.id === logId) && !wasReplacedSince;
+    const isHeld = held.some(({ log }) => log.id === logId) && !wasReplacedSince(logId);
     if (isHeld && !witness.keptMine.has(logId)) report('stuck', `deleted log ${logId} is still on the server`);
   }
 }
