@@ -34,7 +34,9 @@ function contentOf(log: DailyLog | LogForm): unknown {
 /** A file that the server lost comes back if the log's newest revision names it and a phone could still send it. */
 function isGoneForGood({ witness, losses }: World, logId: string, fileId: string, isNewest: boolean): boolean {
   const wasOnAPhone = losses.files.get(fileId);
-  if (wasOnAPhone === undefined) return false;
+  // A repair can bring back a deleted log from a phone that never had this file, which went with the deletion.
+  if (wasOnAPhone === undefined)
+    return losses.happened && witness.meantDeleted.has(logId) && witness.keptMine.has(logId);
   const wasGivenUp =
     witness.lostFromPhone.has(fileId) || witness.sentWithout.has(fileId) || witness.wasDecidedOn(logId);
   return !wasOnAPhone || !isNewest || wasGivenUp;
