@@ -333,3 +333,23 @@ test('a correction does not start a video again that is on its way', async () =>
   await clock.advance(2 * MINUTE);
   expect([phone.status(logId), phone.sent(isUpload).length, phone.sent(isWrite).length]).toEqual(['submitted', 1, 1]);
 });
+
+test('an earlier email that carried a correction into a conflict fails once, and does not go on asking', async () => {
+  const { phone, addPhone, clock } = await startRig();
+  const logId = await phone.file();
+  await phone.sync();
+  const other = await addPhone();
+  phone.setOnline(false);
+  await other.run(other.account.logs.remove(logId));
+  await other.sync();
+
+  await phone.run(phone.account.logs.email(logId, TO_OFFICE));
+  const [issue] = (await phone.form(logId)).issues;
+  await phone.run(phone.account.logs.attach(logId, issue.id, phone.capture('video', Buffer.alloc(LONG_VIDEO))));
+  await phone.submit(logId);
+  phone.network.link.speed = WEAK_LINK;
+  phone.setOnline(true);
+  await clock.advance(MINUTE);
+  expect(phone.entries().map(({ state }) => state)).toEqual(['failed', 'failed']);
+  expect(phone.sent(isEmail)).toHaveLength(2);
+});

@@ -112,7 +112,9 @@ export class RunnerStorage {
     const named = item.kind === 'email' ? revisionToName(this.needs, item) : undefined;
     const delivery = await this.deliveryOf({ ...item, named });
     if (!delivery) await this.note(lock, item, { failure: { cause: 'refused', message: UNREADABLE } });
-    else if (!item.dispatched || named !== item.named) await this.note(lock, item, { dispatched: true, named });
+    // An email that once carried a Submit, and has since followed its log, is no longer tied to it.
+    else if (!item.dispatched || named !== item.named)
+      await this.note(lock, item, { dispatched: true, named, aheadOf: undefined });
     return delivery;
   }
 
