@@ -3,6 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { EmailReply } from '../../src/rules/api/wire';
 import { without } from '../../src/rules/email/recipientChanges';
 import type { ReportSource } from '../../src/rules/report/source';
+import { oneAtATime } from '../../src/utils/oneAtATime';
 import type { ServerContext } from '../context';
 import { withAccountLock } from '../db/accountLock';
 import { Refusal } from '../errors';
@@ -28,6 +29,8 @@ import { gatherMaterials, type Materials } from './materials';
 
 const RENEW_MS = CLAIM_MS / 6;
 const POLL_MS = 200;
+/** Emails that come together start one by one, so that phones are answered in between. */
+const START_GAP_MS = 3;
 // Outlasts a dead server's claim, and ends before the phone gives up on the request.
 const POLLS = (CLAIM_MS + 10_000) / POLL_MS;
 
@@ -45,6 +48,7 @@ export class EmailSender {
   private readonly underWay = new Map<string, Promise<EmailReply>>();
   /** What the mail server took while the database was down. */
   private readonly unrecorded = new Map<string, Sent>();
+  private readonly spacedOut = oneAtATime();
   private readonly stopping = new AbortController();
 
   constructor(
@@ -81,6 +85,7 @@ export class EmailSender {
 
   private async advance(job: EmailJob): Promise<Progress> {
     for (let poll = 0; poll < POLLS; poll++) {
+      await this.spacedOut(() => pause(START_GAP_MS));
       const claimed = await withAccountLock(this.context.db, job.accountId, (db) =>
         this.claim({ ...this.context, db }, job),
       );
